@@ -1,0 +1,182 @@
+"""Settings shared by every environment. Secrets and service addresses have no defaults here."""
+
+from datetime import timedelta
+from pathlib import Path
+
+import django_stubs_ext
+import environ
+
+# Makes generic Django classes such as ModelAdmin[User] subscriptable at run time.
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parents[2]
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+# Keys the hash of sign-in addresses. Changing or losing it orphans every account.
+EMAIL_HASH_KEY: str = env.str("EMAIL_HASH_KEY")
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "drf_spectacular",
+    "rallybook.common",
+    "rallybook.accounts",
+    "rallybook.notifications",
+    "rallybook.billing",
+    "rallybook.clubs",
+    "rallybook.matches",
+    "rallybook.fixtures",
+    "rallybook.ladders",
+    "rallybook.ratings",
+    "rallybook.streaks",
+    "rallybook.achievements",
+    "rallybook.challenges",
+    "rallybook.tournaments",
+    "rallybook.workflows",
+    "rallybook.api",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+DATA_UPLOAD_MAX_MEMORY_SIZE = 1024 * 1024
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ],
+        },
+    },
+]
+
+LANGUAGE_CODE = "en-gb"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+STATIC_URL = "static/"
+STATIC_ROOT = BASE_DIR / "staticfiles"
+
+# Database
+
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["connect_timeout"] = 5
+if _pool_size := env.int("DATABASE_POOL_SIZE", default=0):
+    # The wait for a connection stays below the app's 15 s request timeout.
+    DATABASES["default"]["OPTIONS"]["pool"] = {"min_size": 1, "max_size": _pool_size, "timeout": 8}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+# Accounts
+
+AUTH_USER_MODEL = "accounts.User"
+AUTH_PASSWORD_VALIDATORS = [
+    {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator", "OPTIONS": {"min_length": 12}},
+    {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
+]
+SESSION_TOKEN_LIFETIME = timedelta(days=730)
+SIGN_IN_CODES_PER_HOUR = 5
+
+# Mail and push
+
+_email = env.email_url("EMAIL_URL")
+EMAIL_BACKEND: str = _email["EMAIL_BACKEND"]
+EMAIL_HOST: str = _email["EMAIL_HOST"]
+EMAIL_PORT: int = _email["EMAIL_PORT"]
+EMAIL_HOST_USER: str = _email["EMAIL_HOST_USER"]
+EMAIL_HOST_PASSWORD: str = _email["EMAIL_HOST_PASSWORD"]
+EMAIL_USE_TLS: bool = _email.get("EMAIL_USE_TLS", False)
+EMAIL_USE_SSL: bool = _email.get("EMAIL_USE_SSL", False)
+EMAIL_TIMEOUT = 8
+DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
+
+PUSH_GATEWAY: str = env.str("PUSH_GATEWAY", default="rallybook.notifications.push.NullPushGateway")
+
+# Live updates and background jobs
+
+REDIS_URL: str = env.str("REDIS_URL")
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets are dropped.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 10, "socket_connect_timeout": 1}]},
+    },
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "delete-expired-sign-in-data": {
+        "task": "rallybook.accounts.tasks.delete_expired_sign_in_data",
+        "schedule": timedelta(hours=1),
+    },
+}
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["rallybook.api.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rallybook.api.authentication.HasAllowedSession"],
+    "DEFAULT_PARSER_CLASSES": ["rallybook.api.parsers.BoundedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_METADATA_CLASS": None,
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    # signIn is per IP address and loose, because a whole club shares one Wi-Fi. inviteCode is per user.
+    "DEFAULT_THROTTLE_RATES": {"signIn": "1000/hour", "inviteCode": "60/hour"},
+    "EXCEPTION_HANDLER": "rallybook.api.errors.handle_exception",
+    "NUM_PROXIES": 0,
+    "URL_FORMAT_OVERRIDE": None,
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Rallybook API",
+    "VERSION": "1.0.0",
+    "SERVE_URLCONF": "config.urls",
+    "SCHEMA_PATH_PREFIX": "/",
+    "COMPONENT_SPLIT_PATCH": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_NAME_OVERRIDES": {
+        "ClubKind": "rallybook.clubs.models.ClubKind",
+        "ClubRole": "rallybook.clubs.models.ClubRole",
+        "Side": "rallybook.common.choices.Side",
+        "Sport": "rallybook.common.choices.Sport",
+    },
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "rallybook.api.schema.add_error_responses",
+    ],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

@@ -1,0 +1,22 @@
+from collections import deque
+from collections.abc import Mapping
+from dataclasses import dataclass
+from uuid import UUID
+
+
+@dataclass(frozen=True)
+class PushMessage:
+    user_id: UUID
+    title: str
+    body: str
+    data: Mapping[str, str]
+
+
+sent_messages: deque[PushMessage] = deque(maxlen=1000)
+
+
+class RecordingPushGateway:
+    """Appends each message to `sent_messages` instead of delivering it."""
+
+    def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
+        sent_messages.append(PushMessage(user_id, title, body, data))

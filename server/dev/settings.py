@@ -1,0 +1,31 @@
+"""Development settings: local defaults for every variable that production requires."""
+
+import os
+
+_LOCAL_DEFAULTS = {
+    "SECRET_KEY": "development-only-secret-key-never-used-in-production",
+    "EMAIL_HASH_KEY": "development-only-email-hash-key",
+    "DATABASE_URL": "postgres://postgres@localhost:5432/rallybook",
+    "REDIS_URL": "redis://localhost:6379/0",
+    "EMAIL_URL": "consolemail://",
+    "DEFAULT_FROM_EMAIL": "Rallybook <rallybook@example.com>",
+    "PUSH_GATEWAY": "dev.push.RecordingPushGateway",
+}
+os.environ.update(_LOCAL_DEFAULTS | dict(os.environ))
+
+from config.settings.base import *  # noqa: E402 (base reads the variables set above)
+
+# DEBUG stays off so that error replies match production's. Tracebacks go to the log.
+ALLOWED_HOSTS = ["*"]
+ROOT_URLCONF = "dev.urls"
+
+INSTALLED_APPS += ["corsheaders", "dev"]
+MIDDLEWARE.insert(0, "corsheaders.middleware.CorsMiddleware")
+CORS_ALLOW_ALL_ORIGINS = True
+
+MEDIA_URL = "media/"
+MEDIA_ROOT = BASE_DIR / "media"
+
+# End-to-end tests sign in many times from one IP address, with the demo addresses.
+SIGN_IN_CODES_PER_HOUR = 10_000
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None}

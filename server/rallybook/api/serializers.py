@@ -1,0 +1,38 @@
+"""Serializers and fields that several subjects share."""
+
+import unicodedata
+from typing import Any
+
+from rest_framework import serializers
+
+from rallybook.accounts.models import User
+from rallybook.common.choices import Sport
+
+
+class NameField(serializers.CharField):
+    """A single-line name. Runs of whitespace become one space; everything else is kept as typed."""
+
+    default_error_messages = {"control_character": "Must not contain control characters."}
+
+    def to_internal_value(self, data: str) -> str:
+        name = " ".join(super().to_internal_value(data).split())
+        if any(unicodedata.category(character) == "Cc" for character in name):
+            self.fail("control_character")
+        return name
+
+
+class SportListField(serializers.ListField):
+    """A list of sports, with duplicates removed."""
+
+    child = serializers.ChoiceField(Sport.choices)
+
+    def to_internal_value(self, data: list[Any]) -> list[str]:
+        return list(dict.fromkeys(super().to_internal_value(data)))
+
+
+class PersonSerializer(serializers.Serializer[User]):
+    """What any user may see of another."""
+
+    id = serializers.UUIDField()
+    displayName = serializers.CharField(source="display_name")
+    photoUrl = serializers.ImageField(source="photo", allow_null=True)
