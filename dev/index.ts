@@ -1,0 +1,20 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import { phoneServices } from '@/services/phoneServices';
+import type { Services } from '@/services/types';
+
+import { getDevApiUrl } from './apiUrl';
+import { browserServices } from './services/browserServices';
+
+const services: Services = {
+  ...phoneServices,
+  ...(Platform.OS === 'web' ? browserServices : {}),
+  apiUrl: getDevApiUrl(),
+};
+
+registerRootComponent(() => createElement(App, { services }));

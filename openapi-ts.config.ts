@@ -1,0 +1,12 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.yaml',
+  output: 'src/api/generated',
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true },
+    { name: '@hey-api/sdk', validator: { response: true } },
+    { name: 'zod', dates: { offset: true }, requests: false },
+    '@tanstack/react-query',
+  ],
+});

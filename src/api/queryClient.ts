@@ -1,0 +1,41 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { isRetryableError } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isCachedOffline?: boolean };
+    mutationMeta: { hasInlineError?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+
+/** Spread into a query's options to keep its data on the device for a cold start with no network. */
+export const OFFLINE_CACHE = { meta: { isCachedOffline: true }, gcTime: Infinity };
+
+/** Spread into a mutation's options when the screen shows the error itself, in place of the default toast. */
+export const INLINE_ERROR = { meta: { hasInlineError: true } };
+
+/** Every successful mutation invalidates every query, so no screen has to know which lists it changed. */
+export function createQueryClient(onMutationError: (error: unknown) => void): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    mutationCache: new MutationCache({
+      onSuccess: () => void queryClient.invalidateQueries(),
+      onError: (error, _variables, _result, mutation) => {
+        if (!mutation.meta?.hasInlineError) onMutationError(error);
+      },
+    }),
+    // NetInfo can report offline while the API is reachable, so it never blocks a request.
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  return queryClient;
+}

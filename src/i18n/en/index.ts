@@ -1,0 +1,5 @@
+export { common } from './common';
+export { errors } from './errors';
+export { profileFields } from './profileFields';
+export { shell } from './shell';
+export { signIn } from './signIn';

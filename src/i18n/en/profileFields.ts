@@ -1,0 +1,6 @@
+export const profileFields = {
+  nameLabel: 'Display name',
+  nameInvalid: 'Use 2 to 30 characters',
+  sportsLabel: 'What do you play?',
+  sportsInvalid: 'Pick at least one sport',
+} as const;

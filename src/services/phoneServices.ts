@@ -1,0 +1,10 @@
+import { secureTokenStorage } from './secureTokenStorage';
+import { SystemDateTimePicker } from './SystemDateTimePicker';
+import { systemSharing } from './systemSharing';
+import type { Services } from './types';
+
+export const phoneServices: Omit<Services, 'apiUrl'> = {
+  tokenStorage: secureTokenStorage,
+  sharing: systemSharing,
+  DateTimePicker: SystemDateTimePicker,
+};

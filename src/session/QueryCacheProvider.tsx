@@ -1,0 +1,38 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { createQueryClient } from '@/api/queryClient';
+
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' });
+
+type Props = { accountId: string | undefined; onMutationError(error: unknown): void; children: ReactNode };
+
+/**
+ * Holds one account's server data, and keeps the queries marked OFFLINE_CACHE on the device. Mount it with
+ * `key={accountId}`: the stored cache is discarded when the account or the release differs, and on sign-out.
+ */
+export function QueryCacheProvider({ accountId, onMutationError, children }: Props): ReactElement {
+  const [queryClient] = useState(() => createQueryClient(onMutationError));
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      onSuccess={() => queryClient.invalidateQueries({ refetchType: 'none' })}
+      persistOptions={{
+        persister,
+        buster: `${accountId}:${Constants.expoConfig?.version}`,
+        maxAge: Infinity,
+        dehydrateOptions: {
+          // The default keeps only queries whose last fetch succeeded, which would empty the cache while offline.
+          shouldDehydrateQuery: (query) => query.meta?.isCachedOffline === true && query.state.data !== undefined,
+          shouldDehydrateMutation: () => false,
+        },
+        hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+      }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,26 @@
+import { TextInput } from 'react-native';
+
+import type { DateTimePickerProps, Services, TokenStorage } from '@/services/types';
+
+function createMemoryTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async (token) => void (storedToken = token),
+    deleteToken: async () => void (storedToken = null),
+  };
+}
+
+/** A test picks a date by changing this input's text to an ISO timestamp. */
+function FakeDateTimePicker({ label, onChange }: DateTimePickerProps) {
+  return <TextInput testID="dateTimePicker" aria-label={label} onChangeText={(text) => onChange(new Date(text))} />;
+}
+
+export function createFakeServices(): Services {
+  return {
+    apiUrl: 'https://api.rallybook.test',
+    tokenStorage: createMemoryTokenStorage(),
+    sharing: { shareText: jest.fn(), shareImage: jest.fn(), shareFile: jest.fn() },
+    DateTimePicker: FakeDateTimePicker,
+  };
+}
