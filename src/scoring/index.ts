@@ -19,9 +19,10 @@ export {
   type Scoreboard,
   type Serve,
 } from './scoreboard';
+export { getSetName } from './setNames';
 export { getCurrentSet, getPlayedSets, getPoints, getSetTally, sumPoints } from './setScores';
 export { getOpponent, mapSides, SIDES } from './sides';
-export { getSetUnit, SPORT_FORMATS, SPORTS } from './sports';
+export { SPORT_FORMATS, SPORTS } from './sports';
 export { getMatchStatistics, type MatchStatistics, type WinRatio } from './statistics';
 export { createTapGuard } from './tapGuard';
 export { buildTypedSet, findScoreErrors } from './typedScore';

@@ -24,9 +24,3 @@ export const SPORT_FORMATS: Record<Sport, readonly [MatchFormat, ...MatchFormat[
   basketball: ['team'],
   volleyball: ['team'],
 };
-
-/** The sport's word for one entry of `MatchState.sets`. */
-export function getSetUnit(sport: Sport): 'set' | 'game' | 'period' {
-  if (sport === 'basketball') return 'period';
-  return sport === 'tennis' || sport === 'padel' || sport === 'volleyball' ? 'set' : 'game';
-}
