@@ -2,10 +2,13 @@ import { getCurrentSet, getPoints } from './setScores';
 import { getOpponent, replaceSide } from './sides';
 import type { MatchConfig, MatchState, ServeAction, ServerNumber, ServiceCourt, Side } from './types';
 
+function isSideOut({ options }: MatchConfig): boolean {
+  return options.kind === 'points' && options.scoringMode === 'sideOut';
+}
+
 /** The first service turn of a side-out doubles game has one server, who counts as the second. */
-export function getOpeningServerNumber({ format, options }: MatchConfig): ServerNumber | null {
-  const isSideOut = options.kind === 'points' && options.scoringMode === 'sideOut';
-  return isSideOut && format === 'doubles' ? 2 : null;
+export function getOpeningServerNumber(config: MatchConfig): ServerNumber | null {
+  return isSideOut(config) && config.format === 'doubles' ? 2 : null;
 }
 
 function getOtherCourt(court: ServiceCourt): ServiceCourt {
@@ -55,7 +58,7 @@ export function advanceSideOutServe(state: MatchState, rallyWinner: Side): Match
 
 /** True where the serve follows a fixed rotation from the opening side, whoever wins the rallies. */
 function hasFixedRotation({ config }: MatchState): boolean {
-  return config.options.kind === 'sets' || config.sport === 'tableTennis';
+  return config.options.kind === 'sets' || (config.sport === 'tableTennis' && !isSideOut(config));
 }
 
 function correctOpeningSide(state: MatchState, side: Side): Side {
