@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { radii, spacing } from '@/theme';
+
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+type ConfirmDialogProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** The consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  /** The caller closes the dialog once the action has succeeded. */
+  onConfirm: () => void;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  error?: string;
+};
+
+export function ConfirmDialog({
+  isOpen,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  cancelLabel,
+  isDestructive,
+  isLoading,
+  error,
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useTranslation();
+  if (!isOpen) return null;
+
+  return (
+    <Portal>
+      <Dialog visible dismissable={!isLoading} onDismiss={onClose} style={styles.dialog}>
+        <ScrollView role="dialog" aria-label={title} style={styles.scroller} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text tone="muted">{message}</Text>
+          <FieldError message={error} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('actions.cancel')}
+              isDisabled={isLoading}
+              onPress={onClose}
+            />
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+          </ButtonRow>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '85%', borderRadius: radii.xxl },
+  // Replaces the top margin that Paper gives a dialog's first child.
+  scroller: { marginTop: 0 },
+  content: { gap: spacing.md, padding: spacing.xl },
+});

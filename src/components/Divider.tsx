@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+export function Divider(): ReactNode {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.border },
+}));

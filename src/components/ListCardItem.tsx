@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, radii } from '@/theme';
+
+type ListCardItemProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+
+/** One slice of a card, so that consecutive rows of a virtualised list look like a `ListCard`. */
+export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  item: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+}));

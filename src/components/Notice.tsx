@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
+
+import type { ButtonAction } from './Button';
+import { ControlLabel } from './ControlLabel';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+import { getFillColors, type FillTone } from './tones';
+import { Touchable } from './Touchable';
+
+type NoticeProps = {
+  message: string;
+  tone?: FillTone;
+  icon?: IconName;
+  action?: ButtonAction;
+  /** Square and full-width, for use directly under the header. */
+  isStrip?: boolean;
+};
+
+export function Notice({
+  message,
+  tone = 'warning',
+  icon = 'information-outline',
+  action,
+  isStrip,
+}: NoticeProps): ReactNode {
+  const { backgroundColor, color } = getFillColors(useTheme().colors, tone);
+
+  return (
+    <Row role="alert" aria-live="polite" style={[isStrip ? styles.strip : styles.box, { backgroundColor }]}>
+      <Icon name={icon} size={18} color={color} />
+      <Text variant="bodySmall" color={color} isFlexible style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <ControlLabel color={color} style={styles.actionLabel}>
+            {action.label}
+          </ControlLabel>
+        </Touchable>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: spacing.lg },
+  box: { paddingHorizontal: spacing.md, borderRadius: radii.md },
+  message: { paddingVertical: 10 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+
+import { Button, type ButtonAction } from './Button';
+import type { IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Row';
+import { Text } from './Text';
+
+type SectionHeaderProps = { title: string; icon?: IconSource; action?: ButtonAction };
+
+export function SectionHeader({ title, icon, action }: SectionHeaderProps): ReactNode {
+  return (
+    <Row gap="md" style={styles.header}>
+      {icon && <IconTile icon={icon} />}
+      <Text role="heading" variant="subheading" isFlexible>
+        {title}
+      </Text>
+      {action && <Button {...action} variant="text" size="small" />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps a heading closer to its own section than to the previous one.
+  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+});

@@ -1,0 +1,137 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, durationsMs, radii, spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { PinnedFooter } from './PinnedFooter';
+import { Row } from './Row';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+export type SheetProps = {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** Pinned below the scrolling body, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+// The library takes the footer as a component type. Passing its content by context keeps that
+// type stable, so the button is not remounted on each render.
+const FooterContext = createContext<ReactNode>(null);
+
+/**
+ * A modal bottom sheet. It shares Paper's portal with dialogs, so overlays stack in the order in
+ * which they open. `children` are mounted only while it is open, outside the screen's contexts.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
+  if (!isOpen) return null;
+
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
+  );
+}
+
+function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const topInset = insets.top + spacing.lg;
+
+  // The keyboard of the screen underneath would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      exiting={FadeOut.duration(durationsMs.short)}
+      style={StyleSheet.absoluteFill}
+    >
+      <FooterContext value={footer}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={topInset}
+          maxDynamicContentSize={height - topInset}
+          onClose={onClose}
+          backdropComponent={SheetBackdrop}
+          footerComponent={footer ? SheetFooter : undefined}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+        >
+          <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
+            keyboardShouldPersistTaps="handled"
+            enableFooterMarginAdjustment={Boolean(footer)}
+            contentContainerStyle={{ paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }}
+          >
+            <View>
+              <Row style={styles.header}>
+                <Text role="heading" variant="heading" isFlexible>
+                  {title}
+                </Text>
+                <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={onClose} />
+              </Row>
+            </View>
+            <Stack style={styles.body}>{children}</Stack>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
+    </Animated.View>
+  );
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+function SheetFooter(props: BottomSheetFooterProps): ReactNode {
+  return (
+    <BottomSheetFooter {...props}>
+      <PinnedFooter>{use(FooterContext)}</PinnedFooter>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  handle: { width: 40, backgroundColor: colors.borderStrong },
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.page },
+  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+}));

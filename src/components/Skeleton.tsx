@@ -1,0 +1,26 @@
+import { useEffect, type ReactNode } from 'react';
+import type { DimensionValue } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { radii, useTheme } from '@/theme';
+
+type SkeletonProps = { width?: DimensionValue; height: number; radius?: number };
+
+const PULSE_DURATION_MS = 800;
+
+/** A pulsing placeholder. Reanimated skips the pulse under the system's reduced motion setting. */
+export function Skeleton({ width = '100%', height, radius = radii.sm }: SkeletonProps): ReactNode {
+  const { colors } = useTheme();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[{ width, height, borderRadius: radius, backgroundColor: colors.surfaceMuted }, pulseStyle]}
+    />
+  );
+}

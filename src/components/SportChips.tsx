@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Sport } from '@/scoring';
+
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
+
+type SportChipsProps = {
+  sports: readonly Sport[];
+  value: Sport | null;
+  onChange: (sport: Sport) => void;
+};
+
+export function SportChips({ sports, value, onChange }: SportChipsProps): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <ChipRow>
+      {sports.map((sport) => (
+        <Chip key={sport} label={t(`sports.${sport}`)} isSelected={sport === value} onPress={() => onChange(sport)} />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Card } from './Card';
+import { ControlLabel } from './ControlLabel';
+import { Text } from './Text';
+
+type StatTileProps = { value: string | number; label: string; onPress?: () => void };
+
+/** Shares the width of a `Row` equally with its siblings. */
+export function StatTile({ value, label, onPress }: StatTileProps): ReactNode {
+  return (
+    <Card isPadded={false} onPress={onPress} style={styles.tile}>
+      <ControlLabel variant="heading" isTabular>
+        {value}
+      </ControlLabel>
+      <Text variant="caption" tone="muted" align="center">
+        {label}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import { textVariants, useTheme, type TextVariant } from '@/theme';
+
+import { TEXT_TONE_ROLES, type TextTone } from './tones';
+
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  tone?: TextTone;
+  /** Overrides `tone`. */
+  color?: string;
+  align?: 'center' | 'right';
+  /** Uses equal-width digits, so that numbers align in columns and keep their width. */
+  isTabular?: boolean;
+  /** Takes the remaining width of a row. */
+  isFlexible?: boolean;
+};
+
+/** Large text is already legible, and at 200% one word would be wider than a small phone. */
+const LARGE_FONT_SIZE = 24;
+const LARGE_TEXT_MAX_SCALE = 1.5;
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  color,
+  align,
+  isTabular,
+  isFlexible,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const variantStyle = textVariants[variant];
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? LARGE_TEXT_MAX_SCALE : 2}
+      {...props}
+      style={[
+        styles.text,
+        variantStyle,
+        { color: color ?? colors[TEXT_TONE_ROLES[tone]], textAlign: align },
+        isTabular && styles.tabular,
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+  flexible: { flex: 1 },
+});

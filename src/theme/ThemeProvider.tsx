@@ -1,0 +1,26 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import type { Scheme } from './colors';
+import { paperThemes } from './paperThemes';
+import { ThemeContext, themes } from './ThemeContext';
+
+type ThemeProviderProps = {
+  /** Overrides the system scheme for `children`. */
+  scheme?: Scheme;
+  children: ReactNode;
+};
+
+export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactNode {
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const activeScheme = scheme ?? systemScheme;
+
+  return (
+    <ThemeContext value={themes[activeScheme]}>
+      <StatusBar style={activeScheme === 'dark' ? 'light' : 'dark'} />
+      <PaperProvider theme={paperThemes[activeScheme]}>{children}</PaperProvider>
+    </ThemeContext>
+  );
+}
