@@ -1,3 +1,12 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.matches import views
+
+urlpatterns = [
+    path("matches", views.MatchListView.as_view()),
+    path("matches/open", views.OpenMatchListView.as_view()),
+    path("matches/sync", views.MatchSyncView.as_view()),
+    path("matches/<uuid:pk>", views.MatchView.as_view()),
+    path("matches/<uuid:pk>/confirm", views.MatchConfirmView.as_view()),
+    path("matches/<uuid:pk>/dispute", views.MatchDisputeView.as_view()),
+]

@@ -1,0 +1,80 @@
+"""Match replies. For a list, pass the queryset through `prefetch_match_replies`."""
+
+from typing import Any
+
+from django.db.models import QuerySet
+from rest_framework import serializers
+
+from rallybook.api.matches.fields import BlankAsNullChoiceField, Json
+from rallybook.api.matches.scoring_serializers import ScoreEventField, ScoringOptionsField, SetScoreSerializer
+from rallybook.api.ratings import RatingChangeSerializer
+from rallybook.common.choices import Side, Sport
+from rallybook.matches.choices import ContextType, EndReason, MatchFormat, MatchStatus
+from rallybook.matches.models import Match, Participant
+from rallybook.matches.permissions import get_permissions
+from rallybook.matches.selectors import prefetch_players
+
+
+def prefetch_match_replies(matches: QuerySet[Match]) -> QuerySet[Match]:
+    return prefetch_players(matches).prefetch_related("rating_changes")
+
+
+class MatchPlayerSerializer(serializers.Serializer[Participant]):
+    userId = serializers.UUIDField(source="user_id", allow_null=True, help_text="Null for a guest or a former player.")
+    displayName = serializers.CharField(source="display_name")
+    photoUrl = serializers.ImageField(source="user.photo", allow_null=True)
+    isGuest = serializers.BooleanField(source="is_guest")
+
+
+class MatchSerializer(serializers.Serializer[Match]):
+    id = serializers.UUIDField(source="match.id")
+    sport = serializers.ChoiceField(Sport.choices, source="match.sport")
+    format = serializers.ChoiceField(MatchFormat.choices, source="match.format")
+    sideA = MatchPlayerSerializer(source="side_a", many=True)
+    sideB = MatchPlayerSerializer(source="side_b", many=True)
+    options = ScoringOptionsField(source="match.options")
+    isFriendly = serializers.BooleanField(source="match.is_friendly")
+    createdBy = serializers.UUIDField(source="match.created_by_id", allow_null=True)
+    contextType = serializers.ChoiceField(ContextType.choices, source="match.context_type")
+    contextId = serializers.UUIDField(source="match.context_id", allow_null=True)
+    clubId = serializers.UUIDField(source="match.club_id", allow_null=True)
+
+    status = serializers.ChoiceField(MatchStatus.choices, source="match.status")
+    revision = serializers.IntegerField(source="match.revision")
+    highestSeq = serializers.IntegerField(source="match.highest_seq")
+    sets = SetScoreSerializer(source="match.sets", many=True)
+    winner = BlankAsNullChoiceField(Side.choices, source="match.winner", allow_null=True)
+    endReason = BlankAsNullChoiceField(EndReason.choices, source="match.end_reason", allow_null=True)
+    rated = serializers.BooleanField(source="match.is_rated")
+    ratingChanges = RatingChangeSerializer(source="rating_changes", many=True)
+    disputedBy = serializers.UUIDField(source="match.disputed_by_id", allow_null=True)
+    disputeReason = serializers.CharField(source="match.dispute_reason", allow_blank=True)
+
+    startedAt = serializers.DateTimeField(source="match.started_at")
+    endedAt = serializers.DateTimeField(source="match.ended_at", allow_null=True)
+    autoConfirmAt = serializers.DateTimeField(source="match.auto_confirm_at", allow_null=True)
+    confirmedAt = serializers.DateTimeField(source="match.confirmed_at", allow_null=True)
+    updatedAt = serializers.DateTimeField(source="match.updated_at")
+
+    canScore = serializers.BooleanField(source="permissions.can_score")
+    canConfirm = serializers.BooleanField(source="permissions.can_confirm")
+    canDispute = serializers.BooleanField(source="permissions.can_dispute")
+    canEdit = serializers.BooleanField(source="permissions.can_edit")
+    canReopen = serializers.BooleanField(source="permissions.can_reopen")
+    canDelete = serializers.BooleanField(source="permissions.can_delete")
+
+    def to_representation(self, instance: Match) -> Json:
+        # Only a confirmed match has ledger rows, so a live point skips that query.
+        is_confirmed = instance.status == MatchStatus.CONFIRMED
+        sources: Any = {
+            "match": instance,
+            "side_a": [player for player in instance.players if player.side == Side.A],
+            "side_b": [player for player in instance.players if player.side == Side.B],
+            "rating_changes": instance.rating_changes.all() if is_confirmed else [],
+            "permissions": get_permissions(instance, self.context["request"].user.id),
+        }
+        return super().to_representation(sources)
+
+
+class MatchDetailSerializer(MatchSerializer):
+    events = serializers.ListField(child=ScoreEventField(), source="match.log.events")

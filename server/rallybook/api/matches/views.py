@@ -1,0 +1,80 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from django.utils import timezone
+from drf_spectacular.utils import extend_schema
+from rest_framework.response import Response
+
+from rallybook.api.matches.request_serializers import (
+    ConfirmMatchRequestSerializer,
+    DisputeMatchRequestSerializer,
+    SyncRequestSerializer,
+    build_sync_request,
+)
+from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
+from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
+from rallybook.matches.selectors import get_finished_matches, get_match, get_open_matches
+from rallybook.matches.services.confirmation import dispute_match
+from rallybook.workflows.confirm_match import confirm_match
+from rallybook.workflows.delete_match import delete_match
+from rallybook.workflows.sync_match import sync_match
+
+
+class MatchListView(PaginatedView):
+    watch_methods = {"GET"}
+    page_size = 25
+
+    @extend_schema(operation_id="listMatches", responses=MatchSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """The caller's finished matches, newest first."""
+        return self.build_page_response(MatchSerializer, prefetch_match_replies(get_finished_matches(request.user)))
+
+
+class OpenMatchListView(PaginatedView):
+    watch_methods = {"GET"}
+
+    @extend_schema(operation_id="listOpenMatches", responses=MatchSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """The matches in progress and the unconfirmed results that the caller scores or plays in."""
+        return self.build_page_response(MatchSerializer, prefetch_match_replies(get_open_matches(request.user)))
+
+
+class MatchSyncView(AuthenticatedView):
+    watch_methods = {"POST"}
+
+    @extend_schema(operation_id="syncMatch", request=SyncRequestSerializer, responses=MatchSerializer)
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Create or update one match with a batch of its events. Idempotent."""
+        sync_request = build_sync_request(self.validate_body(SyncRequestSerializer))
+        match = sync_match(scorer=request.user, request=sync_request, now=timezone.now())
+        return self.build_response(MatchSerializer, match)
+
+
+class MatchView(AuthenticatedView):
+    watch_methods = {"GET"}
+
+    @extend_schema(operation_id="getMatch", responses=MatchDetailSerializer)
+    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        """The match with its whole event log."""
+        return self.build_response(MatchDetailSerializer, get_match(request.user, pk))
+
+    @extend_schema(operation_id="deleteMatch", responses={HTTPStatus.NO_CONTENT.value: None})
+    def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        """Delete an unconfirmed match, even one that has not synced yet."""
+        delete_match(user=request.user, match_id=pk)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class MatchConfirmView(AuthenticatedView):
+    @extend_schema(operation_id="confirmMatch", request=ConfirmMatchRequestSerializer, responses=MatchSerializer)
+    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        body = self.validate_body(ConfirmMatchRequestSerializer)
+        match = confirm_match(user=request.user, match_id=pk, now=timezone.now(), **body)
+        return self.build_response(MatchSerializer, match)
+
+
+class MatchDisputeView(AuthenticatedView):
+    @extend_schema(operation_id="disputeMatch", request=DisputeMatchRequestSerializer, responses=MatchSerializer)
+    def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        body = self.validate_body(DisputeMatchRequestSerializer)
+        return self.build_response(MatchSerializer, dispute_match(user=request.user, match_id=pk, **body))

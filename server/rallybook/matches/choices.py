@@ -1,0 +1,49 @@
+from django.db import models
+
+
+class MatchFormat(models.TextChoices):
+    SINGLES = "singles"
+    DOUBLES = "doubles"
+    TEAM = "team"
+
+
+class MatchStatus(models.TextChoices):
+    DRAFT = "draft"
+    LIVE = "live"
+    PAUSED = "paused"
+    AWAITING_CONFIRM = "awaitingConfirm"
+    CONFIRMED = "confirmed"
+    DISPUTED = "disputed"
+    ABANDONED = "abandoned"
+
+
+class EndReason(models.TextChoices):
+    COMPLETED = "completed"
+    ABANDONED = "abandoned"
+    RETIRED = "retired"
+    WALKOVER = "walkover"
+    TIME_UP = "timeUp"
+
+
+class ContextType(models.TextChoices):
+    NONE = "none"
+    CLUB = "club"
+    GROUP = "group"
+    LADDER = "ladder"
+    TOURNAMENT = "tournament"
+    FIXTURE = "fixture"
+    CHALLENGE = "challenge"
+
+
+class Outcome(models.TextChoices):
+    WIN = "win"
+    LOSS = "loss"
+
+
+UNSUBMITTED_STATUSES = (MatchStatus.DRAFT, MatchStatus.LIVE, MatchStatus.PAUSED)
+# A match in one of these statuses still needs an action from its scorer or an opponent.
+OPEN_STATUSES = (*UNSUBMITTED_STATUSES, MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED)
+SYNC_STATUS_CHOICES = [
+    (status.value, status.label)
+    for status in (*UNSUBMITTED_STATUSES, MatchStatus.AWAITING_CONFIRM, MatchStatus.ABANDONED)
+]

@@ -1,0 +1,58 @@
+"""Inbox notifications and live updates about a match."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from rallybook.accounts.models import User
+from rallybook.common.live_updates import build_topic, publish_change
+from rallybook.matches.models import Match
+from rallybook.matches.permissions import get_confirmer_ids
+from rallybook.notifications.services import NotificationKind, Subject, notify_user
+
+RESULT_TO_CONFIRM = NotificationKind(
+    "resultToConfirm", "Confirm your result", "{name} entered the result of your {sport} match."
+)
+RESULT_DISPUTED = NotificationKind(
+    "resultDisputed", "Result disputed", "{name} disputed your {sport} result. Edit the score or delete the match."
+)
+RESULT_CONFIRMED = NotificationKind("resultConfirmed", "Result confirmed", "Your {sport} result is confirmed.")
+
+
+def notify_result_submitted(match: Match, scorer: User) -> None:
+    _notify_users(get_confirmer_ids(match), RESULT_TO_CONFIRM, match, name=scorer.display_name)
+
+
+def notify_result_disputed(match: Match, disputer: User) -> None:
+    scorer_ids = [match.created_by_id] if match.created_by_id else []
+    _notify_users(scorer_ids, RESULT_DISPUTED, match, name=disputer.display_name)
+
+
+def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
+    recipient_ids = _get_involved_user_ids(match) - ({confirmer.id} if confirmer else set())
+    _notify_users(recipient_ids, RESULT_CONFIRMED, match)
+
+
+def publish_score(match: Match) -> None:
+    """Tell the followers of the match. This is all that a plain point publishes."""
+    data = {"status": match.status, "highestSeq": match.highest_seq, "sets": match.sets}
+    publish_change(build_topic("match", match.id), "score", data)
+
+
+def publish_match_change(match: Match) -> None:
+    """Tell the followers, the players and the club that the status, the players or the result changed."""
+    topics = [build_topic("match", match.id)]
+    topics += [build_topic("user", user_id) for user_id in _get_involved_user_ids(match)]
+    if match.club_id:
+        topics.append(build_topic("club", match.club_id))
+    for topic in topics:
+        publish_change(topic, "matches", {"matchId": str(match.id)})
+
+
+def _get_involved_user_ids(match: Match) -> set[UUID]:
+    return match.user_ids | ({match.created_by_id} if match.created_by_id else set())
+
+
+def _notify_users(user_ids: Iterable[UUID], kind: NotificationKind, match: Match, **params: str) -> None:
+    params["sport"] = match.get_sport_display().lower()
+    for user_id in user_ids:
+        notify_user(user_id, kind, params, Subject("match", match.id))

@@ -1,0 +1,62 @@
+from datetime import datetime
+from uuid import UUID
+
+from django.db.models import F, Prefetch, QuerySet
+
+from rallybook.accounts.models import User
+from rallybook.clubs.models import ClubMembership
+from rallybook.common.errors import NotFoundError
+from rallybook.matches.choices import OPEN_STATUSES, UNSUBMITTED_STATUSES, MatchStatus
+from rallybook.matches.logs import Log
+from rallybook.matches.models import Match, MatchLog, Participant
+
+_SUBMITTED_STATUSES = [status for status in MatchStatus if status not in UNSUBMITTED_STATUSES]
+
+
+def is_match_visible(match: Match, user: User) -> bool:
+    """A match is visible to its scorer, its players and the members of its club."""
+    if user.id == match.created_by_id or user.id in match.user_ids:
+        return True
+    return match.club_id is not None and ClubMembership.objects.filter(club_id=match.club_id, user=user).exists()
+
+
+def get_match(user: User, match_id: UUID) -> Match:
+    """Return the match, or raise NotFoundError unless `user` may see it."""
+    match = Match.objects.select_related("log").filter(id=match_id).first()
+    if match is None or not is_match_visible(match, user):
+        raise NotFoundError
+    return match
+
+
+def get_log(match: Match) -> Log:
+    log: Log = MatchLog.objects.values_list("events", flat=True).get(match=match)
+    return log
+
+
+def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
+    """Fill `Match.players` for all of `matches` in one query."""
+    participants = Participant.objects.select_related("user").order_by("side", "position")
+    return matches.prefetch_related(Prefetch("participants", participants, to_attr="players"))
+
+
+def get_open_matches(user: User) -> QuerySet[Match]:
+    """Return the unfinished and unconfirmed matches that `user` scores or plays in, newest first."""
+    played_ids = Participant.objects.filter(user=user, status__in=OPEN_STATUSES).values("match_id")
+    scored_ids = Match.objects.filter(created_by=user, status__in=OPEN_STATUSES).values("id")
+    return Match.objects.filter(id__in=scored_ids.union(played_ids)).order_by("-started_at", "-id")
+
+
+def get_finished_matches(user: User) -> QuerySet[Match]:
+    """Return the submitted matches that `user` played and has not hidden, newest first."""
+    return (
+        Match.objects.filter(
+            participants__user=user, participants__status__in=_SUBMITTED_STATUSES, participants__is_hidden=False
+        )
+        .annotate(played_at=F("participants__played_at"))
+        .order_by("-played_at", "-id")
+    )
+
+
+def get_overdue_match_ids(now: datetime) -> list[UUID]:
+    """Return the results whose confirmation window has closed, oldest first."""
+    return list(Match.objects.filter(auto_confirm_at__lte=now).order_by("auto_confirm_at").values_list("id", flat=True))

@@ -1,0 +1,19 @@
+"""Connects a match to what it is played in. Each function runs while the match is locked."""
+
+from rallybook.accounts.models import User
+from rallybook.clubs.models import ClubMembership
+from rallybook.matches.choices import ContextType
+from rallybook.matches.errors import ContextUnavailableError
+from rallybook.matches.services.setup import MatchContext
+from rallybook.matches.sync_request import MatchSetup
+
+
+def resolve_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
+    """Check that `scorer` may play this setup in its context. Runs on the first sync and when the setup changes."""
+    if setup.context_id is None:
+        return MatchContext()
+    match setup.context_type:
+        case ContextType.CLUB | ContextType.GROUP:
+            if ClubMembership.objects.filter(club_id=setup.context_id, user=scorer).exists():
+                return MatchContext(club_id=setup.context_id)
+    raise ContextUnavailableError

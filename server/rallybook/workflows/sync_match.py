@@ -1,0 +1,52 @@
+from datetime import datetime
+
+from django.db import transaction
+
+from rallybook.accounts.models import User
+from rallybook.matches.choices import MatchStatus
+from rallybook.matches.models import Match
+from rallybook.matches.notifications import notify_result_submitted
+from rallybook.matches.permissions import get_confirmer_ids
+from rallybook.matches.services.locks import lock_own_match
+from rallybook.matches.services.setup import create_match, update_setup
+from rallybook.matches.services.sync import SyncPlan, apply_sync, plan_first_sync, plan_sync
+from rallybook.matches.sync_request import SyncRequest
+from rallybook.workflows.confirm_match import apply_result
+from rallybook.workflows.match_contexts import resolve_context
+
+
+@transaction.atomic
+def sync_match(*, scorer: User, request: SyncRequest, now: datetime) -> Match:
+    """Store one batch, submission, edit or reopening from the scorer's device. Idempotent."""
+    match = lock_own_match(user=scorer, match_id=request.match_id)
+    if match is None:
+        first_plan = plan_first_sync(scorer=scorer, request=request, now=now)
+        match = create_match(
+            match_id=request.match_id,
+            scorer=scorer,
+            setup=request.setup,
+            context=resolve_context(scorer=scorer, setup=request.setup),
+            is_friendly=request.is_friendly,
+            started_at=first_plan.started_at,
+        )
+        _apply_plan(scorer, match, request, first_plan, now)
+    elif plan := plan_sync(match=match, request=request, now=now):
+        if plan.is_setup_changed:
+            context = resolve_context(scorer=scorer, setup=request.setup)
+            update_setup(match=match, scorer=scorer, setup=request.setup, context=context)
+        _apply_plan(scorer, match, request, plan, now)
+    return match
+
+
+def _apply_plan(scorer: User, match: Match, request: SyncRequest, plan: SyncPlan, now: datetime) -> None:
+    apply_sync(match=match, request=request, plan=plan, now=now)
+    if match.status == MatchStatus.AWAITING_CONFIRM:
+        _request_confirmation(scorer, match, now)
+
+
+def _request_confirmation(scorer: User, match: Match, now: datetime) -> None:
+    """Runs for each submitted or edited result that has a winner."""
+    if get_confirmer_ids(match):
+        notify_result_submitted(match, scorer)
+    else:
+        apply_result(match=match, confirmer=scorer, now=now)
