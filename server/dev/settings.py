@@ -26,6 +26,16 @@ CORS_ALLOW_ALL_ORIGINS = True
 MEDIA_URL = "media/"
 MEDIA_ROOT = BASE_DIR / "media"
 
+# Mail is recorded for GET /dev/mail/latest, then delivered as EMAIL_URL says.
+DEV_DELIVERY_EMAIL_BACKEND = env.email_url("EMAIL_URL")["EMAIL_BACKEND"]
+EMAIL_BACKEND = "dev.mail.RecordingEmailBackend"
+CACHES["dev_mail"] = {
+    "BACKEND": "django.core.cache.backends.filebased.FileBasedCache",
+    "LOCATION": BASE_DIR / ".mail_cache",
+    "KEY_PREFIX": DATABASES["default"]["NAME"],
+    "TIMEOUT": 600,
+}
+
 # End-to-end tests sign in many times from one IP address, with the demo addresses.
 SIGN_IN_CODES_PER_HOUR = 10_000
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None}

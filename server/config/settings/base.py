@@ -136,7 +136,12 @@ CELERY_BEAT_SCHEDULE = {
 
 # API
 
-REST_FRAMEWORK = {
+# Holds the throttle counters. They are per process, so that sign-in keeps working while Redis is down.
+CACHES: dict[str, dict[str, object]] = {
+    "default": {"BACKEND": "django.core.cache.backends.locmem.LocMemCache", "OPTIONS": {"MAX_ENTRIES": 5000}},
+}
+
+REST_FRAMEWORK: dict[str, object] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rallybook.api.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rallybook.api.authentication.HasAllowedSession"],
     "DEFAULT_PARSER_CLASSES": ["rallybook.api.parsers.BoundedJSONParser"],

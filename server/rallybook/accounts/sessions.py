@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.conf import settings
 from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import InvalidToken
@@ -28,3 +30,7 @@ def find_session(raw_token: str) -> Session | None:
 
 def end_session(*, session: Session) -> None:
     session.delete()
+
+
+def delete_expired_sessions(*, now: datetime) -> None:
+    Session.objects.filter(created_at__lt=now - settings.SESSION_TOKEN_LIFETIME).delete()

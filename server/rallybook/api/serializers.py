@@ -6,6 +6,7 @@ from typing import Any
 from rest_framework import serializers
 
 from rallybook.accounts.models import User
+from rallybook.api.ratings import RatingSerializer
 from rallybook.common.choices import Sport
 
 
@@ -36,3 +37,9 @@ class PersonSerializer(serializers.Serializer[User]):
     id = serializers.UUIDField()
     displayName = serializers.CharField(source="display_name")
     photoUrl = serializers.ImageField(source="photo", allow_null=True)
+
+
+class RatedPersonSerializer(PersonSerializer):
+    """A person with a rating for each sport played. Prefetch `ratings` for a list."""
+
+    ratings = RatingSerializer(many=True)

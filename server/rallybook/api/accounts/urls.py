@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.accounts import views
+
+urlpatterns = [
+    path("auth/request", views.RequestCodeView.as_view()),
+    path("auth/verify", views.VerifyCodeView.as_view()),
+    path("auth/sign-out", views.SignOutView.as_view()),
+    path("me", views.MeView.as_view()),
+]
