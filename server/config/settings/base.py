@@ -128,6 +128,10 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "auto-confirm-matches": {
+        "task": "rallybook.workflows.tasks.auto_confirm_matches",
+        "schedule": timedelta(minutes=5),
+    },
     "delete-expired-sign-in-data": {
         "task": "rallybook.accounts.tasks.delete_expired_sign_in_data",
         "schedule": timedelta(hours=1),
@@ -168,8 +172,14 @@ SPECTACULAR_SETTINGS = {
     "ENUM_NAME_OVERRIDES": {
         "ClubKind": "rallybook.clubs.models.ClubKind",
         "ClubRole": "rallybook.clubs.models.ClubRole",
+        "DeviceKind": "rallybook.accounts.models.DeviceKind",
+        "MatchFormat": "rallybook.matches.choices.MatchFormat",
+        "MatchStatus": "rallybook.matches.choices.MatchStatus",
+        "OneOrTwo": [1, 2],
         "Side": "rallybook.common.choices.Side",
         "Sport": "rallybook.common.choices.Sport",
+        "SyncStatus": "rallybook.matches.choices.SYNC_STATUS_CHOICES",
+        "Tier": "rallybook.ratings.tiers.Tier",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",
