@@ -168,6 +168,7 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_PATCH": False,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "GET_LIB_DOC_EXCLUDES": "rallybook.api.schema.get_undocumented_classes",
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
         "ClubKind": "rallybook.clubs.models.ClubKind",

@@ -4,6 +4,9 @@ from typing import Any
 
 from drf_spectacular.extensions import OpenApiAuthenticationExtension
 from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import get_lib_doc_excludes
+
+from rallybook.api.views import AuthenticatedView, PublicView
 
 _ERROR_SCHEMA = {
     "type": "object",
@@ -26,6 +29,11 @@ class SessionTokenScheme(OpenApiAuthenticationExtension):
 
     def get_security_definition(self, auto_schema: AutoSchema) -> dict[str, str]:
         return {"type": "http", "scheme": "bearer"}
+
+
+def get_undocumented_classes() -> list[type]:
+    """Return the base classes whose docstrings must not become the description of an operation."""
+    return [*get_lib_doc_excludes(), AuthenticatedView, PublicView]
 
 
 def add_error_responses(result: dict[str, Any], **hook_arguments: object) -> dict[str, Any]:

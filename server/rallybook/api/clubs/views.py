@@ -40,14 +40,14 @@ class JoinClubView(AuthenticatedView):
 
 class ClubView(AuthenticatedView):
     @extend_schema(operation_id="getClub", responses=ClubSerializer)
-    def get(self, request: AuthenticatedRequest, club_id: UUID) -> Response:
-        return self.build_response(ClubSerializer, get_club(request.user, club_id))
+    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        return self.build_response(ClubSerializer, get_club(request.user, pk))
 
 
 class ClubMemberListView(PaginatedView):
     @extend_schema(operation_id="listClubMembers", responses=ClubMemberSerializer(many=True))
-    def get(self, request: AuthenticatedRequest, club_id: UUID) -> Response:
-        memberships = get_club_members(request.user, club_id).prefetch_related("user__ratings")
+    def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        memberships = get_club_members(request.user, pk).prefetch_related("user__ratings")
         return self.build_page_response(ClubMemberSerializer, memberships)
 
 
