@@ -176,7 +176,7 @@ SPECTACULAR_SETTINGS = {
         "DeviceKind": "rallybook.accounts.models.DeviceKind",
         "MatchFormat": "rallybook.matches.choices.MatchFormat",
         "MatchStatus": "rallybook.matches.choices.MatchStatus",
-        "OneOrTwo": [1, 2],
+        "OneOrTwo": [(1, 1), (2, 2)],
         "Side": "rallybook.common.choices.Side",
         "Sport": "rallybook.common.choices.Sport",
         "SyncStatus": "rallybook.matches.choices.SYNC_STATUS_CHOICES",
