@@ -1,0 +1,1660 @@
+openapi: 3.0.3
+info:
+  title: Rallybook API
+  version: 1.0.0
+paths:
+  /auth/request:
+    post:
+      operationId: requestCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RequestCode'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCode'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs:
+    get:
+      operationId: listClubs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClubList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: createClub
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateClub'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}:
+    get:
+      operationId: getClub
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/members:
+    get:
+      operationId: listClubMembers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClubMemberList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/join:
+    post:
+      operationId: joinClub
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinClub'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /health:
+    get:
+      operationId: getHealth
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches:
+    get:
+      operationId: listMatches
+      description: The caller's finished matches, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}:
+    get:
+      operationId: getMatch
+      description: The match with its whole event log.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: deleteMatch
+      description: Delete an unconfirmed match, even one that has not synced yet.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/confirm:
+    post:
+      operationId: confirmMatch
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmMatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/dispute:
+    post:
+      operationId: disputeMatch
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeMatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/open:
+    get:
+      operationId: listOpenMatches
+      description: The matches in progress and the unconfirmed results that the caller
+        scores or plays in.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/sync:
+    post:
+      operationId: syncMatch
+      description: Create or update one match with a batch of its events. Idempotent.
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SyncRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateMe'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /membership:
+    get:
+      operationId: getMembership
+      tags:
+      - membership
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipStatus'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /membership/receipt:
+    post:
+      operationId: redeemReceipt
+      tags:
+      - membership
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Receipt'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipStatus'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /people:
+    get:
+      operationId: listPeople
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - people
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRatedPersonList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+components:
+  schemas:
+    Club:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ClubKind'
+        name:
+          type: string
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+        inviteCode:
+          type: string
+        role:
+          $ref: '#/components/schemas/ClubRole'
+        memberCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - inviteCode
+      - kind
+      - memberCount
+      - name
+      - role
+      - sports
+    ClubKind:
+      enum:
+      - club
+      - group
+      type: string
+    ClubMember:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/RatedPerson'
+        role:
+          $ref: '#/components/schemas/ClubRole'
+        joinedAt:
+          type: string
+          format: date-time
+      required:
+      - joinedAt
+      - role
+      - user
+    ClubRole:
+      enum:
+      - owner
+      - organiser
+      - member
+      type: string
+    ConfirmMatchRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 0
+      required:
+      - revision
+    ContextType:
+      enum:
+      - none
+      - club
+      - group
+      - ladder
+      - tournament
+      - fixture
+      - challenge
+      type: string
+    CreateClub:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/ClubKind'
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+          minItems: 1
+      required:
+      - kind
+      - name
+      - sports
+    DeuceRule:
+      enum:
+      - advantage
+      - goldenPoint
+      - starPoint
+      type: string
+    DeviceKind:
+      enum:
+      - phone
+      - watch
+      type: string
+    DisputeMatchRequest:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 0
+        reason:
+          type: string
+          maxLength: 140
+      required:
+      - revision
+    EndReason:
+      enum:
+      - completed
+      - abandoned
+      - retired
+      - walkover
+      - timeUp
+      type: string
+    FinalSetRule:
+      enum:
+      - standard
+      - advantage
+      - tiebreakTo10
+      - matchTiebreak
+      type: string
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    JoinClub:
+      type: object
+      properties:
+        inviteCode:
+          type: string
+          description: Case, spaces and dashes are ignored.
+          maxLength: 32
+      required:
+      - inviteCode
+    Match:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        isFriendly:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        contextType:
+          $ref: '#/components/schemas/ContextType'
+        contextId:
+          type: string
+          format: uuid
+          nullable: true
+        clubId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/MatchStatus'
+        revision:
+          type: integer
+        highestSeq:
+          type: integer
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+        winner:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          nullable: true
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+        rated:
+          type: boolean
+        ratingChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatingChange'
+        disputedBy:
+          type: string
+          format: uuid
+          nullable: true
+        disputeReason:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        autoConfirmAt:
+          type: string
+          format: date-time
+          nullable: true
+        confirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        canScore:
+          type: boolean
+        canConfirm:
+          type: boolean
+        canDispute:
+          type: boolean
+        canEdit:
+          type: boolean
+        canReopen:
+          type: boolean
+        canDelete:
+          type: boolean
+      required:
+      - autoConfirmAt
+      - canConfirm
+      - canDelete
+      - canDispute
+      - canEdit
+      - canReopen
+      - canScore
+      - clubId
+      - confirmedAt
+      - contextId
+      - contextType
+      - createdBy
+      - disputeReason
+      - disputedBy
+      - endReason
+      - endedAt
+      - format
+      - highestSeq
+      - id
+      - isFriendly
+      - options
+      - rated
+      - ratingChanges
+      - revision
+      - sets
+      - sideA
+      - sideB
+      - sport
+      - startedAt
+      - status
+      - updatedAt
+      - winner
+    MatchDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        isFriendly:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        contextType:
+          $ref: '#/components/schemas/ContextType'
+        contextId:
+          type: string
+          format: uuid
+          nullable: true
+        clubId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: '#/components/schemas/MatchStatus'
+        revision:
+          type: integer
+        highestSeq:
+          type: integer
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+        winner:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          nullable: true
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+        rated:
+          type: boolean
+        ratingChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatingChange'
+        disputedBy:
+          type: string
+          format: uuid
+          nullable: true
+        disputeReason:
+          type: string
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        autoConfirmAt:
+          type: string
+          format: date-time
+          nullable: true
+        confirmedAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+        canScore:
+          type: boolean
+        canConfirm:
+          type: boolean
+        canDispute:
+          type: boolean
+        canEdit:
+          type: boolean
+        canReopen:
+          type: boolean
+        canDelete:
+          type: boolean
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreEvent'
+      required:
+      - autoConfirmAt
+      - canConfirm
+      - canDelete
+      - canDispute
+      - canEdit
+      - canReopen
+      - canScore
+      - clubId
+      - confirmedAt
+      - contextId
+      - contextType
+      - createdBy
+      - disputeReason
+      - disputedBy
+      - endReason
+      - endedAt
+      - events
+      - format
+      - highestSeq
+      - id
+      - isFriendly
+      - options
+      - rated
+      - ratingChanges
+      - revision
+      - sets
+      - sideA
+      - sideB
+      - sport
+      - startedAt
+      - status
+      - updatedAt
+      - winner
+    MatchFormat:
+      enum:
+      - singles
+      - doubles
+      - team
+      type: string
+    MatchPlayer:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a guest or a former player.
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+        isGuest:
+          type: boolean
+      required:
+      - displayName
+      - isGuest
+      - photoUrl
+      - userId
+    MatchStatus:
+      enum:
+      - draft
+      - live
+      - paused
+      - awaitingConfirm
+      - confirmed
+      - disputed
+      - abandoned
+      type: string
+    Me:
+      type: object
+      description: A person with a rating for each sport played. Prefetch `ratings`
+        for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+        ratings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rating'
+        homeSports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+        timeZone:
+          type: string
+        contactEmail:
+          type: string
+          nullable: true
+          readOnly: true
+        isMember:
+          type: boolean
+        memberUntil:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - contactEmail
+      - displayName
+      - homeSports
+      - id
+      - isMember
+      - memberUntil
+      - photoUrl
+      - ratings
+      - timeZone
+    MembershipStatus:
+      type: object
+      properties:
+        isMember:
+          type: boolean
+        memberUntil:
+          type: string
+          format: date-time
+          nullable: true
+        store:
+          allOf:
+          - $ref: '#/components/schemas/Store'
+          nullable: true
+        willRenew:
+          type: boolean
+        accountToken:
+          type: string
+          format: uuid
+          description: Attach it to every store purchase.
+      required:
+      - accountToken
+      - isMember
+      - memberUntil
+      - store
+      - willRenew
+    OneOrTwo:
+      enum:
+      - 1
+      - 2
+      type: integer
+    PaginatedClubList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Club'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedClubMemberList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClubMember'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedMatchList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedRatedPersonList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RatedPerson'
+        nextCursor:
+          type: string
+          nullable: true
+    PeriodEndEvent:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        device:
+          $ref: '#/components/schemas/DeviceKind'
+        at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/PeriodEndEventType'
+      required:
+      - at
+      - device
+      - seq
+      - type
+    PeriodEndEventType:
+      enum:
+      - periodEnd
+      type: string
+    PeriodsOptions:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PeriodsOptionsKind'
+        periodCount:
+          type: integer
+          maximum: 8
+          minimum: 1
+        targetPoints:
+          type: integer
+          maximum: 99
+          minimum: 3
+      required:
+      - kind
+      - periodCount
+    PeriodsOptionsKind:
+      enum:
+      - periods
+      type: string
+    PlayerIndex:
+      enum:
+      - 0
+      - 1
+      type: integer
+    PlayerRef:
+      type: object
+      description: 'A registered player or a guest: exactly one of the two fields.'
+      properties:
+        userId:
+          type: string
+          format: uuid
+        guestName:
+          type: string
+          maxLength: 30
+    PointEvent:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        device:
+          $ref: '#/components/schemas/DeviceKind'
+        at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/PointEventType'
+        side:
+          $ref: '#/components/schemas/Side'
+        pointValue:
+          $ref: '#/components/schemas/PointValue'
+      required:
+      - at
+      - device
+      - pointValue
+      - seq
+      - side
+      - type
+    PointEventType:
+      enum:
+      - point
+      type: string
+    PointValue:
+      enum:
+      - 1
+      - 2
+      - 3
+      type: integer
+    PointsOptions:
+      type: object
+      properties:
+        bestOf:
+          type: integer
+          maximum: 7
+          minimum: 1
+        kind:
+          $ref: '#/components/schemas/PointsOptionsKind'
+        targetPoints:
+          type: integer
+          maximum: 99
+          minimum: 3
+        finalTargetPoints:
+          type: integer
+          maximum: 99
+          minimum: 3
+        winBy:
+          $ref: '#/components/schemas/OneOrTwo'
+        maxPoints:
+          type: integer
+          maximum: 99
+          nullable: true
+        scoringMode:
+          $ref: '#/components/schemas/ScoringMode'
+      required:
+      - bestOf
+      - finalTargetPoints
+      - kind
+      - maxPoints
+      - scoringMode
+      - targetPoints
+      - winBy
+    PointsOptionsKind:
+      enum:
+      - points
+      type: string
+    RatedPerson:
+      type: object
+      description: A person with a rating for each sport played. Prefetch `ratings`
+        for a list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+        ratings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rating'
+      required:
+      - displayName
+      - id
+      - photoUrl
+      - ratings
+    Rating:
+      type: object
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        rating:
+          type: integer
+        tier:
+          $ref: '#/components/schemas/Tier'
+        matchesPlayed:
+          type: integer
+          description: Rated matches only.
+        isProvisional:
+          type: boolean
+        peak:
+          type: integer
+        lastChange:
+          type: integer
+        tierProgress:
+          allOf:
+          - $ref: '#/components/schemas/TierProgress'
+          nullable: true
+          readOnly: true
+          description: Null in the top tier.
+      required:
+      - isProvisional
+      - lastChange
+      - matchesPlayed
+      - peak
+      - rating
+      - sport
+      - tier
+      - tierProgress
+    RatingChange:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        change:
+          type: integer
+        rating:
+          type: integer
+          description: The rating after the match.
+        tierBefore:
+          $ref: '#/components/schemas/Tier'
+        tierAfter:
+          $ref: '#/components/schemas/Tier'
+      required:
+      - change
+      - rating
+      - tierAfter
+      - tierBefore
+      - userId
+    Receipt:
+      type: object
+      properties:
+        store:
+          $ref: '#/components/schemas/Store'
+        purchaseId:
+          type: string
+          description: Apple's transaction id, or Google's purchase token.
+          maxLength: 1000
+          pattern: ^[A-Za-z0-9_-][A-Za-z0-9._-]*$
+      required:
+      - purchaseId
+      - store
+    RequestCode:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
+    ScoreEvent:
+      oneOf:
+      - $ref: '#/components/schemas/PointEvent'
+      - $ref: '#/components/schemas/ServeEvent'
+      - $ref: '#/components/schemas/TimeoutEvent'
+      - $ref: '#/components/schemas/PeriodEndEvent'
+      - $ref: '#/components/schemas/UndoEvent'
+    ScoringMode:
+      enum:
+      - rally
+      - sideOut
+      type: string
+    ScoringOptions:
+      oneOf:
+      - $ref: '#/components/schemas/SetsOptions'
+      - $ref: '#/components/schemas/PointsOptions'
+      - $ref: '#/components/schemas/PeriodsOptions'
+    ServeEvent:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        device:
+          $ref: '#/components/schemas/DeviceKind'
+        at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/ServeEventType'
+        side:
+          $ref: '#/components/schemas/Side'
+        playerIndex:
+          $ref: '#/components/schemas/PlayerIndex'
+        serverNumber:
+          $ref: '#/components/schemas/OneOrTwo'
+      required:
+      - at
+      - device
+      - seq
+      - side
+      - type
+    ServeEventType:
+      enum:
+      - serve
+      type: string
+    SetScore:
+      type: object
+      properties:
+        index:
+          type: integer
+          minimum: 0
+        gamesA:
+          type: integer
+          minimum: 0
+        gamesB:
+          type: integer
+          minimum: 0
+        pointsA:
+          type: integer
+          minimum: 0
+        pointsB:
+          type: integer
+          minimum: 0
+        tiebreak:
+          type: boolean
+      required:
+      - gamesA
+      - gamesB
+      - index
+      - pointsA
+      - pointsB
+      - tiebreak
+    SetsOptions:
+      type: object
+      properties:
+        bestOf:
+          type: integer
+          maximum: 7
+          minimum: 1
+        kind:
+          $ref: '#/components/schemas/SetsOptionsKind'
+        gamesPerSet:
+          type: integer
+          maximum: 10
+          minimum: 2
+        tiebreakAtGames:
+          type: integer
+          maximum: 12
+          minimum: 1
+        deuceRule:
+          $ref: '#/components/schemas/DeuceRule'
+        finalSetRule:
+          $ref: '#/components/schemas/FinalSetRule'
+      required:
+      - bestOf
+      - deuceRule
+      - finalSetRule
+      - gamesPerSet
+      - kind
+      - tiebreakAtGames
+    SetsOptionsKind:
+      enum:
+      - sets
+      type: string
+    Side:
+      enum:
+      - A
+      - B
+      type: string
+    SignIn:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/Me'
+      required:
+      - token
+      - user
+    Sport:
+      enum:
+      - tennis
+      - padel
+      - pickleball
+      - badminton
+      - tableTennis
+      - squash
+      - racquetball
+      - basketball
+      - volleyball
+      type: string
+    Store:
+      enum:
+      - appStore
+      - playStore
+      type: string
+    SyncMatch:
+      type: object
+      description: Adds two sides of the format's size, in which no registered player
+        appears twice.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/SyncStatus'
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        revision:
+          type: integer
+          minimum: 0
+          description: The last one seen; 0 by default.
+        rated:
+          type: boolean
+          description: True by default. Read only on the first sync.
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+        winner:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          nullable: true
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+        contextType:
+          allOf:
+          - $ref: '#/components/schemas/ContextType'
+          nullable: true
+        contextId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - format
+      - id
+      - options
+      - sideA
+      - sideB
+      - sport
+      - startedAt
+      - status
+    SyncRequest:
+      type: object
+      properties:
+        match:
+          $ref: '#/components/schemas/SyncMatch'
+        events:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreEvent'
+      required:
+      - events
+      - match
+    SyncStatus:
+      enum:
+      - draft
+      - live
+      - paused
+      - awaitingConfirm
+      - abandoned
+      type: string
+    Tier:
+      enum:
+      - firstServe
+      - baseline
+      - rally
+      - advantage
+      - setPoint
+      - matchPoint
+      - centreCourt
+      type: string
+    TierProgress:
+      type: object
+      properties:
+        nextTier:
+          $ref: '#/components/schemas/Tier'
+        pointsToNextTier:
+          type: integer
+        fraction:
+          type: number
+          format: double
+          description: From 0 at the start of the tier towards 1 at its end.
+      required:
+      - fraction
+      - nextTier
+      - pointsToNextTier
+    TimeoutEvent:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        device:
+          $ref: '#/components/schemas/DeviceKind'
+        at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/TimeoutEventType'
+        side:
+          $ref: '#/components/schemas/Side'
+      required:
+      - at
+      - device
+      - seq
+      - side
+      - type
+    TimeoutEventType:
+      enum:
+      - timeout
+      type: string
+    UndoEvent:
+      type: object
+      properties:
+        seq:
+          type: integer
+          maximum: 5000
+          minimum: 1
+        device:
+          $ref: '#/components/schemas/DeviceKind'
+        at:
+          type: string
+          format: date-time
+        type:
+          $ref: '#/components/schemas/UndoEventType'
+      required:
+      - at
+      - device
+      - seq
+      - type
+    UndoEventType:
+      enum:
+      - undo
+      type: string
+    UpdateMe:
+      type: object
+      properties:
+        displayName:
+          type: string
+          maxLength: 30
+          minLength: 2
+        homeSports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+        timeZone:
+          type: string
+        contactEmail:
+          type: string
+          format: email
+          nullable: true
+          description: The sign-in address to opt in to mail, or null to opt out.
+          maxLength: 254
+    VerifyCode:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          description: Six digits. Spaces and dashes are ignored.
+          maxLength: 32
+      required:
+      - code
+      - email
+    ErrorReply:
+      type: object
+      required:
+      - code
+      - message
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          description: Messages by dotted path of the request field.
+          additionalProperties:
+            type: array
+            items:
+              type: string
+  securitySchemes:
+    sessionToken:
+      type: http
+      scheme: bearer
+  responses:
+    ErrorReply:
+      description: The request was refused or failed.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/ErrorReply'
