@@ -4,3 +4,4 @@ export { profileFields } from './profileFields';
 export { scoring } from './scoring';
 export { shell } from './shell';
 export { signIn } from './signIn';
+export { sync } from './sync';

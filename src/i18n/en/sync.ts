@@ -1,0 +1,12 @@
+export const sync = {
+  offline: 'You’re offline. Scoring still works.',
+  offlineWithQueue: 'Offline. Your scores are saved on this phone.',
+  serverTrouble: 'We can’t sync right now. Your scores are saved on this phone.',
+  writeFailed: 'This phone couldn’t save your latest score. Free up some storage.',
+  unreadable: 'A saved match can’t be opened. It’s still on this phone, so try updating the app.',
+  blocked: 'A match couldn’t be synced.',
+  logReplaced: 'Your other device was further on, so its score is being used.',
+  retry: 'Retry',
+  review: 'Review',
+  dismiss: 'OK',
+} as const;
