@@ -1,0 +1,65 @@
+import { useNetInfo } from '@react-native-community/netinfo';
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/Notice';
+import { useMatchActions, useQueueStatus, useSyncIssueIds } from '@/sync';
+
+function ConnectionNotice(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const { failure } = useQueueStatus();
+  const { retrySync } = useMatchActions();
+  const { isConnected } = useNetInfo();
+  const retry = { label: t('retry'), onPress: retrySync };
+
+  if (failure === 'server') {
+    return <Notice isStrip tone="warning" icon="cloud-alert-outline" message={t('serverTrouble')} action={retry} />;
+  }
+  if (failure === 'offline') {
+    return <Notice isStrip tone="neutral" icon="cloud-off-outline" message={t('offlineWithQueue')} action={retry} />;
+  }
+  if (isConnected === false) return <Notice isStrip tone="neutral" icon="cloud-off-outline" message={t('offline')} />;
+  return null;
+}
+
+function StorageNotice(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const { hasWriteFailure, unreadableCount } = useQueueStatus();
+  const { retryWrites, dismissUnreadableRecords } = useMatchActions();
+
+  if (hasWriteFailure) {
+    const retry = { label: t('retry'), onPress: retryWrites };
+    return <Notice isStrip tone="danger" icon="content-save-alert-outline" message={t('writeFailed')} action={retry} />;
+  }
+  if (unreadableCount === 0) return null;
+  const dismiss = { label: t('dismiss'), onPress: dismissUnreadableRecords };
+  return <Notice isStrip tone="warning" icon="file-alert-outline" message={t('unreadable')} action={dismiss} />;
+}
+
+function MatchIssueNotice(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const { blockedId, replacedId } = useSyncIssueIds();
+  const { dismissSyncIssue } = useMatchActions();
+  const pathname = usePathname();
+
+  if (replacedId) {
+    const dismiss = { label: t('dismiss'), onPress: () => dismissSyncIssue(replacedId) };
+    return <Notice isStrip tone="warning" icon="swap-horizontal" message={t('logReplaced')} action={dismiss} />;
+  }
+  // The match's own summary already shows the issue in full.
+  if (!blockedId || pathname === `/matches/${blockedId}`) return null;
+  const review = { label: t('review'), onPress: () => router.push(`/matches/${blockedId}`) };
+  return <Notice isStrip tone="danger" icon="sync-alert" message={t('blocked')} action={review} />;
+}
+
+/** The strips under a screen's header that report the state of the upload queue and the device's storage. */
+export function SyncNotices(): ReactElement {
+  return (
+    <>
+      <StorageNotice />
+      <ConnectionNotice />
+      <MatchIssueNotice />
+    </>
+  );
+}

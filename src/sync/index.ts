@@ -1,0 +1,19 @@
+export type { EndReason } from '@/api/generated';
+
+export { createMatchStore, type MatchActions, type MatchStore } from './createMatchStore';
+export { isBlocked, isInProgress } from './localMatch';
+export { MatchStoreProvider } from './MatchStoreProvider';
+export { toMatchView, type MatchView } from './matchView';
+export { removeAccountMatches } from './recordStorage';
+export { useLocalMatch, useLocalMatches, useMatchActions, useQueueStatus, useSyncIssueIds } from './storeHooks';
+export type {
+  LocalMatch,
+  MatchContext,
+  MatchEnding,
+  MatchPlayer,
+  MatchSetup,
+  ServerResult,
+  SyncIssue,
+  TypedResult,
+} from './types';
+export { useMatchView, useMergedMatchViews } from './viewHooks';

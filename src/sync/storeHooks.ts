@@ -1,0 +1,47 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { MatchActions, MatchStoreState } from './createMatchStore';
+import { compareNewestFirst, isBlocked, isLocalMatch } from './localMatch';
+import { useMatchStore } from './MatchStoreProvider';
+import type { LocalMatch, QueueStatus } from './types';
+
+/** Re-renders only when the selected value changes, compared one level deep. */
+export function useStoreSelector<Value>(select: (state: MatchStoreState) => Value): Value {
+  return useStore(useMatchStore().state, useShallow(select));
+}
+
+function listMatches({ records }: MatchStoreState): LocalMatch[] {
+  return Object.values(records).filter(isLocalMatch).sort(compareNewestFirst);
+}
+
+export function useMatchActions(): MatchActions {
+  return useMatchStore().actions;
+}
+
+export function useLocalMatch(id: string): LocalMatch | undefined {
+  return useStoreSelector(({ records: { [id]: record } }) => (isLocalMatch(record) ? record : undefined));
+}
+
+/** Newest first. */
+export function useLocalMatches(): LocalMatch[] {
+  return useStoreSelector(listMatches);
+}
+
+export function useQueueStatus(): QueueStatus {
+  return useStoreSelector(({ records, ...status }) => ({
+    ...status,
+    pendingCount: Object.values(records).filter((record) => record.isUnsynced).length,
+  }));
+}
+
+/** The newest match that waits for the user to resolve an issue, and the newest whose log was replaced. */
+export function useSyncIssueIds(): { blockedId: string | undefined; replacedId: string | undefined } {
+  return useStoreSelector((state) => {
+    const matches = listMatches(state);
+    return {
+      blockedId: matches.find(isBlocked)?.id,
+      replacedId: matches.find((match) => match.syncIssue?.kind === 'logReplaced')?.id,
+    };
+  });
+}
