@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatSideName } from '@/format/names';
 import { formatScoreLine, getScoreColumns, type ScoreColumn } from '@/format/scores';
-import type { SetScore, Side, Sport } from '@/scoring';
+import { type SetScore, type Side, SIDES, type Sport } from '@/scoring';
 import { CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import type { AvatarSubject } from './Avatar';
 import { AvatarStack } from './AvatarStack';
 import { Row } from './Row';
 import { Text } from './Text';
-
-const SIDES = ['A', 'B'] as const;
 
 const SIZES = {
   regular: { avatarSize: 26, rowHeight: 32, name: 'label', score: 'bodyStrong', lead: 'default' },

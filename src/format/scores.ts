@@ -1,4 +1,4 @@
-import type { SetScore, Side, Sport } from '@/scoring';
+import { getOpponent, type SetScore, type Side, type Sport, sumPoints } from '@/scoring';
 
 import { formatScorePair } from './numbers';
 
@@ -33,9 +33,8 @@ function createGamesColumn({ gamesA, gamesB, pointsA, pointsB, tiebreak }: SetSc
 export function getScoreColumns(sport: Sport, sets: readonly SetScore[]): ScoreColumn[] {
   if (sport === 'tennis' || sport === 'padel') return sets.map(createGamesColumn);
   if (sport === 'basketball' && sets.length > 0) {
-    const totalA = sets.reduce((total, set) => total + set.pointsA, 0);
-    const totalB = sets.reduce((total, set) => total + set.pointsB, 0);
-    return [createColumn(totalA, totalB)];
+    const totals = sumPoints(sets);
+    return [createColumn(totals.A, totals.B)];
   }
   return sets.map((set) => createColumn(set.pointsA, set.pointsB));
 }
@@ -44,7 +43,7 @@ export function getScoreColumns(sport: Sport, sets: readonly SetScore[]): ScoreC
 export function formatScoreLine(sport: Sport, sets: readonly SetScore[], side: Side = 'A'): string {
   return getScoreColumns(sport, sets)
     .map(({ scores, tiebreakLoserPoints }) => {
-      const pair = formatScorePair(scores[side], scores[side === 'A' ? 'B' : 'A']);
+      const pair = formatScorePair(scores[side], scores[getOpponent(side)]);
       return tiebreakLoserPoints === null ? pair : `${pair}(${tiebreakLoserPoints})`;
     })
     .join(', ');

@@ -1,0 +1,19 @@
+import { formatSideName, getInitials } from '../names';
+
+test.each([
+  ['Maya Okafor', 'MO'],
+  ['  zoë  van  O’Neil ', 'ZO'],
+  ['李雷', '李'],
+  ['🎾 Al', '🎾A'],
+  ['', ''],
+])('getInitials(%p) is %p', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  [['Maya Okafor'], 'Maya Okafor'],
+  [['Maya Okafor', 'Priya Nair'], 'Maya & Priya'],
+  [['Maya Okafor', 'Priya Nair', 'Tom', 'Jon'], 'Maya, Priya +2'],
+])('formatSideName(%p) is %p', (names, expected) => {
+  expect(formatSideName(names)).toBe(expected);
+});
