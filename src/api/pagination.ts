@@ -5,3 +5,11 @@ export const CURSOR_PAGINATION = {
   initialPageParam: {},
   getNextPageParam: (page: Page): string | null => page.nextCursor,
 };
+
+type PageRequest<Row> = (options: { query: { cursor?: string } }) => Promise<{ data: Page & { results: Row[] } }>;
+
+/** Follows every cursor of a list that the app needs whole. */
+export async function fetchAllRows<Row>(fetchPage: PageRequest<Row>, cursor?: string): Promise<Row[]> {
+  const { data } = await fetchPage({ query: { cursor } });
+  return data.nextCursor ? [...data.results, ...(await fetchAllRows(fetchPage, data.nextCursor))] : data.results;
+}

@@ -5,3 +5,5 @@ export { scoring } from './scoring';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { sync } from './sync';
+export { clubSwitcher } from './clubSwitcher';
+export { matchSetup } from './matchSetup';

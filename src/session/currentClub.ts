@@ -1,0 +1,19 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type Club, listClubs } from '@/api/generated';
+import { fetchAllRows } from '@/api/pagination';
+import { OFFLINE_CACHE } from '@/api/queryClient';
+
+import { usePreference } from './usePreference';
+
+/** All of the user's clubs and groups. */
+export function useClubs(): UseQueryResult<Club[]> {
+  return useQuery({ queryKey: ['clubs'], queryFn: () => fetchAllRows(listClubs), ...OFFLINE_CACHE });
+}
+
+/** The club chosen in the header, or the user's first. */
+export function useCurrentClub(): { club: Club | undefined; selectClub(clubId: string): void } {
+  const { data: clubs } = useClubs();
+  const [clubId, selectClub] = usePreference('currentClubId');
+  return { club: clubs?.find(({ id }) => id === clubId) ?? clubs?.[0], selectClub };
+}
