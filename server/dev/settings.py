@@ -2,6 +2,8 @@
 
 import os
 
+from dev.store.keys import APP_STORE_KEY, export_private_key
+
 _LOCAL_DEFAULTS = {
     "SECRET_KEY": "development-only-secret-key-never-used-in-production",
     "EMAIL_HASH_KEY": "development-only-email-hash-key",
@@ -36,6 +38,16 @@ CACHES["dev_mail"] = {
     "TIMEOUT": 600,
 }
 
+# Receipts go to the stand-in store that dev.urls serves, never to a real one. Only its Apple half has a key.
+_store_url = env.str("DEV_STORE_URL", default=f"http://127.0.0.1:{env.int('PORT', default=8000)}/dev/store")
+APP_STORE_URL = f"{_store_url}/apple/production"
+APP_STORE_SANDBOX_URL = f"{_store_url}/apple/sandbox"
+APP_STORE_ISSUER_ID = "development-issuer"
+APP_STORE_KEY_ID = "development-key"
+APP_STORE_PRIVATE_KEY = export_private_key(APP_STORE_KEY)
+PLAY_STORE_URL = f"{_store_url}/google"
+PLAY_STORE_SERVICE_ACCOUNT = ""
+
 # End-to-end tests sign in many times from one IP address, with the demo addresses.
 SIGN_IN_CODES_PER_HOUR = 10_000
-REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None}
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None, "receipt": None}

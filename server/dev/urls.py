@@ -10,6 +10,7 @@ __all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
 
 urlpatterns = [
     path("dev/mail/latest", get_latest_code),
+    path("dev/store/", include("dev.store.urls")),
     path("media/<path:path>", serve_media, {"document_root": settings.MEDIA_ROOT}),
     path("static/<path:path>", serve_static, {"insecure": True}),
     path("", include("config.urls")),

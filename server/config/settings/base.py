@@ -113,6 +113,12 @@ DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL")
 
 PUSH_GATEWAY: str = env.str("PUSH_GATEWAY", default="rallybook.notifications.push.NullPushGateway")
 
+# Membership. Each environment adds its stores' addresses and keys.
+
+# The iOS bundle id and the Android package name.
+STORE_APP_ID: str = env.str("STORE_APP_ID", default="app.rallybook")
+STORE_PRODUCT_IDS: list[str] = env.list("STORE_PRODUCT_IDS", default=["membership.monthly", "membership.yearly"])
+
 # Live updates and background jobs
 
 REDIS_URL: str = env.str("REDIS_URL")
@@ -128,6 +134,10 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "check-due-subscriptions": {
+        "task": "rallybook.billing.tasks.check_due_subscriptions",
+        "schedule": timedelta(minutes=10),
+    },
     "auto-confirm-matches": {
         "task": "rallybook.workflows.tasks.auto_confirm_matches",
         "schedule": timedelta(minutes=5),
@@ -153,7 +163,7 @@ REST_FRAMEWORK: dict[str, object] = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     # signIn is per IP address and loose, because a whole club shares one Wi-Fi. inviteCode is per user.
-    "DEFAULT_THROTTLE_RATES": {"signIn": "1000/hour", "inviteCode": "60/hour"},
+    "DEFAULT_THROTTLE_RATES": {"signIn": "1000/hour", "inviteCode": "60/hour", "receipt": "120/hour"},
     "EXCEPTION_HANDLER": "rallybook.api.errors.handle_exception",
     "NUM_PROXIES": 0,
     "URL_FORMAT_OVERRIDE": None,

@@ -30,6 +30,15 @@ STORAGES = {
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},
 }
 
+# A store without a key replies 503 to its receipts.
+APP_STORE_URL = env.str("APP_STORE_URL", default="https://api.storekit.itunes.apple.com")
+APP_STORE_SANDBOX_URL = env.str("APP_STORE_SANDBOX_URL", default="https://api.storekit-sandbox.itunes.apple.com")
+APP_STORE_ISSUER_ID = env.str("APP_STORE_ISSUER_ID", default="")
+APP_STORE_KEY_ID = env.str("APP_STORE_KEY_ID", default="")
+APP_STORE_PRIVATE_KEY = env.str("APP_STORE_PRIVATE_KEY", default="", multiline=True)
+PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="https://androidpublisher.googleapis.com")
+PLAY_STORE_SERVICE_ACCOUNT = env.str("PLAY_STORE_SERVICE_ACCOUNT", default="")
+
 # TLS ends at the reverse proxy.
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("NUM_PROXIES", default=1)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")

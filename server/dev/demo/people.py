@@ -4,6 +4,8 @@ import time_machine
 
 from dev.demo.world import DemoWorld
 from rallybook.accounts.services import get_or_create_player, update_profile
+from rallybook.billing.models import Subscription
+from rallybook.billing.services import update_member_until
 from rallybook.common.choices import Sport
 
 _PEOPLE: dict[str, tuple[str, list[str]]] = {
@@ -47,5 +49,7 @@ def seed_people(world: DemoWorld) -> None:
 
     # Granted as an operator does in Django admin.
     for key in _PAYING_MEMBERS:
-        world.users[key].member_until = world.now + timedelta(days=300)
-        world.users[key].save(update_fields=["member_until"])
+        user = world.users[key]
+        Subscription.objects.create(user=user, expires_at=world.now + timedelta(days=300), note="Demo data")
+        update_member_until(user.id)
+        user.refresh_from_db()

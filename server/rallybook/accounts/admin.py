@@ -33,7 +33,7 @@ class UserAdmin(admin.ModelAdmin[User]):
     inlines = (SessionInline,)
 
     def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> tuple[str, ...]:
-        fields = ("id", "created_at", "username", "home_sports", "time_zone")
+        fields = ("id", "created_at", "username", "home_sports", "time_zone", "member_until")
         return fields if request.user.is_superuser else (*fields, *_STAFF_FIELDS)
 
     def get_search_results(

@@ -9,6 +9,7 @@ from rallybook.common.models import UUIDModel
 
 DISPLAY_NAME_MIN_LENGTH = 2
 DISPLAY_NAME_MAX_LENGTH = 30
+PAIRING_CODE_LENGTH = 6
 
 
 class UserManager(BaseUserManager["User"]):
@@ -60,6 +61,18 @@ class Session(UUIDModel):
 
     def __str__(self) -> str:
         return f"{self.device_kind} session {self.id}"
+
+
+class WatchPairing(models.Model):
+    """A watch that is showing `code`. `session` is set when a user approves it."""
+
+    code = models.CharField(max_length=PAIRING_CODE_LENGTH, primary_key=True)
+    secret_hash = models.CharField(max_length=64, unique=True)
+    expires_at = models.DateTimeField(db_index=True)
+    session = models.OneToOneField(Session, null=True, on_delete=models.CASCADE, related_name="+")
+
+    def __str__(self) -> str:
+        return self.code
 
 
 class SignInState(models.Model):

@@ -12,7 +12,10 @@ _SESSION_ID_CLAIM = "sid"
 
 def start_session(*, user: User, device_kind: DeviceKind) -> str:
     """Create a session and return its bearer token."""
-    session = Session.objects.create(user=user, device_kind=device_kind)
+    return issue_token(Session.objects.create(user=user, device_kind=device_kind))
+
+
+def issue_token(session: Session) -> str:
     token = AccessToken()
     token.set_exp(lifetime=settings.SESSION_TOKEN_LIFETIME)
     token[_SESSION_ID_CLAIM] = str(session.id)

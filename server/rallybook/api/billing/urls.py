@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.billing.views import MembershipView, ReceiptView
+
+urlpatterns = [
+    path("membership", MembershipView.as_view()),
+    path("membership/receipt", ReceiptView.as_view()),
+]

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.watches.views import ApprovePairingView, PollPairingView, StartPairingView, WatchListView, WatchView
+
+urlpatterns = [
+    path("watch-pairings", StartPairingView.as_view()),
+    path("watch-pairings/poll", PollPairingView.as_view()),
+    path("watch-pairings/approve", ApprovePairingView.as_view()),
+    path("watches", WatchListView.as_view()),
+    path("watches/<uuid:watch_id>", WatchView.as_view()),
+]
