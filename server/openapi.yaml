@@ -495,6 +495,114 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /watch-pairings:
+    post:
+      operationId: startWatchPairing
+      tags:
+      - watch-pairings
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingOffer'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /watch-pairings/approve:
+    post:
+      operationId: approveWatchPairing
+      tags:
+      - watch-pairings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PairWatch'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Watch'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /watch-pairings/poll:
+    post:
+      operationId: pollWatchPairing
+      tags:
+      - watch-pairings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PollPairing'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingStatus'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /watches:
+    get:
+      operationId: listWatches
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - watches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /watches/{watch_id}:
+    delete:
+      operationId: unpairWatch
+      parameters:
+      - in: path
+        name: watch_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - watches
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
 components:
   schemas:
     Club:
@@ -1069,6 +1177,48 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedWatchList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Watch'
+        nextCursor:
+          type: string
+          nullable: true
+    PairWatch:
+      type: object
+      properties:
+        code:
+          type: string
+          description: Case, spaces and dashes are ignored.
+          maxLength: 32
+      required:
+      - code
+    PairingOffer:
+      type: object
+      properties:
+        code:
+          type: string
+        secret:
+          type: string
+      required:
+      - code
+      - secret
+    PairingStatus:
+      type: object
+      properties:
+        credentials:
+          allOf:
+          - $ref: '#/components/schemas/WatchCredentials'
+          nullable: true
+          description: Null until the user approves the code.
+      required:
+      - credentials
     PeriodEndEvent:
       type: object
       properties:
@@ -1199,6 +1349,14 @@ components:
       enum:
       - points
       type: string
+    PollPairing:
+      type: object
+      properties:
+        secret:
+          type: string
+          maxLength: 100
+      required:
+      - secret
     RatedPerson:
       type: object
       description: A person with a rating for each sport played. Prefetch `ratings`
@@ -1630,6 +1788,29 @@ components:
       required:
       - code
       - email
+    Watch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pairedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - pairedAt
+    WatchCredentials:
+      type: object
+      properties:
+        accountId:
+          type: string
+          format: uuid
+        token:
+          type: string
+      required:
+      - accountId
+      - token
     ErrorReply:
       type: object
       required:
