@@ -1,9 +1,10 @@
+export { clubSwitcher } from './clubSwitcher';
 export { common } from './common';
 export { errors } from './errors';
+export { liveScoring } from './liveScoring';
+export { matchSetup } from './matchSetup';
 export { profileFields } from './profileFields';
 export { scoring } from './scoring';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { sync } from './sync';
-export { clubSwitcher } from './clubSwitcher';
-export { matchSetup } from './matchSetup';

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Side } from '@/scoring';
+
+import { PausePanel, TimeoutPanel, TossPanel } from './BreakPanels';
+import { useScoringPreferences } from './preferences';
+import { formatServe, formatServeCall } from './scoreText';
+import { ScoreZone } from './ScoreZone';
+import { SetsStrip } from './SetsStrip';
+import type { LiveMatchModel } from './useLiveMatch';
+
+/** The two tap zones, or the panel that replaces them while play is stopped. */
+export function Court({ model }: { model: LiveMatchModel }): ReactNode {
+  const { match, state, scoreboard, sideNames, recordTap } = model;
+  const isSwapped = useScoringPreferences(({ swappedMatchId }) => swappedMatchId === match.id);
+  const lastEvent = match.events.at(-1);
+  // A timeout that was already in the log when the screen opened is over.
+  const [endedTimeoutSeq, setEndedTimeoutSeq] = useState(lastEvent?.seq);
+
+  if (match.status === 'paused') return <PausePanel model={model} />;
+  if (lastEvent?.type === 'timeout' && lastEvent.seq !== endedTimeoutSeq) {
+    return <TimeoutPanel model={model} timeout={lastEvent} onEnd={() => setEndedTimeoutSeq(lastEvent.seq)} />;
+  }
+  if (state.isTossDue) return <TossPanel model={model} />;
+
+  const sides: [Side, Side] = isSwapped ? ['B', 'A'] : ['A', 'B'];
+  const [topZone, bottomZone] = sides.map((side) => (
+    <ScoreZone
+      key={side}
+      side={side}
+      sport={match.sport}
+      name={sideNames[side]}
+      score={scoreboard.pointLabels[side]}
+      serveLabel={formatServe(model, side)}
+      serveCall={formatServeCall(model, side)}
+      stake={scoreboard.stakes[side]}
+      onTap={recordTap}
+    />
+  ));
+
+  return (
+    <View style={styles.court}>
+      {topZone}
+      <SetsStrip state={state} sides={sides} sideNames={sideNames} />
+      {bottomZone}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ court: { flex: 1 } });

@@ -1,0 +1,49 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/goBack';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { formatDuration } from '@/format/dates';
+import type { Sport } from '@/scoring';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
+
+import { toggleSpeech, useScoringPreferences } from './preferences';
+import { useElapsedTime } from './useElapsedTime';
+
+type LiveHeaderProps = { sport: Sport; setName: string | null; startedAt: string };
+
+const CLOCK_INTERVAL_MS = 15_000;
+/** A match that started longer ago was left and resumed, so the elapsed time is not playing time. */
+const MAX_SHOWN_DURATION_MS = 6 * 60 * 60 * 1000;
+
+export const LiveHeader = memo(function LiveHeader({ sport, setName, startedAt }: LiveHeaderProps): ReactNode {
+  const { t } = useTranslation(['liveScoring', 'common']);
+  const isSpeechOn = useScoringPreferences((preferences) => preferences.isSpeechOn);
+  const elapsedMs = useElapsedTime(startedAt, CLOCK_INTERVAL_MS);
+  const duration = elapsedMs < MAX_SHOWN_DURATION_MS && formatDuration(elapsedMs);
+
+  return (
+    <Row gap="none">
+      <IconButton icon="chevron-down" tone="default" label={t('leave')} onPress={goBack} />
+      <Text
+        role="heading"
+        variant="label"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        isTabular
+        isFlexible
+      >
+        {[t(`common:sports.${sport}`), setName, duration].filter(Boolean).join(' · ')}
+      </Text>
+      <IconButton
+        icon={isSpeechOn ? 'volume-high' : 'volume-off'}
+        tone={isSpeechOn ? 'default' : 'muted'}
+        label={t(isSpeechOn ? 'speech.turnOff' : 'speech.turnOn')}
+        onPress={toggleSpeech}
+      />
+    </Row>
+  );
+});

@@ -1,0 +1,61 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { type ReactNode, use, useCallback, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
+import { canUndo } from '@/scoring';
+import type { LocalMatch } from '@/sync';
+import { createStyles, spacing } from '@/theme';
+
+import { ControlBar } from './ControlBar';
+import { Court } from './Court';
+import { LiveHeader } from './LiveHeader';
+import { MatchMenu, type MenuPage } from './MatchMenu';
+import { ResultPanel } from './ResultPanel';
+import { formatSetName } from './scoreText';
+import { StatusLine } from './StatusLine';
+import { useLiveMatch } from './useLiveMatch';
+import { useScoreFeedback } from './useScoreFeedback';
+
+export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const notices = use(ScreenNoticeContext);
+  const model = useLiveMatch(match);
+  const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
+  const openMenu = useCallback(() => setMenuPage('options'), []);
+  const { winner } = model.state;
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScoreFeedback(model);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <LiveHeader
+        sport={match.sport}
+        setName={winner ? null : formatSetName(model.state)}
+        startedAt={match.startedAt}
+      />
+      {notices}
+      <View style={styles.body}>
+        {winner ? <ResultPanel model={model} winner={winner} /> : <Court model={model} />}
+        <StatusLine model={model} />
+        <ControlBar
+          matchId={match.id}
+          winner={winner}
+          canUndo={canUndo(match.events)}
+          isPaused={match.status === 'paused'}
+          hasPeriods={match.options.kind === 'periods' && !match.options.targetPoints}
+          onTap={model.recordTap}
+          onOpenMenu={openMenu}
+        />
+      </View>
+      {menuPage && <MatchMenu model={model} page={menuPage} onPageChange={setMenuPage} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  body: { flex: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { SIDES } from '@/scoring';
+import { type MatchEnding, useMatchActions } from '@/sync';
+
+import { EndingDialog, EndingSheet } from './EarlyEnding';
+import { toggleZoneSwap } from './preferences';
+import { ServerSheet } from './ServerSheet';
+import type { LiveMatchModel } from './useLiveMatch';
+
+/** A `MatchEnding` is the confirmation dialog for that ending. */
+export type MenuPage = 'options' | 'server' | 'endings' | MatchEnding;
+
+type MatchMenuProps = { model: LiveMatchModel; page: MenuPage; onPageChange: (page: MenuPage | null) => void };
+
+export function MatchMenu({ model, page, onPageChange }: MatchMenuProps): ReactNode {
+  const close = (): void => onPageChange(null);
+
+  switch (page) {
+    case 'options':
+      return <OptionsSheet model={model} onPageChange={onPageChange} />;
+    case 'server':
+      return <ServerSheet model={model} onClose={close} />;
+    case 'endings':
+      return <EndingSheet model={model} onChoose={onPageChange} onClose={close} />;
+    default:
+      return <EndingDialog model={model} ending={page} onClose={close} />;
+  }
+}
+
+function OptionsSheet({ model: { match, state, sideNames }, onPageChange }: Omit<MatchMenuProps, 'page'>): ReactNode {
+  const { t } = useTranslation('liveScoring');
+  const { appendEvent, pauseMatch } = useMatchActions();
+
+  const timeoutActions = SIDES.map((side): SheetAction => ({
+    label: t('menu.timeout', { name: sideNames[side] }),
+    description:
+      state.timeoutCounts[side] > 0 ? t('menu.timeoutCount', { total: state.timeoutCounts[side] }) : undefined,
+    icon: 'timer-outline',
+    onPress: () => appendEvent(match.id, { type: 'timeout', side }),
+  }));
+
+  return (
+    <ActionSheet
+      isOpen
+      title={t('menu.title')}
+      onClose={() => onPageChange(null)}
+      actions={[
+        state.servingSide !== null && {
+          label: t('menu.changeServer'),
+          icon: 'account-switch',
+          onPress: () => onPageChange('server'),
+        },
+        // In basketball, End period has the place of Pause in the control bar.
+        match.options.kind === 'periods' &&
+          match.status === 'live' && { label: t('controls.pause'), icon: 'pause', onPress: () => pauseMatch(match.id) },
+        {
+          label: t('menu.swapZones'),
+          description: t('menu.swapZonesHint'),
+          icon: 'swap-vertical',
+          onPress: () => toggleZoneSwap(match.id),
+        },
+        ...timeoutActions,
+        {
+          label: t('menu.endEarly'),
+          icon: 'flag-checkered',
+          isDestructive: true,
+          onPress: () => onPageChange('endings'),
+        },
+      ]}
+    />
+  );
+}

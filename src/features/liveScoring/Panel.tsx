@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { BrandBackground } from '@/components/BrandBackground';
+import { Icon, type IconName } from '@/components/Icon';
+import { Scoreboard } from '@/components/Scoreboard';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { mapSides } from '@/scoring';
+import { brandColors, palette, radii, spacing } from '@/theme';
+
+import type { LiveMatchModel } from './useLiveMatch';
+
+type PanelProps = { icon: IconName; title: string; message: string; children: ReactNode };
+
+/** Takes the place of the tap zones while no rally can be scored. */
+export function Panel({ icon, title, message, children }: PanelProps): ReactNode {
+  return (
+    <BrandBackground style={styles.panel}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Stack gap="sm" align="center">
+          <View style={styles.icon}>
+            <Icon name={icon} size={36} color={brandColors.onAccent} />
+          </View>
+          <Text role="heading" variant="display" align="center">
+            {title}
+          </Text>
+          <Text tone="muted" align="center">
+            {message}
+          </Text>
+        </Stack>
+        {children}
+      </ScrollView>
+    </BrandBackground>
+  );
+}
+
+export function PanelScore({ model: { match, state, players } }: { model: LiveMatchModel }): ReactNode {
+  const people = mapSides((side) =>
+    players[side].map(({ userId, displayName }) => ({ id: userId ?? undefined, name: displayName })),
+  );
+
+  return (
+    <View style={styles.score}>
+      <Scoreboard
+        sport={match.sport}
+        sideA={people.A}
+        sideB={people.B}
+        sets={state.sets}
+        winner={state.winner}
+        size="large"
+      />
+    </View>
+  );
+}
+
+const ICON_TILE_SIZE = 64;
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, borderRadius: radii.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.lg },
+  icon: {
+    width: ICON_TILE_SIZE,
+    height: ICON_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.xl,
+    backgroundColor: palette.lime,
+  },
+  score: { padding: spacing.md, borderRadius: radii.lg, backgroundColor: brandColors.surface },
+});

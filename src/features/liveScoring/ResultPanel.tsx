@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Celebration } from '@/components/Celebration';
+import type { Side } from '@/scoring';
+
+import { Panel, PanelScore } from './Panel';
+import type { LiveMatchModel } from './useLiveMatch';
+
+export function ResultPanel({ model, winner }: { model: LiveMatchModel; winner: Side }): ReactNode {
+  const { t } = useTranslation('liveScoring');
+  const titleKey = model.match.format === 'singles' ? 'result.playerWins' : 'result.teamWins';
+
+  return (
+    <>
+      <Panel icon="trophy" title={t(titleKey, { name: model.sideNames[winner] })} message={t('result.hint')}>
+        <PanelScore model={model} />
+      </Panel>
+      <Celebration />
+    </>
+  );
+}

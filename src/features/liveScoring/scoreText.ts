@@ -1,0 +1,128 @@
+import i18next from 'i18next';
+
+import { getFirstName } from '@/format/names';
+import {
+  ADVANTAGE_LABEL,
+  getCurrentSet,
+  getOpponent,
+  getSetName,
+  getSetTally,
+  hasGameEnded,
+  type MatchState,
+  type ScoreAction,
+  type Side,
+  SIDES,
+} from '@/scoring';
+
+import type { LiveMatchModel } from './useLiveMatch';
+
+const t = i18next.getFixedT(null, ['liveScoring', 'scoring']);
+
+export function formatSetName(state: MatchState): string {
+  const { key, number } = getSetName(state.config, getCurrentSet(state).index);
+  return t(`scoring:setNames.${key}`, { number });
+}
+
+/** The first name of the partner who serves. Undefined outside doubles. */
+function getServingPartnerName({ scoreboard: { serve }, players }: LiveMatchModel): string | undefined {
+  const partner = serve && serve.playerIndex !== null ? players[serve.side][serve.playerIndex] : undefined;
+  return partner && getFirstName(partner.displayName);
+}
+
+/** "Serving · left", or "Priya · left" in doubles. Null if `side` is not serving. */
+export function formatServe(model: LiveMatchModel, side: Side): string | null {
+  const { serve } = model.scoreboard;
+  if (serve?.side !== side) return null;
+  const server = getServingPartnerName(model) ?? t('zone.serving');
+  return serve.court ? t(`zone.${serve.court}`, { server }) : server;
+}
+
+/** Pickleball's "4-2-1", or "2nd server" in other side-out doubles. Null if `side` is not serving. */
+export function formatServeCall({ scoreboard: { serve }, state }: LiveMatchModel, side: Side): string | null {
+  if (serve?.side !== side) return null;
+  if (serve.call) return serve.call.join('-');
+  return state.serverNumber === 2 && state.gameRallyCount > 0 ? t('zone.secondServer') : null;
+}
+
+/** Names a rally that is special for both sides: a deciding point, deuce or a tiebreak. */
+export function formatSituation({ state, scoreboard }: LiveMatchModel): string | null {
+  const { options, sport } = state.config;
+  if (scoreboard.isDecidingPoint) {
+    const isNamed = sport === 'padel' && options.kind === 'sets' && options.deuceRule !== 'advantage';
+    return isNamed
+      ? t(`status.${options.deuceRule === 'starPoint' ? 'starPoint' : 'goldenPoint'}`)
+      : t('status.decidingPoint');
+  }
+  if (scoreboard.isDeuce) return t('status.deuce');
+  return getCurrentSet(state).tiebreak ? t('status.tiebreak') : null;
+}
+
+function formatNamedScores({ sideNames }: LiveMatchModel, getScore: (side: Side) => string | number): string {
+  return SIDES.map((side) => t('call.sideScore', { name: sideNames[side], score: getScore(side) })).join(', ');
+}
+
+/** The score as an umpire calls it, with the server's points first. */
+function formatPointsCall(model: LiveMatchModel): string | null {
+  const { pointLabels, serve, isDeuce, isDecidingPoint } = model.scoreboard;
+  if (!serve) return formatNamedScores(model, (side) => pointLabels[side]);
+  if (serve.call) return serve.call.join(', ');
+  if (isDeuce) return formatSituation(model);
+  const advantageSide = SIDES.find((side) => pointLabels[side] === ADVANTAGE_LABEL);
+  if (advantageSide) return t('call.advantage', { name: model.sideNames[advantageSide] });
+
+  const isTennisGame = model.state.config.options.kind === 'sets' && !getCurrentSet(model.state).tiebreak;
+  const [serverScore, receiverScore] = [serve.side, getOpponent(serve.side)].map((side) =>
+    isTennisGame && pointLabels[side] === '0' ? t('call.love') : pointLabels[side],
+  );
+  const call =
+    serverScore === receiverScore ? t('call.all', { score: serverScore }) : `${serverScore}, ${receiverScore}`;
+  return isDecidingPoint ? `${call}. ${formatSituation(model)}` : call;
+}
+
+function formatStakeCall({ scoreboard: { stakes } }: LiveMatchModel): string | null {
+  const stake = stakes.A === 'matchPoint' ? stakes.A : (stakes.B ?? stakes.A);
+  return stake && t(`scoring:stakes.${stake}`);
+}
+
+function formatServerCall(model: LiveMatchModel): string | null {
+  const { servingSide } = model.state;
+  return servingSide && t('call.toServe', { name: getServingPartnerName(model) ?? model.sideNames[servingSide] });
+}
+
+function formatGameCall(model: LiveMatchModel, previousState: MatchState, gameWinner: Side): string {
+  const { state, sideNames } = model;
+  const { options, sport } = state.config;
+  const isSetOver = state.sets.length > previousState.sets.length;
+  const tally = isSetOver ? state.setsWon : getSetTally(options, getCurrentSet(state));
+  const unit = isSetOver && (options.kind === 'sets' || sport === 'volleyball') ? 'set' : 'game';
+  return `${t(`call.${unit}`, { name: sideNames[gameWinner] })}. ${formatNamedScores(model, (side) => tally[side])}`;
+}
+
+function listCalls(model: LiveMatchModel, previousState: MatchState, event: ScoreAction): (string | null)[] {
+  const { state, sideNames } = model;
+  if (state.winner) return [t('call.match', { name: sideNames[state.winner] })];
+  const endsCall = state.isChangeOfEnds ? t('status.changeEnds') : null;
+  switch (event.type) {
+    case 'timeout':
+      return [t('menu.timeout', { name: sideNames[event.side] })];
+    case 'serve':
+      return [formatServerCall(model)];
+    case 'periodEnd':
+      return [formatSetName(state), formatPointsCall(model)];
+    case 'undo':
+      return [t('call.undone'), formatPointsCall(model)];
+    case 'point':
+      if (!hasGameEnded(previousState, state)) return [formatPointsCall(model), formatStakeCall(model), endsCall];
+      return [
+        formatGameCall(model, previousState, event.side),
+        formatSituation(model),
+        endsCall,
+        state.isTossDue ? t('toss.title') : formatServerCall(model),
+      ];
+  }
+}
+
+/** What to say aloud after `event` has taken the match from `previousState` to `model.state`. */
+export function formatAnnouncement(model: LiveMatchModel, previousState: MatchState, event: ScoreAction): string {
+  return listCalls(model, previousState, event).filter(Boolean).join('. ');
+}

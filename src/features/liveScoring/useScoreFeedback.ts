@@ -1,0 +1,38 @@
+import * as Haptics from 'expo-haptics';
+import * as Speech from 'expo-speech';
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { hasGameEnded, type MatchState, type ScoreAction } from '@/scoring';
+
+import { useScoringPreferences } from './preferences';
+import { formatAnnouncement } from './scoreText';
+import type { LiveMatchModel } from './useLiveMatch';
+
+function playHaptic(previousState: MatchState, state: MatchState, event: ScoreAction): Promise<void> {
+  if (event.type !== 'point' && event.type !== 'periodEnd') return Haptics.selectionAsync();
+  if (hasGameEnded(previousState, state)) return Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  return Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
+}
+
+function announce(text: string): void {
+  AccessibilityInfo.announceForAccessibility(text);
+  if (!useScoringPreferences.getState().isSpeechOn) return;
+  // Utterances queue, so a quick run of taps would otherwise leave the voice behind the score.
+  void Speech.stop();
+  Speech.speak(text, { language: 'en-GB' });
+}
+
+/** Plays a haptic and announces the score after each event appended while the screen is open. */
+export function useScoreFeedback(model: LiveMatchModel): void {
+  const lastEvent = model.match.events.at(-1);
+  const previous = useRef({ state: model.state, seq: lastEvent?.seq });
+
+  useEffect(() => {
+    const { state: previousState, seq: previousSeq } = previous.current;
+    previous.current = { state: model.state, seq: lastEvent?.seq };
+    if (!lastEvent || lastEvent.seq === previousSeq) return;
+    void playHaptic(previousState, model.state, lastEvent);
+    announce(formatAnnouncement(model, previousState, lastEvent));
+  }, [model, lastEvent]);
+}
