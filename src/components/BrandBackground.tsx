@@ -22,10 +22,10 @@ export function BrandBackground({ style, children, ...props }: ViewProps): React
         <Svg width="100%" height="100%" viewBox="0 0 80 80" preserveAspectRatio="xMaxYMid slice">
           <Path
             d={COURT_PATH}
-            transform="translate(36 14) rotate(-15)"
+            transform="translate(42 19) rotate(-15) scale(0.85)"
             fill="none"
             stroke={palette.white}
-            strokeOpacity={0.12}
+            strokeOpacity={0.14}
             strokeWidth={0.4}
           />
         </Svg>

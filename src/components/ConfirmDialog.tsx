@@ -47,7 +47,9 @@ export function ConfirmDialog({
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <Text tone="muted">{message}</Text>
+          <Text tone="muted" style={styles.message}>
+            {message}
+          </Text>
           <FieldError message={error} />
           <ButtonRow>
             <Button
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', borderRadius: radii.xxl },
   // Replaces the top margin that Paper gives a dialog's first child.
   scroller: { marginTop: 0 },
+  message: { marginBottom: spacing.sm },
   content: { gap: spacing.md, padding: spacing.xl },
 });

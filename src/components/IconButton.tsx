@@ -8,6 +8,10 @@ import { Icon, type IconName } from './Icon';
 import type { TextTone } from './tones';
 import { Touchable } from './Touchable';
 
+const ICON_SIZE = 24;
+/** A chevron fills only half of its box, so it needs a larger one to match the other icons. */
+const CHEVRON_SIZE = 32;
+
 type IconButtonProps = {
   icon: IconName;
   /** The accessible name. */
@@ -33,7 +37,7 @@ export function IconButton({
   return (
     <Touchable aria-label={label} isDisabled={isDisabled} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.face, variant === 'tint' && styles.tint]}>
-        <Icon name={icon} size={24} tone={tone} />
+        <Icon name={icon} size={icon.startsWith('chevron') ? CHEVRON_SIZE : ICON_SIZE} tone={tone} />
       </View>
       <CountBadge count={badgeCount} style={styles.badge} />
     </Touchable>

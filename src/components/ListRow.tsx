@@ -55,29 +55,30 @@ export function ListRow({
       >
         {leading}
         {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
-        <Stack gap="none" style={styles.text}>
-          <Text variant="label" tone={isDestructive ? 'danger' : 'default'}>
-            {title}
-          </Text>
-          {typeof subtitle === 'string' ? (
-            <Text variant="caption" tone="muted">
-              {subtitle}
+        <View style={[styles.body, !isValueStrong && styles.wrapping]}>
+          <Stack style={styles.text}>
+            <Text variant="label" tone={isDestructive ? 'danger' : 'default'}>
+              {title}
             </Text>
-          ) : (
-            subtitle
+            {typeof subtitle === 'string' ? (
+              <Text variant="caption" tone="muted">
+                {subtitle}
+              </Text>
+            ) : (
+              subtitle
+            )}
+          </Stack>
+          {value !== undefined && (
+            <Text
+              variant={isValueStrong ? 'bodyStrong' : 'bodySmall'}
+              tone={isValueStrong ? 'default' : 'muted'}
+              isTabular={isValueStrong}
+              style={isValueStrong && styles.strongValue}
+            >
+              {value}
+            </Text>
           )}
-        </Stack>
-        {value !== undefined && (
-          <Text
-            variant={isValueStrong ? 'bodyStrong' : 'bodySmall'}
-            tone={isValueStrong ? 'default' : 'muted'}
-            align="right"
-            isTabular={isValueStrong}
-            style={styles.value}
-          >
-            {value}
-          </Text>
-        )}
+        </View>
         {trailing}
         {hasChevron && <Icon name="chevron-right" tone="muted" />}
       </Container>
@@ -107,7 +108,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   beforeControl: { paddingRight: spacing.sm },
-  text: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', flexShrink: 0 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  // A value that does not fit beside the title moves below it.
+  wrapping: { flexWrap: 'wrap' },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  strongValue: { maxWidth: '55%', flexShrink: 0 },
   control: { paddingRight: spacing.md },
 }));

@@ -43,7 +43,7 @@ export function Scoreboard({ sport, sideA, sideB, sets, winner, size = 'regular'
       accessible
       role="group"
       aria-label={t('scoreboard.label', { sideA: getName('A'), sideB: getName('B'), score })}
-      gap={isDense ? 'sm' : 'md'}
+      gap={isDense ? 'sm' : 'lg'}
     >
       <View style={styles.names}>
         {SIDES.map((side) => (
@@ -102,6 +102,6 @@ const MAX_SCORE_FONT_SCALE = 1.25;
 
 const styles = StyleSheet.create({
   names: { flex: 1 },
-  column: { minWidth: spacing.xl },
-  tiebreak: { marginLeft: 1, marginBottom: spacing.md },
+  column: { minWidth: spacing.xl + 2, alignItems: 'center' },
+  tiebreak: { position: 'absolute', left: '100%', top: 2, width: spacing.xl, paddingLeft: 1 },
 });

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, use, useEffect, type ReactNode } from 'react';
+import { type ComponentProps, createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -26,6 +26,8 @@ export type SheetProps = {
   title: string;
   /** Pinned below the scrolling body, and above the keyboard. */
   footer?: ReactNode;
+  /** Stops a stray swipe or backdrop tap from closing the sheet and losing its input. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 };
 
@@ -47,11 +49,12 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   );
 }
 
-function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
+function OpenSheet({ onClose, title, footer, hasUnsavedInput, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
   const topInset = insets.top + spacing.lg;
 
   // The keyboard of the screen underneath would cover the sheet.
@@ -74,26 +77,27 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
       exiting={FadeOut.duration(durationsMs.short)}
       style={StyleSheet.absoluteFill}
     >
-      <FooterContext value={footer}>
+      <FooterContext
+        value={
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <PinnedFooter>{footer}</PinnedFooter>
+          </View>
+        }
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole="none"
-          enablePanDownToClose
+          enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
           topInset={topInset}
           maxDynamicContentSize={height - topInset}
           onClose={onClose}
-          backdropComponent={SheetBackdrop}
+          backdropComponent={hasUnsavedInput ? InertBackdrop : SheetBackdrop}
           footerComponent={footer ? SheetFooter : undefined}
           backgroundStyle={styles.background}
           handleIndicatorStyle={styles.handle}
         >
-          <BottomSheetScrollView
-            stickyHeaderIndices={[0]}
-            keyboardShouldPersistTaps="handled"
-            enableFooterMarginAdjustment={Boolean(footer)}
-            contentContainerStyle={{ paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }}
-          >
+          <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
             <View>
               <Row style={styles.header}>
                 <Text role="heading" variant="heading" isFlexible>
@@ -103,6 +107,7 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
               </Row>
             </View>
             <Stack style={styles.body}>{children}</Stack>
+            <View style={{ height: footer ? footerHeight : insets.bottom }} />
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContext>
@@ -110,16 +115,16 @@ function OpenSheet({ onClose, title, footer, children }: Omit<SheetProps, 'isOpe
   );
 }
 
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
   return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <SheetBackdrop {...props} pressBehavior="none" />;
+}
+
 function SheetFooter(props: BottomSheetFooterProps): ReactNode {
-  return (
-    <BottomSheetFooter {...props}>
-      <PinnedFooter>{use(FooterContext)}</PinnedFooter>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -133,5 +138,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.page },
-  body: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  body: { padding: spacing.lg, paddingTop: spacing.sm },
 }));
