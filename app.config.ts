@@ -19,6 +19,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { root: './app', sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', backgroundColor: BRAND_BACKGROUND_COLOR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BACKGROUND_COLOR }],
     'expo-secure-store',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -1,6 +1,6 @@
 import { execSync } from 'node:child_process';
 
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_URL, IS_USING_RUNNING_SERVERS } from './e2e/support/environment';
 
@@ -11,12 +11,12 @@ function replaceDatabase(url: string, database: string): string {
   return Object.assign(new URL(url), { pathname: database }).href;
 }
 
-const webServers = [
+const webServers: PlaywrightTestConfig['webServer'] = [
   {
     command: 'npm run dev:server',
     url: `${API_URL}/health`,
     timeout: START_TIMEOUT_MS,
-    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 } as const,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
     env: {
       PORT: API_PORT,
       DATABASE_URL: replaceDatabase(process.env.DATABASE_URL ?? 'postgres://postgres@localhost', 'rallybook_e2e'),

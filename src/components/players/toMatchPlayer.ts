@@ -1,6 +1,6 @@
-import type { Person } from '@/api/generated';
+import type { RatedPerson } from '@/api/generated';
 import type { MatchPlayer } from '@/sync';
 
-export function toMatchPlayer({ id, displayName, photoUrl }: Person): MatchPlayer {
+export function toMatchPlayer({ id, displayName, photoUrl }: Omit<RatedPerson, 'ratings'>): MatchPlayer {
   return { userId: id, displayName, photoUrl };
 }

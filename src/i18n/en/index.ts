@@ -8,3 +8,4 @@ export { scoring } from './scoring';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { sync } from './sync';
+export { newMatch } from './newMatch';

@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
+import { AppShell } from '@/features/shell/AppShell';
+import { SignInScreen } from '@/features/signIn/SignInScreen';
+import { WelcomeScreen } from '@/features/signIn/WelcomeScreen';
+import { SyncNotices } from '@/features/syncStatus/SyncNotices';
+
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
+
+/** A deep link opens on top of the tabs, so Back leads to Home. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppShell signInScreen={<SignInScreen />} welcomeScreen={<WelcomeScreen />}>
+      <ScreenNoticeContext value={<SyncNotices />}>
+        <Stack screenOptions={{ headerShown: false }} />
+      </ScreenNoticeContext>
+    </AppShell>
+  );
+}

@@ -1,0 +1,129 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
+import { ListCard } from '@/components/ListCard';
+import { SideCards } from '@/components/players/SideCards';
+import { isSideComplete } from '@/components/players/sideSizes';
+import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SportGrid } from '@/components/SportGrid';
+import { Stack } from '@/components/Stack';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TypedScoreSheet } from '@/components/typedScore/TypedScoreSheet';
+import { useDisclosure } from '@/components/useDisclosure';
+import { formatSideName } from '@/format/names';
+import { mapSides, SIDES, SPORT_FORMATS } from '@/scoring';
+import { useRecentMatches } from '@/session/useRecentMatches';
+import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
+
+import { ContextRow } from './ContextRow';
+import { FirstServerRow } from './FirstServerRow';
+import { changeFormat, changeSport, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
+import { type NewMatchParams, useInitialDraft } from './useInitialDraft';
+
+const formSchema = z.object({
+  draft: z
+    .custom<MatchDraft>()
+    .refine(({ format, sides }) => SIDES.every((side) => isSideComplete(format, sides[side]))),
+});
+
+export type NewMatchScreenProps = {
+  params: NewMatchParams;
+  rematchOf?: MatchSetup;
+  /** Shown under the sides of a match that will be rated. */
+  renderPreview?: (setup: MatchSetup) => ReactNode;
+};
+
+export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScreenProps): ReactNode {
+  const { t } = useTranslation(['newMatch', 'common', 'matchSetup']);
+  const actions = useMatchActions();
+  const { matches: recentMatches } = useRecentMatches();
+  const typedScoreSheet = useDisclosure();
+  const initialDraft = useInitialDraft(params, rematchOf);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { draft: initialDraft },
+  });
+  const { field, fieldState } = useController({ control, name: 'draft' });
+  const draft = field.value;
+  const setDraft: (next: MatchDraft) => void = field.onChange;
+
+  const { sport, format, options, sides } = draft;
+  const isRatable = !hasGuest(draft);
+  const sideNames = mapSides(
+    (side) => formatSideName(sides[side].map(({ displayName }) => displayName)) || t(`matchSetup:players.side${side}`),
+  );
+
+  function startScoring(): void {
+    const matchId = actions.createMatch({ ...toMatchSetup(draft), firstServer: draft.firstServer });
+    router.replace(`/matches/${matchId}/score`);
+  }
+
+  function saveTypedResult(result: TypedResult): void {
+    typedScoreSheet.close();
+    router.replace(`/matches/${actions.createTypedMatch(toMatchSetup(draft), result)}`);
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      footer={
+        <Stack gap="xs">
+          <FieldError message={fieldState.error && t(`incompleteSides.${format}`)} />
+          <Button icon="play" label={t('start')} onPress={handleSubmit(startScoring)} />
+          <Button variant="text" size="small" label={t('enterScore')} onPress={handleSubmit(typedScoreSheet.open)} />
+        </Stack>
+      }
+    >
+      <SportGrid
+        value={sport}
+        onChange={(next) => next !== sport && setDraft(changeSport(draft, next, recentMatches))}
+      />
+      {format !== 'team' && (
+        <SegmentedControl
+          label={t('format')}
+          options={SPORT_FORMATS[sport].map((value) => ({ value, label: t(`common:formats.${value}`) }))}
+          value={format}
+          onChange={(next) => setDraft(changeFormat(draft, next))}
+        />
+      )}
+      <SideCards sport={sport} format={format} sides={sides} onChange={(next) => setDraft({ ...draft, sides: next })} />
+      {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(toMatchSetup(draft))}
+      <ListCard>
+        <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setDraft({ ...draft, options: next })} />
+        {options.kind !== 'periods' && (
+          <FirstServerRow
+            sideNames={sideNames}
+            value={draft.firstServer}
+            onChange={(firstServer) => setDraft({ ...draft, firstServer })}
+          />
+        )}
+        <ContextRow value={draft.context} onChange={(context) => setDraft({ ...draft, context })} />
+        <SwitchRow
+          icon="chart-line"
+          title={t('rated.title')}
+          subtitle={isRatable ? t(draft.rated ? 'rated.on' : 'rated.off') : t('matchSetup:players.guestHint')}
+          value={draft.rated && isRatable}
+          isDisabled={!isRatable}
+          onValueChange={(rated) => setDraft({ ...draft, rated })}
+        />
+      </ListCard>
+      <TypedScoreSheet
+        key={sport}
+        isOpen={typedScoreSheet.isOpen}
+        onClose={typedScoreSheet.close}
+        sport={sport}
+        options={options}
+        sideNames={sideNames}
+        onSubmit={saveTypedResult}
+      />
+    </Screen>
+  );
+}

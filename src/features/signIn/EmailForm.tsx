@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { getErrorMessage } from '@/api/errors';
+import { requestCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { INLINE_ERROR } from '@/api/queryClient';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { Text } from '@/components/Text';
+
+type Props = { initialEmail: string; onCodeSent(email: string): void };
+
+export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
+  const { t } = useTranslation('signIn');
+  const schema = z.object({ email: z.string().trim().regex(z.regexes.unicodeEmail, t('email.invalid')) });
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: initialEmail },
+  });
+  const codeRequest = useMutation({
+    ...requestCodeMutation(),
+    ...INLINE_ERROR,
+    onSuccess: (_reply, { body }) => onCodeSent(body.email),
+    onError: (error) => setError('email', { message: getErrorMessage(error) }),
+  });
+  const submitForm = handleSubmit((body) => codeRequest.mutate({ body }));
+
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        {t('email.title')}
+      </Text>
+      <Text variant="bodySmall" tone="muted">
+        {t('email.message')}
+      </Text>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email.label')}
+        placeholder={t('email.placeholder')}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('email.submit')} isLoading={codeRequest.isPending} onPress={submitForm} />
+      <Text variant="caption" tone="muted" align="center">
+        {t('email.footnote')}
+      </Text>
+    </>
+  );
+}
