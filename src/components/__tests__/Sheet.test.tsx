@@ -1,0 +1,70 @@
+import '@/i18n';
+
+import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { ThemeProvider } from '@/theme';
+
+import { Button } from '../Button';
+import { OptionSheet } from '../OptionSheet';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+import { useDisclosure } from '../useDisclosure';
+
+const OPTIONS = [
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'fortnightly', label: 'Fortnightly' },
+];
+
+function CadencePicker() {
+  const sheet = useDisclosure();
+  const [value, setValue] = useState('weekly');
+  return (
+    <>
+      <Button label={`Repeats ${value}`} onPress={sheet.open} />
+      <OptionSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title="Cadence"
+        options={OPTIONS}
+        value={value}
+        onChange={setValue}
+      />
+    </>
+  );
+}
+
+test('choosing an option applies it and closes the sheet', async () => {
+  await renderAsync(<CadencePicker />, { wrapper: ThemeProvider });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Repeats weekly' }));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Fortnightly' }));
+
+  expect(await screen.findByRole('button', { name: 'Repeats fortnightly' })).toBeOnTheScreen();
+  expect(screen.queryByText('Cadence')).toBeNull();
+});
+
+test('the close button leaves the value unchanged', async () => {
+  await renderAsync(<CadencePicker />, { wrapper: ThemeProvider });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Repeats weekly' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByRole('button', { name: 'Repeats weekly' })).toBeOnTheScreen();
+  expect(screen.queryByText('Cadence')).toBeNull();
+});
+
+test('a sheet renders its fields and a working footer', async () => {
+  const onSend = jest.fn();
+  await renderAsync(
+    <Sheet isOpen onClose={jest.fn()} title="Challenge" footer={<Button label="Send" onPress={onSend} />}>
+      <TextField label="Message" error="Keep it shorter." />
+    </Sheet>,
+    { wrapper: ThemeProvider },
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
+
+  expect(onSend).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('alert')).toHaveTextContent('Keep it shorter.');
+});
