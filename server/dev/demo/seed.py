@@ -1,14 +1,19 @@
 from django.db import transaction
+from django.test import override_settings
 from django.utils import timezone
 
 from dev.demo.clubs import seed_clubs
+from dev.demo.matches import seed_matches
 from dev.demo.people import seed_people
 from dev.demo.world import DemoWorld
 
 
+# Nobody is subscribed yet, and thousands of live updates through Redis would double the run time.
+@override_settings(CHANNEL_LAYERS={"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}})
 @transaction.atomic
 def seed_demo_data() -> None:
     """Create the demo data through the real services. A failure leaves the database empty."""
     world = DemoWorld(now=timezone.now())
     seed_people(world)
     seed_clubs(world)
+    seed_matches(world)
