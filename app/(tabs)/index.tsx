@@ -1,11 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { HomeScreen } from '@/features/home/HomeScreen';
+import { MatchesInProgress } from '@/features/home/MatchesInProgress';
+import { RecentResults } from '@/features/home/RecentResults';
 
-export default function HomeRoute(): ReactElement {
+export default function HomeRoute(): ReactNode {
   return (
-    <Screen title="Home" isTab>
-      {null}
-    </Screen>
+    <HomeScreen>
+      <MatchesInProgress />
+      <RecentResults />
+    </HomeScreen>
   );
 }

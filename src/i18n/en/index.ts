@@ -9,3 +9,4 @@ export { shell } from './shell';
 export { signIn } from './signIn';
 export { sync } from './sync';
 export { newMatch } from './newMatch';
+export { home } from './home';

@@ -1,0 +1,49 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime, renderApp } from '@test/renderApp';
+import { createInMemoryServer } from '@test/server';
+
+const EMPTY_TITLE = 'No matches yet – score your first';
+
+function createWorld() {
+  const server = createInMemoryServer();
+  const maya = server.addUser({ displayName: 'Maya Okafor' });
+  const tom = server.addUser({ displayName: 'Tom Lindqvist' });
+  server.addClub({ name: 'Riverside', members: [maya, tom] });
+  return { server, maya, tom };
+}
+
+test('a new account sees the empty state and the button to score a match', async () => {
+  const { server, maya } = createWorld();
+
+  await renderApp({ server, user: maya });
+
+  expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Score a match' })).toBeOnTheScreen();
+});
+
+test('a match in progress replaces the empty state', async () => {
+  const { server, maya, tom } = createWorld();
+  server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'live' });
+
+  await renderApp({ server, user: maya });
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+});
+
+test('a cold start with no network starts a match like the last one in two taps', async () => {
+  const { server, maya, tom } = createWorld();
+  server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'confirmed' });
+  const { services, unmount } = await renderApp({ server, user: maya });
+  await screen.findByText('Latest results');
+  await advanceTime(5000);
+  unmount();
+  server.network.isOffline = true;
+
+  await renderApp({ server, services });
+  fireEvent.press(await screen.findByRole('button', { name: 'Score a match' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Start scoring' }));
+
+  expect(await screen.findByRole('button', { name: 'Point to Tom Lindqvist' })).toBeOnTheScreen();
+});
