@@ -7,6 +7,7 @@ from rallybook.accounts.models import User
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.models import Match
 from rallybook.matches.permissions import get_confirmer_ids
+from rallybook.notifications.models import Notification
 from rallybook.notifications.services import NotificationKind, Subject, notify_user
 
 RESULT_TO_CONFIRM = NotificationKind(
@@ -30,6 +31,10 @@ def notify_result_disputed(match: Match, disputer: User) -> None:
 def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
     recipient_ids = _get_involved_user_ids(match) - ({confirmer.id} if confirmer else set())
     _notify_users(recipient_ids, RESULT_CONFIRMED, match)
+
+
+def delete_match_notifications(match: Match) -> None:
+    Notification.objects.filter(user_id__in=_get_involved_user_ids(match), subject_id=match.id).delete()
 
 
 def publish_score(match: Match) -> None:

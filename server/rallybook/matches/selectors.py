@@ -36,7 +36,7 @@ def get_log(match: Match) -> Log:
 def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
     """Fill `Match.players` for all of `matches` in one query."""
     participants = Participant.objects.select_related("user").order_by("side", "position")
-    return matches.prefetch_related(Prefetch("participants", participants, to_attr="players"))
+    return matches.prefetch_related(Prefetch("participants", participants, to_attr=Match.players.name))
 
 
 def get_open_matches(user: User) -> QuerySet[Match]:

@@ -32,5 +32,5 @@ class UnionField(serializers.Field[Json, Any, Json, Any]):
 class BlankAsNullChoiceField(serializers.ChoiceField):
     """Returns null for a choice column that is blank."""
 
-    def to_representation(self, value: str) -> str | None:
-        return value or None
+    def get_attribute(self, instance: object) -> str | None:
+        return super().get_attribute(instance) or None

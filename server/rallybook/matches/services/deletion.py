@@ -4,11 +4,10 @@ from rallybook.accounts.models import User
 from rallybook.matches.choices import EndReason, MatchStatus
 from rallybook.matches.errors import MatchConfirmedError
 from rallybook.matches.models import FormerPlayer, Match, MatchTombstone
-from rallybook.matches.notifications import publish_match_change
+from rallybook.matches.notifications import delete_match_notifications, publish_match_change
 from rallybook.matches.scoring import drop_empty_set
 from rallybook.matches.selectors import get_open_matches
 from rallybook.matches.services.storage import save_match
-from rallybook.notifications.models import Notification
 
 
 def create_tombstone(*, user: User, match_id: UUID) -> None:
@@ -20,7 +19,7 @@ def delete_unconfirmed_match(match: Match) -> None:
     if match.status == MatchStatus.CONFIRMED:
         raise MatchConfirmedError
     publish_match_change(match)
-    Notification.objects.filter(user_id__in=[*match.user_ids, match.created_by_id], subject_id=match.id).delete()
+    delete_match_notifications(match)
     match.delete()
 
 
