@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
+import { PurchaseCompletion } from '@/features/membership/PurchaseCompletion';
 import { AppShell } from '@/features/shell/AppShell';
 import { SignInScreen } from '@/features/signIn/SignInScreen';
 import { WelcomeScreen } from '@/features/signIn/WelcomeScreen';
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactElement {
       <ScreenNoticeContext value={<SyncNotices />}>
         <Stack screenOptions={{ headerShown: false }} />
       </ScreenNoticeContext>
+      <PurchaseCompletion />
     </AppShell>
   );
 }

@@ -10,11 +10,13 @@ import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './services/browserServices';
+import { createDevBilling } from './services/devBilling';
 
 const services: Services = {
   ...phoneServices,
   ...(Platform.OS === 'web' ? browserServices : {}),
   apiUrl: getDevApiUrl(),
+  billing: createDevBilling(getDevApiUrl(), Platform.OS === 'web' ? window.location.search : ''),
 };
 
 registerRootComponent(() => createElement(App, { services }));

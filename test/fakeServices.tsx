@@ -2,6 +2,8 @@ import { TextInput } from 'react-native';
 
 import type { DateTimePickerProps, Services, TokenStorage } from '@/services/types';
 
+import { createFakeBilling } from './fakeBilling';
+
 function createMemoryTokenStorage(): TokenStorage {
   let storedToken: string | null = null;
   return {
@@ -20,6 +22,7 @@ export function createFakeServices(): Services {
   return {
     apiUrl: 'https://api.rallybook.test',
     tokenStorage: createMemoryTokenStorage(),
+    billing: createFakeBilling(),
     sharing: { shareText: jest.fn(), shareImage: jest.fn(), shareFile: jest.fn() },
     DateTimePicker: FakeDateTimePicker,
   };

@@ -5,6 +5,7 @@ import type { Services } from './types';
 
 export const phoneServices: Omit<Services, 'apiUrl'> = {
   tokenStorage: secureTokenStorage,
+  billing: null,
   sharing: systemSharing,
   DateTimePicker: SystemDateTimePicker,
 };

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
+
 export type TokenStorage = {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
@@ -27,6 +29,8 @@ export type DateTimePickerProps = {
 export type Services = {
   apiUrl: string;
   tokenStorage: TokenStorage;
+  /** Null in a build that has no store adapter. */
+  billing: Billing | null;
   sharing: Sharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

@@ -16,4 +16,9 @@ export const errors = {
   account_suspended: 'This account is suspended. Contact support.',
   mail_unavailable: 'We couldn’t send the email. Please try again shortly.',
   contact_email_mismatch: 'Use the address that you sign in with.',
+  invalid_receipt: 'The store couldn’t confirm this purchase. If you’ve just paid, try Restore purchase shortly.',
+  subscription_inactive: 'This membership has expired or was refunded.',
+  purchase_owned_by_other_account:
+    'This membership belongs to another Rallybook account. Sign in to that one to use it.',
+  invalid_pairing_code: 'That code isn’t right or has expired. Check your watch and try again.',
 } as const;

@@ -1,12 +1,14 @@
 export { clubSwitcher } from './clubSwitcher';
 export { common } from './common';
 export { errors } from './errors';
+export { home } from './home';
 export { liveScoring } from './liveScoring';
 export { matchSetup } from './matchSetup';
+export { membership } from './membership';
+export { newMatch } from './newMatch';
 export { profileFields } from './profileFields';
 export { scoring } from './scoring';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { sync } from './sync';
-export { newMatch } from './newMatch';
-export { home } from './home';
+export { watchPairing } from './watchPairing';

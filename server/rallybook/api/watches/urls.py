@@ -7,5 +7,5 @@ urlpatterns = [
     path("watch-pairings/poll", PollPairingView.as_view()),
     path("watch-pairings/approve", ApprovePairingView.as_view()),
     path("watches", WatchListView.as_view()),
-    path("watches/<uuid:watch_id>", WatchView.as_view()),
+    path("watches/<uuid:pk>", WatchView.as_view()),
 ]

@@ -58,6 +58,6 @@ class WatchListView(PaginatedView):
 
 class WatchView(AuthenticatedView):
     @extend_schema(operation_id="unpairWatch", responses={204: None})
-    def delete(self, request: AuthenticatedRequest, watch_id: UUID) -> Response:
-        unpair_watch(user=request.user, session_id=watch_id)
+    def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        unpair_watch(user=request.user, session_id=pk)
         return Response(status=HTTPStatus.NO_CONTENT)

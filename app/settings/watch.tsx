@@ -1,0 +1,1 @@
+export { WatchPairingScreen as default } from '@/features/watchPairing/WatchPairingScreen';
