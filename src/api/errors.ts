@@ -44,8 +44,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-/** Returns the user-facing text for an error's `code`, or a general text for a code that this release lacks. */
-export function getErrorMessage(error: unknown): string {
-  const code = error instanceof ApiError ? error.code : 'unknown';
+/** Returns the user-facing text for `code`, or a general text for a code that this release lacks. */
+export function getErrorCodeMessage(code: string): string {
   return i18next.t(code, { ns: 'errors', defaultValue: i18next.t('unknown', { ns: 'errors' }) });
+}
+
+export function getErrorMessage(error: unknown): string {
+  return getErrorCodeMessage(error instanceof ApiError ? error.code : 'unknown');
 }

@@ -21,4 +21,14 @@ export const errors = {
   purchase_owned_by_other_account:
     'This membership belongs to another Rallybook account. Sign in to that one to use it.',
   invalid_pairing_code: 'That code isn’t right or has expired. Check your watch and try again.',
+  stale_revision: 'The score has just been changed. Check it and try again.',
+  match_confirmed: 'This match has been confirmed, so it can’t be changed or deleted.',
+  result_not_pending: 'This result is no longer waiting for confirmation.',
+  match_deleted: 'This match was deleted on another device.',
+  player_unavailable: 'One of these players isn’t available to you any more.',
+  context_unavailable: 'The club, fixture or event that this match counts for isn’t available any more.',
+  context_has_result: 'Someone else has already sent a result for this fixture.',
+  invalid_score: 'This score isn’t possible with the match’s scoring. Edit it and try again.',
+  not_match_scorer: 'Only the person who scored this match can change it.',
+  not_match_opponent: 'Only an opponent can confirm or dispute this result.',
 } as const;

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatScoreLine } from '@/format/scores';
+import { getOpponent } from '@/scoring';
+import { useCurrentUser } from '@/session/currentUser';
+import type { MatchView } from '@/sync';
+
+import { ListRow } from '../ListRow';
+import { RatingChange } from '../RatingChange';
+import { SportGlyph } from '../SportGlyph';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
+import { formatMatchCaption } from './matchCaptions';
+import { findRatingChange, findUserSide, getSideNames } from './matchSides';
+import { getDisplayStatus, MatchStatusPill } from './MatchStatusPill';
+import { openMatch } from './openMatch';
+
+type Props = {
+  match: MatchView;
+  /** The player whose opponent, outcome and rating change are shown. Defaults to the signed-in user. */
+  playerId?: string;
+  /** Defaults to `openMatch`. */
+  onPress?: () => void;
+};
+
+/** A match as one row of a `ListCard`. */
+export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
+  const { t } = useTranslation('matches');
+  const user = useCurrentUser();
+  const side = findUserSide(match, playerId ?? user.id);
+  const names = getSideNames(match);
+  const ratingChange = findRatingChange(match, playerId ?? user.id);
+  const isWin = match.winner === side;
+
+  return (
+    <ListRow
+      icon={<SportGlyph sport={match.sport} />}
+      title={side ? t('against', { name: names[getOpponent(side)] }) : t('between', { sideA: names.A, sideB: names.B })}
+      subtitle={
+        <Stack gap="xs" align="flex-start">
+          {match.sets.length > 0 && (
+            <Text variant="bodySmall" isTabular>
+              {formatScoreLine(match.sport, match.sets, side ?? 'A')}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {formatMatchCaption(match)}
+          </Text>
+          {getDisplayStatus(match) !== 'confirmed' && <MatchStatusPill match={match} />}
+        </Stack>
+      }
+      trailing={
+        side &&
+        match.winner && (
+          <Stack gap="none" align="flex-end">
+            <Text variant="label" tone={isWin ? 'primary' : 'muted'}>
+              {t(isWin ? 'outcomes.won' : 'outcomes.lost')}
+            </Text>
+            {ratingChange && <RatingChange change={ratingChange.change} variant="captionStrong" />}
+          </Stack>
+        )
+      }
+      onPress={onPress ?? (() => openMatch(match, user.id))}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Match } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { findPlayer } from '@/components/match/matchSides';
+import { Text } from '@/components/Text';
+import { getFirstName } from '@/format/names';
+import { useCurrentUser } from '@/session/currentUser';
+
+import { IssueCard } from './IssueCard';
+
+export function DisputeCard({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation('matchSummary');
+  const user = useCurrentUser();
+  const disputer = findPlayer(match, match.disputedBy);
+  const othersTitle = disputer
+    ? t('dispute.byPlayer', { name: getFirstName(disputer.displayName) })
+    : t('dispute.byOpponent');
+
+  return (
+    <IssueCard
+      icon="flag-outline"
+      title={match.disputedBy === user.id ? t('dispute.byYou') : othersTitle}
+      message={t('dispute.explanation')}
+    >
+      {match.disputeReason !== '' && <Text>{t('dispute.reason', { reason: match.disputeReason })}</Text>}
+      {match.canEdit && (
+        <Button
+          label={t('actions.edit')}
+          icon="pencil-outline"
+          onPress={() => router.push(`/matches/${match.id}/edit`)}
+        />
+      )}
+    </IssueCard>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Card } from '@/components/Card';
+import type { IconName } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useTheme } from '@/theme';
+
+type Props = { icon: IconName; title: string; message: string; children?: ReactNode };
+
+/** A problem with a match, with the ways out as `children`. */
+export function IssueCard({ icon, title, message, children }: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Card edgeColor={colors.dangerText}>
+      <Row gap="md">
+        <IconTile icon={icon} tone="danger" />
+        <Text role="heading" variant="bodyStrong" isFlexible>
+          {title}
+        </Text>
+      </Row>
+      <Text variant="bodySmall" tone="muted">
+        {message}
+      </Text>
+      {children}
+    </Card>
+  );
+}

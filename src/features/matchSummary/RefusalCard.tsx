@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorCodeMessage } from '@/api/errors';
+import { Button, type ButtonAction } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { goBack } from '@/components/goBack';
+import { useDisclosure } from '@/components/useDisclosure';
+import { formatSideName } from '@/format/names';
+import { type MatchPlayer, type MatchView, type SyncIssue, useMatchActions } from '@/sync';
+
+import { IssueCard } from './IssueCard';
+
+type Refusal = Extract<SyncIssue, { kind: 'refused' }>;
+
+const CONTEXT_ERROR_CODES = ['context_unavailable', 'context_has_result'];
+
+function findUnavailablePlayers(match: MatchView, { code, fields }: Refusal): MatchPlayer[] {
+  if (code !== 'player_unavailable') return [];
+  return (['sideA', 'sideB'] as const).flatMap((side) =>
+    match[side].filter((_player, index) => `match.${side}.${index}.userId` in fields),
+  );
+}
+
+function useRemedy(match: MatchView, refusal: Refusal): { message: string; action: ButtonAction } {
+  const { t } = useTranslation(['matchSummary', 'common']);
+  const { convertPlayerToGuest, detachContext, dismissSyncIssue } = useMatchActions();
+  const players = findUnavailablePlayers(match, refusal);
+  if (players.length > 0) {
+    const convertPlayers = (): void =>
+      players.forEach(({ userId }) => userId && convertPlayerToGuest(match.id, userId));
+    return {
+      message: t('refusal.playerUnavailable', { name: formatSideName(players.map(({ displayName }) => displayName)) }),
+      action: { label: t('refusal.keepAsGuest'), onPress: convertPlayers },
+    };
+  }
+  const action = CONTEXT_ERROR_CODES.includes(refusal.code)
+    ? { label: t('refusal.detach'), onPress: () => detachContext(match.id) }
+    : { label: t('common:actions.retry'), onPress: () => dismissSyncIssue(match.id) };
+  return { message: getErrorCodeMessage(refusal.code), action };
+}
+
+type Props = { match: MatchView; refusal: Refusal; hasServerResult: boolean };
+
+export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactElement {
+  const { t } = useTranslation('matchSummary');
+  const { deleteMatch, discardLocalChanges, dismissSyncIssue } = useMatchActions();
+  const { message, action } = useRemedy(match, refusal);
+  const discardDialog = useDisclosure();
+
+  // Only a refused deletion leaves no local change behind.
+  if (!match.isUnsynced) {
+    return (
+      <IssueCard icon="delete-off-outline" title={t('refusal.deletionTitle')} message={message}>
+        <Button variant="secondary" label={t('refusal.dismiss')} onPress={() => dismissSyncIssue(match.id)} />
+      </IssueCard>
+    );
+  }
+
+  function discardMatch(): void {
+    if (hasServerResult) return discardLocalChanges(match.id);
+    // Points that synced before the refusal would otherwise stay on the server as a match in progress.
+    deleteMatch(match.id);
+    goBack();
+  }
+
+  return (
+    <IssueCard icon="sync-alert" title={t('refusal.title')} message={message}>
+      <ButtonRow>
+        <Button variant="secondary" label={t('refusal.discard')} onPress={discardDialog.open} />
+        <Button {...action} />
+      </ButtonRow>
+      <ConfirmDialog
+        isOpen={discardDialog.isOpen}
+        onClose={discardDialog.close}
+        title={t('refusal.discardTitle')}
+        message={t('refusal.discardMessage')}
+        confirmLabel={t('refusal.discard')}
+        onConfirm={discardMatch}
+        isDestructive
+      />
+    </IssueCard>
+  );
+}

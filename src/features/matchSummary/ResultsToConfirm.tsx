@@ -1,0 +1,69 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { Match } from '@/api/generated';
+import { listOpenMatchesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION } from '@/api/pagination';
+import { OFFLINE_CACHE } from '@/api/queryClient';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { formatEndReason, joinCaption } from '@/components/match/matchCaptions';
+import { toAvatarSubject } from '@/components/match/MatchScoreboard';
+import { findPlayer, findUserSide } from '@/components/match/matchSides';
+import { flattenPages } from '@/components/QueryList';
+import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { formatTimeFromNow } from '@/format/dates';
+import { getFirstName } from '@/format/names';
+import { formatScoreLine } from '@/format/scores';
+import { useCurrentUser } from '@/session/currentUser';
+import { MIN_TOUCH_SIZE } from '@/theme';
+
+import { ConfirmationButtons } from './ConfirmationButtons';
+
+function ResultToConfirmCard({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation(['matchSummary', 'common']);
+  const side = findUserSide(match, useCurrentUser().id) ?? 'A';
+  const scorer = findPlayer(match, match.createdBy);
+  const name = scorer ? getFirstName(scorer.displayName) : t('toConfirm.scorer');
+  const score = formatScoreLine(match.sport, match.sets, side);
+  const openSummary = (): void => router.push(`/matches/${match.id}`);
+
+  return (
+    <Card>
+      <Touchable onPress={openSummary}>
+        <Row gap="md" style={styles.claim}>
+          <Avatar {...(scorer ? toAvatarSubject(scorer) : { name })} />
+          <Stack gap="none" isFlexible>
+            <Text variant="label">
+              {t(match.winner === side ? 'toConfirm.youWon' : 'toConfirm.youLost', { name, score })}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {joinCaption(
+                t(`common:sports.${match.sport}`),
+                formatEndReason(match),
+                match.autoConfirmAt && t('toConfirm.autoConfirm', { time: formatTimeFromNow(match.autoConfirmAt) }),
+              )}
+            </Text>
+          </Stack>
+        </Row>
+      </Touchable>
+      <ConfirmationButtons match={match} size="small" onConfirmed={openSummary} />
+    </Card>
+  );
+}
+
+/** One card for each result that waits for the user's confirmation. Renders nothing when there is none. */
+export function ResultsToConfirm(): ReactElement[] {
+  const { data } = useInfiniteQuery({ ...listOpenMatchesInfiniteOptions(), ...CURSOR_PAGINATION, ...OFFLINE_CACHE });
+  return flattenPages(data)
+    .filter((match) => match.canConfirm)
+    .map((match) => <ResultToConfirmCard key={match.id} match={match} />);
+}
+
+const styles = StyleSheet.create({ claim: { minHeight: MIN_TOUCH_SIZE } });

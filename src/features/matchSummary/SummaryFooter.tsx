@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { type MatchView, useMatchActions } from '@/sync';
+
+import { ConfirmationButtons } from './ConfirmationButtons';
+import { canRematch, getMatchPermissions } from './matchPermissions';
+
+function RematchButtons({ match }: { match: MatchView }): ReactElement {
+  const { t } = useTranslation('matchSummary');
+  const { createMatch } = useMatchActions();
+
+  function startRematch(): void {
+    // A fixture, challenge or tournament slot takes one result, so only a club or group carries over.
+    const isContextKept = match.context?.type === 'club' || match.context?.type === 'group';
+    const id = createMatch({ ...match, context: isContextKept ? match.context : null });
+    router.replace(`/matches/${id}/score`);
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('actions.makeRecurring')}
+        onPress={() => router.push(`/fixtures/new?matchId=${match.id}`)}
+      />
+      <Button label={t('actions.rematch')} icon="restore" onPress={startRematch} />
+    </ButtonRow>
+  );
+}
+
+function OpenLiveMatchButton({ match }: { match: MatchView }): ReactElement {
+  const { t } = useTranslation('matchSummary');
+  const { canScore } = getMatchPermissions(match);
+  return (
+    <Button
+      label={t(canScore ? 'actions.continueScoring' : 'actions.follow')}
+      icon="play"
+      onPress={() => router.push(canScore ? `/matches/${match.id}/score` : `/matches/${match.id}/follow`)}
+    />
+  );
+}
+
+/** Returns null when the user has nothing to do, so that the screen draws no empty footer. */
+export function renderSummaryFooter(match: MatchView, userId: string): ReactElement | null {
+  if (match.serverMatch?.canConfirm) return <ConfirmationButtons match={match.serverMatch} />;
+  if (match.status === 'live' || match.status === 'paused') return <OpenLiveMatchButton match={match} />;
+  return canRematch(match, userId) ? <RematchButtons match={match} /> : null;
+}

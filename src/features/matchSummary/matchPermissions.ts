@@ -1,0 +1,18 @@
+import type { Match } from '@/api/generated';
+import { findUserSide } from '@/components/match/matchSides';
+import { isBlocked, isInProgress, type MatchView } from '@/sync';
+
+type MatchPermissions = Pick<Match, 'canScore' | 'canEdit' | 'canReopen' | 'canDelete'>;
+
+/** Without a server copy the match is this account's own, since a device stores only those. */
+export function getMatchPermissions(match: MatchView): MatchPermissions {
+  if (match.serverMatch) return match.serverMatch;
+  const canDelete = match.status !== 'confirmed';
+  const canEdit = canDelete && !isInProgress(match);
+  return { canScore: isInProgress(match), canEdit, canReopen: canEdit && Boolean(match.events?.length), canDelete };
+}
+
+export function canRematch(match: MatchView, userId: string): boolean {
+  const isInvolved = match.createdBy === userId || findUserSide(match, userId) !== null;
+  return isInvolved && !isInProgress(match) && !isBlocked(match);
+}
