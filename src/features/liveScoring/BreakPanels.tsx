@@ -16,9 +16,10 @@ type TimeoutPanelProps = BreakPanelProps & { timeout: { side: Side; at: string }
 
 export function PausePanel({ model }: BreakPanelProps): ReactNode {
   const { t } = useTranslation('liveScoring');
+  const { A, B } = model.scoreboard.pointLabels;
 
   return (
-    <Panel icon="pause" title={t('paused.title')} message={t('paused.message')}>
+    <Panel icon="pause" title={t('paused.title', { scoreA: A, scoreB: B })} message={t('paused.message')}>
       <PanelScore model={model} />
     </Panel>
   );

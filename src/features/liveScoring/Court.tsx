@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Side } from '@/scoring';
 
 import { PausePanel, TimeoutPanel, TossPanel } from './BreakPanels';
-import { useScoringPreferences } from './preferences';
+import { useZoneSwap } from './preferences';
 import { formatServe, formatServeCall } from './scoreText';
 import { ScoreZone } from './ScoreZone';
 import { SetsStrip } from './SetsStrip';
@@ -13,7 +13,7 @@ import type { LiveMatchModel } from './useLiveMatch';
 /** The two tap zones, or the panel that replaces them while play is stopped. */
 export function Court({ model }: { model: LiveMatchModel }): ReactNode {
   const { match, state, scoreboard, sideNames, recordTap } = model;
-  const isSwapped = useScoringPreferences(({ swappedMatchId }) => swappedMatchId === match.id);
+  const [isSwapped] = useZoneSwap(match.id);
   const lastEvent = match.events.at(-1);
   // A timeout that was already in the log when the screen opened is over.
   const [endedTimeoutSeq, setEndedTimeoutSeq] = useState(lastEvent?.seq);

@@ -9,7 +9,7 @@ import { formatDuration } from '@/format/dates';
 import type { Sport } from '@/scoring';
 import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
-import { toggleSpeech, useScoringPreferences } from './preferences';
+import { useSpokenScore } from './preferences';
 import { useElapsedTime } from './useElapsedTime';
 
 type LiveHeaderProps = { sport: Sport; setName: string | null; startedAt: string };
@@ -20,7 +20,7 @@ const MAX_SHOWN_DURATION_MS = 6 * 60 * 60 * 1000;
 
 export const LiveHeader = memo(function LiveHeader({ sport, setName, startedAt }: LiveHeaderProps): ReactNode {
   const { t } = useTranslation(['liveScoring', 'common']);
-  const isSpeechOn = useScoringPreferences((preferences) => preferences.isSpeechOn);
+  const [isSpeechOn, toggleSpeech] = useSpokenScore();
   const elapsedMs = useElapsedTime(startedAt, CLOCK_INTERVAL_MS);
   const duration = elapsedMs < MAX_SHOWN_DURATION_MS && formatDuration(elapsedMs);
 

@@ -6,7 +6,7 @@ import { SIDES } from '@/scoring';
 import { type MatchEnding, useMatchActions } from '@/sync';
 
 import { EndingDialog, EndingSheet } from './EarlyEnding';
-import { toggleZoneSwap } from './preferences';
+import { useZoneSwap } from './preferences';
 import { ServerSheet } from './ServerSheet';
 import type { LiveMatchModel } from './useLiveMatch';
 
@@ -33,6 +33,7 @@ export function MatchMenu({ model, page, onPageChange }: MatchMenuProps): ReactN
 function OptionsSheet({ model: { match, state, sideNames }, onPageChange }: Omit<MatchMenuProps, 'page'>): ReactNode {
   const { t } = useTranslation('liveScoring');
   const { appendEvent, pauseMatch } = useMatchActions();
+  const [, toggleZoneSwap] = useZoneSwap(match.id);
 
   const timeoutActions = SIDES.map((side): SheetAction => ({
     label: t('menu.timeout', { name: sideNames[side] }),
@@ -53,14 +54,14 @@ function OptionsSheet({ model: { match, state, sideNames }, onPageChange }: Omit
           icon: 'account-switch',
           onPress: () => onPageChange('server'),
         },
-        // In basketball, End period has the place of Pause in the control bar.
+        // In basketball, End period replaces Pause in the control bar.
         match.options.kind === 'periods' &&
           match.status === 'live' && { label: t('controls.pause'), icon: 'pause', onPress: () => pauseMatch(match.id) },
         {
           label: t('menu.swapZones'),
           description: t('menu.swapZonesHint'),
           icon: 'swap-vertical',
-          onPress: () => toggleZoneSwap(match.id),
+          onPress: toggleZoneSwap,
         },
         ...timeoutActions,
         {

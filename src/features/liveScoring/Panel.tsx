@@ -13,7 +13,7 @@ import type { LiveMatchModel } from './useLiveMatch';
 
 type PanelProps = { icon: IconName; title: string; message: string; children: ReactNode };
 
-/** Takes the place of the tap zones while no rally can be scored. */
+/** Replaces the tap zones while no rally can be scored. */
 export function Panel({ icon, title, message, children }: PanelProps): ReactNode {
   return (
     <BrandBackground style={styles.panel}>

@@ -3,8 +3,8 @@ import { type LayoutRectangle, StyleSheet, Text, View } from 'react-native';
 
 import { fontFamilies, palette } from '@/theme';
 
-/** Inter Bold, as fractions of the font size. A digit is well short of its line, so the font may exceed the box. */
-const DIGIT_WIDTH_RATIO = 0.72;
+// Fractions of the font size. The width allows for "AD", the widest label; a digit is shorter than its font size.
+const DIGIT_WIDTH_RATIO = 0.8;
 const DIGIT_HEIGHT_RATIO = 0.9;
 const LINE_HEIGHT_RATIO = 1.22;
 const LETTER_SPACING_RATIO = -0.03;

@@ -56,7 +56,7 @@ const ScoreCell = memo(function ScoreCell({ score, isCurrent, isAhead }: ScoreCe
 
   return (
     <Text
-      variant="subheading"
+      variant={isCurrent ? 'subheading' : 'bodyStrong'}
       tone={isAhead ? 'default' : 'muted'}
       align="center"
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -47,5 +47,10 @@ export function StatusLine({ model }: { model: LiveMatchModel }): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   line: { height: 30, marginVertical: spacing.xs + 2 },
-  changeOfEnds: { borderRadius: radii.md, backgroundColor: colors.accent },
+  changeOfEnds: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -1,26 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { usePreference } from '@/session/usePreference';
 
-type ScoringPreferences = {
-  isSpeechOn: boolean;
-  /** The match whose zones are swapped. Every other match shows side A on top. */
-  swappedMatchId: string | null;
-};
+type Toggle = [isOn: boolean, toggle: () => void];
 
-export const useScoringPreferences = create<ScoringPreferences>()(
-  persist((): ScoringPreferences => ({ isSpeechOn: false, swappedMatchId: null }), {
-    name: 'scoringPreferences',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
-
-export function toggleSpeech(): void {
-  useScoringPreferences.setState(({ isSpeechOn }) => ({ isSpeechOn: !isSpeechOn }));
+export function useSpokenScore(): Toggle {
+  const [value, setValue] = usePreference('spokenScore');
+  const isOn = value === 'on';
+  return [isOn, () => setValue(isOn ? 'off' : 'on')];
 }
 
-export function toggleZoneSwap(matchId: string): void {
-  useScoringPreferences.setState(({ swappedMatchId }) => ({
-    swappedMatchId: swappedMatchId === matchId ? null : matchId,
-  }));
+/** Only one match is remembered as swapped, so each new match opens with side A on top. */
+export function useZoneSwap(matchId: string): Toggle {
+  const [swappedMatchId, setSwappedMatchId] = usePreference('swappedMatchId');
+  const isOn = swappedMatchId === matchId;
+  return [isOn, () => setSwappedMatchId(isOn ? '' : matchId)];
 }

@@ -33,8 +33,9 @@ function getServingPartnerName({ scoreboard: { serve }, players }: LiveMatchMode
 export function formatServe(model: LiveMatchModel, side: Side): string | null {
   const { serve } = model.scoreboard;
   if (serve?.side !== side) return null;
-  const server = getServingPartnerName(model) ?? t('zone.serving');
-  return serve.court ? t(`zone.${serve.court}`, { server }) : server;
+  const name = getServingPartnerName(model);
+  if (serve.court) return t(`zone.${serve.court}`, { server: name ?? t('zone.serving') });
+  return name ? t('zone.partnerServing', { name }) : t('zone.serving');
 }
 
 /** Pickleball's "4-2-1", or "2nd server" in other side-out doubles. Null if `side` is not serving. */
@@ -48,10 +49,8 @@ export function formatServeCall({ scoreboard: { serve }, state }: LiveMatchModel
 export function formatSituation({ state, scoreboard }: LiveMatchModel): string | null {
   const { options, sport } = state.config;
   if (scoreboard.isDecidingPoint) {
-    const isNamed = sport === 'padel' && options.kind === 'sets' && options.deuceRule !== 'advantage';
-    return isNamed
-      ? t(`status.${options.deuceRule === 'starPoint' ? 'starPoint' : 'goldenPoint'}`)
-      : t('status.decidingPoint');
+    if (sport !== 'padel' || options.kind !== 'sets') return t('status.decidingPoint');
+    return t(options.deuceRule === 'starPoint' ? 'status.starPoint' : 'status.goldenPoint');
   }
   if (scoreboard.isDeuce) return t('status.deuce');
   return getCurrentSet(state).tiebreak ? t('status.tiebreak') : null;

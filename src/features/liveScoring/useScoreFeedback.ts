@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { hasGameEnded, type MatchState, type ScoreAction } from '@/scoring';
 
-import { useScoringPreferences } from './preferences';
+import { useSpokenScore } from './preferences';
 import { formatAnnouncement } from './scoreText';
 import type { LiveMatchModel } from './useLiveMatch';
 
@@ -15,9 +15,7 @@ function playHaptic(previousState: MatchState, state: MatchState, event: ScoreAc
   return Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
 }
 
-function announce(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text);
-  if (!useScoringPreferences.getState().isSpeechOn) return;
+function speakText(text: string): void {
   // Utterances queue, so a quick run of taps would otherwise leave the voice behind the score.
   void Speech.stop();
   Speech.speak(text, { language: 'en-GB' });
@@ -25,6 +23,7 @@ function announce(text: string): void {
 
 /** Plays a haptic and announces the score after each event appended while the screen is open. */
 export function useScoreFeedback(model: LiveMatchModel): void {
+  const [isSpeechOn] = useSpokenScore();
   const lastEvent = model.match.events.at(-1);
   const previous = useRef({ state: model.state, seq: lastEvent?.seq });
 
@@ -33,6 +32,8 @@ export function useScoreFeedback(model: LiveMatchModel): void {
     previous.current = { state: model.state, seq: lastEvent?.seq };
     if (!lastEvent || lastEvent.seq === previousSeq) return;
     void playHaptic(previousState, model.state, lastEvent);
-    announce(formatAnnouncement(model, previousState, lastEvent));
-  }, [model, lastEvent]);
+    const announcement = formatAnnouncement(model, previousState, lastEvent);
+    AccessibilityInfo.announceForAccessibility(announcement);
+    if (isSpeechOn) speakText(announcement);
+  }, [model, lastEvent, isSpeechOn]);
 }

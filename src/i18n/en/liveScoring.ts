@@ -7,6 +7,7 @@ export const liveScoring = {
     point: 'Point to {{name}}',
     basket: 'Add {{points}} to {{name}}',
     serving: 'Serving',
+    partnerServing: '{{name}} serving',
     right: '{{server}} · right',
     left: '{{server}} · left',
     secondServer: '2nd server',
@@ -32,7 +33,10 @@ export const liveScoring = {
     endEarly: 'End match early',
   },
   server: { title: 'Who’s serving?', first: '{{name}}, 1st server', second: '{{name}}, 2nd server' },
-  paused: { title: 'Paused', message: 'The score is saved. Pick it up whenever you’re ready.' },
+  paused: {
+    title: 'Paused at {{scoreA}}–{{scoreB}}',
+    message: 'The score is saved. Pick it up whenever you’re ready.',
+  },
   timeout: { title: 'Timeout', resume: 'Back to play' },
   toss: { title: 'New toss', message: 'Who serves first in the decider?', coin: 'Toss a coin' },
   result: {
