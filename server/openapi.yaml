@@ -57,6 +57,71 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /blocks:
+    get:
+      operationId: listBlockedPlayers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPersonList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: blockPlayer
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlayerId'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /blocks/{id}:
+    delete:
+      operationId: unblockPlayer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /clubs:
     get:
       operationId: listClubs
@@ -130,9 +195,106 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
-  /clubs/{id}/members:
+    patch:
+      operationId: updateClub
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateClub'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: deleteClub
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/invite-code:
+    post:
+      operationId: replaceInviteCode
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/leave:
+    post:
+      operationId: leaveClub
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/matches:
     get:
-      operationId: listClubMembers
+      operationId: listClubMatches
+      description: The results and live matches of the club and its events, newest
+        first.
       parameters:
       - name: cursor
         required: false
@@ -155,8 +317,107 @@ paths:
           content:
             application/json:
               schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/members:
+    get:
+      operationId: listClubMembers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 60
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
                 $ref: '#/components/schemas/PaginatedClubMemberList'
           description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/members/{user_id}:
+    patch:
+      operationId: changeMemberRole
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ChangeRole'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClubMember'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: removeMember
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/ErrorReply'
         5XX:
@@ -185,6 +446,190 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /friend-codes/{code}:
+    get:
+      operationId: getFriendCodeOwner
+      description: Whose code this is, so that the user can decide before adding them.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - friend-codes
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friend-requests:
+    get:
+      operationId: listFriendRequests
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - friend-requests
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFriendRequestList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: sendFriendRequest
+      tags:
+      - friend-requests
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlayerId'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friend-requests/{id}:
+    delete:
+      operationId: deleteFriendRequest
+      description: Decline the request from, or withdraw the request to, the player
+        with this id.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friend-requests
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friend-requests/{id}/accept:
+    post:
+      operationId: acceptFriendRequest
+      description: Accept the request from the player with this id.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friend-requests
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friends:
+    get:
+      operationId: listFriends
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - friends
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRatedPersonList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friends/{id}:
+    delete:
+      operationId: removeFriend
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friends
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /friends/add:
+    post:
+      operationId: addFriend
+      tags:
+      - friends
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddFriend'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Person'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /health:
     get:
       operationId: getHealth
@@ -196,6 +641,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /invites/{code}:
+    get:
+      operationId: getInvite
+      description: What an invite code leads to, so that the user can decide before
+        joining.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /leaderboard:
+    get:
+      operationId: getLeaderboard
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          pattern: ^[0-9]{1,6}$
+          minLength: 1
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        description: Omit it to rank the caller's friends.
+      - in: query
+        name: period
+        schema:
+          enum:
+          - allTime
+          - last30Days
+          - season
+          type: string
+          minLength: 1
+        description: Any but allTime needs the paid plan.
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - rating
+          - winRate
+          - matchesPlayed
+          type: string
+          minLength: 1
+        description: Any but rating needs it too.
+      - in: query
+        name: sport
+        schema:
+          enum:
+          - tennis
+          - padel
+          - pickleball
+          - badminton
+          - tableTennis
+          - squash
+          - racquetball
+          - basketball
+          - volleyball
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - leaderboard
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leaderboard'
           description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
@@ -305,6 +843,37 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/correct:
+    post:
+      operationId: correctResult
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectResult'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /matches/{id}/dispute:
     post:
       operationId: disputeMatch
@@ -322,6 +891,95 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/DisputeMatchRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/organiser-review:
+    get:
+      operationId: getOrganiserReview
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrganiserReview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/settle:
+    post:
+      operationId: settleResult
+      description: Confirm or enter the result of a ladder or tournament match, which
+        then counts at once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SettleResult'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/void:
+    post:
+      operationId: voidResult
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmMatchRequest'
         required: true
       security:
       - sessionToken: []
@@ -428,6 +1086,41 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /me/friend-code:
+    get:
+      operationId: getFriendCode
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendCode'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: replaceFriendCode
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendCode'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /membership:
     get:
       operationId: getMembership
@@ -491,6 +1184,51 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedRatedPersonList'
           description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /players/{id}/relationship:
+    get:
+      operationId: getRelationship
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Relationship'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /reports:
+    post:
+      operationId: createReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReport'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/ErrorReply'
         5XX:
@@ -582,12 +1320,12 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
-  /watches/{watch_id}:
+  /watches/{id}:
     delete:
       operationId: unpairWatch
       parameters:
       - in: path
-        name: watch_id
+        name: id
         schema:
           type: string
           format: uuid
@@ -605,6 +1343,24 @@ paths:
           $ref: '#/components/responses/ErrorReply'
 components:
   schemas:
+    AddFriend:
+      type: object
+      properties:
+        friendCode:
+          type: string
+          description: Case, spaces and dashes are ignored.
+          maxLength: 32
+      required:
+      - friendCode
+    ChangeRole:
+      type: object
+      properties:
+        role:
+          allOf:
+          - $ref: '#/components/schemas/ClubRole'
+          description: The owner role hands the club over.
+      required:
+      - role
     Club:
       type: object
       properties:
@@ -619,12 +1375,21 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        memberCount:
+          type: integer
         inviteCode:
           type: string
         role:
           $ref: '#/components/schemas/ClubRole'
-        memberCount:
-          type: integer
+        seasonStart:
+          type: string
+          format: date
+          nullable: true
+          description: Recurs each year. Null stands for 1 January.
         createdAt:
           type: string
           format: date-time
@@ -633,9 +1398,11 @@ components:
       - id
       - inviteCode
       - kind
+      - logoUrl
       - memberCount
       - name
       - role
+      - seasonStart
       - sports
     ClubKind:
       enum:
@@ -680,6 +1447,17 @@ components:
       - fixture
       - challenge
       type: string
+    CorrectResult:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 0
+        result:
+          $ref: '#/components/schemas/OrganiserResult'
+      required:
+      - result
+      - revision
     CreateClub:
       type: object
       properties:
@@ -698,6 +1476,23 @@ components:
       - kind
       - name
       - sports
+    CreateReport:
+      type: object
+      description: Names exactly one of a player and a club.
+      properties:
+        userId:
+          type: string
+          format: uuid
+        clubId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        details:
+          type: string
+          maxLength: 500
+      required:
+      - reason
     DeuceRule:
       enum:
       - advantage
@@ -735,6 +1530,27 @@ components:
       - tiebreakTo10
       - matchTiebreak
       type: string
+    FriendCode:
+      type: object
+      properties:
+        code:
+          type: string
+      required:
+      - code
+    FriendRequest:
+      type: object
+      properties:
+        user:
+          allOf:
+          - $ref: '#/components/schemas/Person'
+          readOnly: true
+          description: The other player.
+        isIncoming:
+          type: boolean
+          readOnly: true
+      required:
+      - isIncoming
+      - user
     Health:
       type: object
       properties:
@@ -742,6 +1558,36 @@ components:
           type: string
       required:
       - status
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/ClubKind'
+        name:
+          type: string
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+        logoUrl:
+          type: string
+          format: uri
+          nullable: true
+        memberCount:
+          type: integer
+        hasJoined:
+          type: boolean
+      required:
+      - hasJoined
+      - id
+      - kind
+      - logoUrl
+      - memberCount
+      - name
+      - sports
     JoinClub:
       type: object
       properties:
@@ -751,6 +1597,69 @@ components:
           maxLength: 32
       required:
       - inviteCode
+    Leaderboard:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaderboardRow'
+        ownRow:
+          allOf:
+          - $ref: '#/components/schemas/LeaderboardRow'
+          description: The caller's row, on every page.
+        rankedCount:
+          type: integer
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - ownRow
+      - rankedCount
+      - results
+    LeaderboardRow:
+      type: object
+      properties:
+        rank:
+          type: integer
+          nullable: true
+          description: Null without a rated match in the period.
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+        rating:
+          type: integer
+          nullable: true
+        tier:
+          allOf:
+          - $ref: '#/components/schemas/Tier'
+          nullable: true
+        isProvisional:
+          type: boolean
+        matchesPlayed:
+          type: integer
+        wins:
+          type: integer
+        losses:
+          type: integer
+      required:
+      - displayName
+      - isProvisional
+      - losses
+      - matchesPlayed
+      - photoUrl
+      - rank
+      - rating
+      - tier
+      - userId
+      - wins
     Match:
       type: object
       properties:
@@ -1125,6 +2034,52 @@ components:
       - 1
       - 2
       type: integer
+    OrganiserAction:
+      enum:
+      - settled
+      - corrected
+      - voided
+      type: string
+    OrganiserResult:
+      type: object
+      properties:
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+        endReason:
+          $ref: '#/components/schemas/EndReason'
+        winner:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          nullable: true
+      required:
+      - sets
+    OrganiserReview:
+      type: object
+      description: The last thing that an organiser did to a match, and what the caller
+        may do to it as an organiser.
+      properties:
+        lastAction:
+          allOf:
+          - $ref: '#/components/schemas/OrganiserAction'
+          nullable: true
+        organiserName:
+          type: string
+          nullable: true
+        actedAt:
+          type: string
+          format: date-time
+          nullable: true
+        availableActions:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrganiserAction'
+      required:
+      - actedAt
+      - availableActions
+      - lastAction
+      - organiserName
     PaginatedClubList:
       type: object
       required:
@@ -1151,6 +2106,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedFriendRequestList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendRequest'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedMatchList:
       type: object
       required:
@@ -1161,6 +2129,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Match'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedPersonList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Person'
         nextCursor:
           type: string
           nullable: true
@@ -1262,6 +2243,31 @@ components:
       enum:
       - periods
       type: string
+    Person:
+      type: object
+      description: What any user may see of another.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - displayName
+      - id
+      - photoUrl
+    PlayerId:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+      required:
+      - userId
     PlayerIndex:
       enum:
       - 0
@@ -1447,6 +2453,32 @@ components:
       required:
       - purchaseId
       - store
+    Relationship:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/RelationshipStatus'
+        canRequest:
+          type: boolean
+      required:
+      - canRequest
+      - status
+    RelationshipStatus:
+      enum:
+      - none
+      - friends
+      - requestSent
+      - requestReceived
+      - blocked
+      type: string
+    ReportReason:
+      enum:
+      - harassment
+      - offensiveContent
+      - falseResults
+      - spam
+      - other
+      type: string
     RequestCode:
       type: object
       properties:
@@ -1562,6 +2594,18 @@ components:
       enum:
       - sets
       type: string
+    SettleResult:
+      type: object
+      properties:
+        revision:
+          type: integer
+          minimum: 0
+        result:
+          allOf:
+          - $ref: '#/components/schemas/OrganiserResult'
+          description: Omit it to confirm the submitted result.
+      required:
+      - revision
     Side:
       enum:
       - A
@@ -1755,6 +2799,22 @@ components:
       enum:
       - undo
       type: string
+    UpdateClub:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sport'
+          minItems: 1
+        seasonStart:
+          type: string
+          format: date
+          nullable: true
     UpdateMe:
       type: object
       properties:
