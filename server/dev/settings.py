@@ -50,4 +50,4 @@ PLAY_STORE_SERVICE_ACCOUNT = ""
 
 # End-to-end tests sign in many times from one IP address, with the demo addresses.
 SIGN_IN_CODES_PER_HOUR = 10_000
-REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None, "receipt": None}
+REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"] = {"signIn": None, "inviteCode": None, "receipt": None, "report": None}

@@ -24,6 +24,8 @@ export function createClubs(accounts: Accounts) {
       name: 'Riverside Racket Club',
       sports: ['tennis'],
       inviteCode: randomUUID().slice(0, 8).toUpperCase(),
+      logoUrl: null,
+      seasonStart: null,
       role: 'owner',
       memberCount: members.length,
       createdAt: new Date().toISOString(),

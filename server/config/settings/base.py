@@ -163,7 +163,12 @@ REST_FRAMEWORK: dict[str, object] = {
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     # signIn is per IP address and loose, because a whole club shares one Wi-Fi. inviteCode is per user.
-    "DEFAULT_THROTTLE_RATES": {"signIn": "1000/hour", "inviteCode": "60/hour", "receipt": "120/hour"},
+    "DEFAULT_THROTTLE_RATES": {
+        "signIn": "1000/hour",
+        "inviteCode": "60/hour",
+        "receipt": "120/hour",
+        "report": "30/hour",
+    },
     "EXCEPTION_HANDLER": "rallybook.api.errors.handle_exception",
     "NUM_PROXIES": 0,
     "URL_FORMAT_OVERRIDE": None,
@@ -187,6 +192,9 @@ SPECTACULAR_SETTINGS = {
         "MatchFormat": "rallybook.matches.choices.MatchFormat",
         "MatchStatus": "rallybook.matches.choices.MatchStatus",
         "OneOrTwo": [(1, 1), (2, 2)],
+        "OrganiserAction": "rallybook.matches.choices.OrganiserAction",
+        "RelationshipStatus": "rallybook.clubs.friend_selectors.RelationshipStatus",
+        "ReportReason": "rallybook.clubs.models.ReportReason",
         "Side": "rallybook.common.choices.Side",
         "Sport": "rallybook.common.choices.Sport",
         "SyncStatus": "rallybook.matches.choices.SYNC_STATUS_CHOICES",

@@ -17,6 +17,7 @@ urlpatterns = [
     path("", include("rallybook.api.matches.urls")),
     path("", include("rallybook.api.moderation.urls")),
     path("", include("rallybook.api.notifications.urls")),
+    path("", include("rallybook.api.organiser_results.urls")),
     path("", include("rallybook.api.profiles.urls")),
     path("", include("rallybook.api.streaks.urls")),
     path("", include("rallybook.api.tournaments.urls")),

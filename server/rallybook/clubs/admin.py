@@ -1,7 +1,8 @@
 from django.contrib import admin
+from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from rallybook.clubs.models import Club, ClubMembership
+from rallybook.clubs.models import Club, ClubMembership, Report
 
 
 @admin.register(Club)
@@ -38,3 +39,24 @@ class ClubMembershipAdmin(admin.ModelAdmin[ClubMembership]):
 
     def has_delete_permission(self, request: HttpRequest, obj: ClubMembership | None = None) -> bool:
         return False
+
+
+@admin.register(Report)
+class ReportAdmin(admin.ModelAdmin[Report]):
+    """The moderation queue. Each report links to its player or club, which the operator can edit or suspend."""
+
+    list_display = ("created_at", "reason", "player", "club", "reporter", "is_resolved")
+    list_filter = ("is_resolved", "reason")
+    list_select_related = ("player", "club", "reporter")
+    search_fields = ("player__display_name", "club__name", "details")
+    ordering = ("is_resolved", "-created_at")
+    readonly_fields = ("created_at", "reporter", "player", "club", "reason", "details")
+    fields = (*readonly_fields, "operator_notes", "is_resolved")
+    actions = ("mark_resolved",)
+
+    def has_add_permission(self, request: HttpRequest) -> bool:
+        return False
+
+    @admin.action(description="Mark as resolved", permissions=["change"])
+    def mark_resolved(self, request: HttpRequest, reports: QuerySet[Report]) -> None:
+        reports.update(is_resolved=True)

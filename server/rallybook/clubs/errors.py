@@ -1,4 +1,4 @@
-from rallybook.common.errors import ConflictError, NotFoundError
+from rallybook.common.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 
 
 class InviteNotFoundError(NotFoundError):
@@ -9,3 +9,33 @@ class InviteNotFoundError(NotFoundError):
 class ClubFullError(ConflictError):
     code = "club_full"
     message = "The club has reached its member limit."
+
+
+class OrganiserRequiredError(ForbiddenError):
+    code = "organiser_required"
+    message = "Only an organiser of the club may perform this action."
+
+
+class OwnerRequiredError(ForbiddenError):
+    code = "owner_required"
+    message = "Only the owner of the club may perform this action."
+
+
+class FriendCodeNotFoundError(NotFoundError):
+    code = "friend_code_not_found"
+    message = "No available player has this friend code."
+
+
+class OwnFriendCodeError(InvalidInputError):
+    code = "own_friend_code"
+    message = "The friend code is the caller's own."
+
+
+class PersonUnavailableError(InvalidInputError):
+    """The same for a stranger and for a block, so that a block is never revealed."""
+
+    code = "player_unavailable"
+    message = "The caller may not name this player."
+
+    def __init__(self) -> None:
+        super().__init__(fields={"userId": [self.message]})

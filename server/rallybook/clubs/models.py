@@ -9,6 +9,7 @@ from rallybook.common.models import UUIDModel
 
 CLUB_NAME_MIN_LENGTH = 2
 CLUB_NAME_MAX_LENGTH = 60
+REPORT_DETAILS_MAX_LENGTH = 500
 
 
 class ClubKind(models.TextChoices):
@@ -22,6 +23,9 @@ class ClubRole(models.TextChoices):
     MEMBER = "member"
 
 
+ORGANISER_ROLES = (ClubRole.OWNER, ClubRole.ORGANISER)
+
+
 class Club(UUIDModel):
     """A club or a group. Its owner is the membership with the owner role."""
 
@@ -29,6 +33,10 @@ class Club(UUIDModel):
     name = models.CharField(max_length=CLUB_NAME_MAX_LENGTH)
     sports = ArrayField(models.CharField(max_length=16, choices=Sport.choices))
     invite_code = models.CharField(max_length=CODE_LENGTH, unique=True, default=generate_code)
+    logo = models.ImageField(upload_to="logos", blank=True)
+    season_start = models.DateField(
+        null=True, blank=True, help_text="A season starts on each anniversary of this date, or else on 1 January."
+    )
 
     def __str__(self) -> str:
         return self.name
@@ -48,3 +56,73 @@ class ClubMembership(models.Model):
 
     def __str__(self) -> str:
         return f"{self.user} in {self.club}"
+
+
+class FriendCode(models.Model):
+    """Created when the user first asks for it."""
+
+    user = models.OneToOneField(User, on_delete=models.CASCADE, primary_key=True, related_name="+")
+    code = models.CharField(max_length=CODE_LENGTH, unique=True, default=generate_code)
+
+    def __str__(self) -> str:
+        return f"Friend code of {self.user}"
+
+
+class Friendship(models.Model):
+    """One direction of a friendship. Each pair has two rows, so that a user's friends are one index range."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    friend = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "friend"], name="one_friendship_per_direction")]
+
+    def __str__(self) -> str:
+        return f"{self.user} and {self.friend}"
+
+
+class FriendRequest(UUIDModel):
+    """Exists only while it is unanswered."""
+
+    sender = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    recipient = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["sender", "recipient"], name="one_friend_request_per_direction")]
+
+    def __str__(self) -> str:
+        return f"{self.sender} to {self.recipient}"
+
+
+class Block(models.Model):
+    blocker = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+", db_index=False)
+    blocked = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["blocker", "blocked"], name="one_block_per_direction")]
+
+    def __str__(self) -> str:
+        return f"{self.blocker} blocks {self.blocked}"
+
+
+class ReportReason(models.TextChoices):
+    HARASSMENT = "harassment"
+    OFFENSIVE_CONTENT = "offensiveContent", "Offensive name or picture"
+    FALSE_RESULTS = "falseResults", "False results"
+    SPAM = "spam"
+    OTHER = "other"
+
+
+class Report(UUIDModel):
+    """A complaint about a player or a club, for the operators. It outlives its subject and its reporter."""
+
+    reporter = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
+    player = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
+    club = models.ForeignKey(Club, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
+    reason = models.CharField(max_length=24, choices=ReportReason.choices)
+    details = models.TextField(max_length=REPORT_DETAILS_MAX_LENGTH, blank=True)
+    is_resolved = models.BooleanField(default=False)
+    operator_notes = models.TextField(blank=True)
+
+    def __str__(self) -> str:
+        return f"{self.get_reason_display()}: {self.player or self.club or 'deleted'}"

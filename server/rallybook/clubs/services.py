@@ -1,13 +1,24 @@
+from datetime import date
+from typing import TypedDict, Unpack
+from uuid import UUID
+
 from django.db import transaction
 
 from rallybook.accounts.models import User
 from rallybook.clubs.errors import ClubFullError, InviteNotFoundError
 from rallybook.clubs.models import Club, ClubKind, ClubMembership, ClubRole
-from rallybook.clubs.selectors import get_club
-from rallybook.common.codes import normalize_code
-from rallybook.common.live_updates import build_topic, publish_change
+from rallybook.clubs.notifications import publish_club_change
+from rallybook.clubs.selectors import get_club, get_managed_club
+from rallybook.common.codes import generate_code, normalize_code
 
 MAX_MEMBER_COUNT = 5000
+
+
+class ClubChanges(TypedDict, total=False):
+    name: str
+    sports: list[str]
+    season_start: date | None
+    invite_code: str
 
 
 @transaction.atomic
@@ -29,5 +40,18 @@ def join_club(*, user: User, invite_code: str) -> Club:
         if club.memberships.count() >= MAX_MEMBER_COUNT:
             raise ClubFullError
         ClubMembership.objects.create(club=club, user=user)
-        publish_change(build_topic("club", club.id), "members")
+        publish_club_change(club.id, "members")
     return get_club(user, club.id)
+
+
+def update_club(*, organiser: User, club_id: UUID, **changes: Unpack[ClubChanges]) -> Club:
+    """Save only the given fields."""
+    club = get_managed_club(organiser, club_id)
+    Club.objects.filter(id=club.id).update(**changes)
+    publish_club_change(club.id, "details")
+    return get_club(organiser, club.id)
+
+
+def replace_invite_code(*, organiser: User, club_id: UUID) -> Club:
+    """The old code, link and QR code stop working at once."""
+    return update_club(organiser=organiser, club_id=club_id, invite_code=generate_code())

@@ -35,6 +35,12 @@ class ContextType(models.TextChoices):
     CHALLENGE = "challenge"
 
 
+class OrganiserAction(models.TextChoices):
+    SETTLED = "settled"
+    CORRECTED = "corrected"
+    VOIDED = "voided"
+
+
 class Outcome(models.TextChoices):
     WIN = "win"
     LOSS = "loss"

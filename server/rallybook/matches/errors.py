@@ -55,3 +55,13 @@ class NotMatchScorerError(ForbiddenError):
 class NotMatchOpponentError(ForbiddenError):
     code = "not_match_opponent"
     message = "Only an opponent may confirm or dispute the result."
+
+
+class OwnMatchError(ForbiddenError):
+    code = "own_match"
+    message = "An organiser's powers do not cover a match that the organiser played in."
+
+
+class OrganiserActionUnavailableError(ConflictError):
+    code = "organiser_action_unavailable"
+    message = "The status or context of the match does not allow this action."

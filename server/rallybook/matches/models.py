@@ -15,6 +15,7 @@ from rallybook.matches.choices import (
     EndReason,
     MatchFormat,
     MatchStatus,
+    OrganiserAction,
     Outcome,
 )
 
@@ -48,6 +49,11 @@ class Match(UUIDModel):
     disputed_by = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
     dispute_reason = models.CharField(max_length=DISPUTE_REASON_MAX_LENGTH, blank=True)
 
+    # The last action that an organiser took on the result.
+    organiser = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
+    organiser_action = models.CharField(max_length=16, choices=OrganiserAction.choices, blank=True)
+    organiser_acted_at = models.DateTimeField(null=True, blank=True)
+
     started_at = models.DateTimeField()
     ended_at = models.DateTimeField(null=True, blank=True)
     submitted_at = models.DateTimeField(null=True, blank=True, help_text="When the server received the result.")
@@ -80,6 +86,21 @@ class Match(UUIDModel):
     @property
     def is_submitted(self) -> bool:
         return self.status not in UNSUBMITTED_STATUSES
+
+    @property
+    def is_voided(self) -> bool:
+        return self.organiser_action == OrganiserAction.VOIDED
+
+    @property
+    def is_final(self) -> bool:
+        """Whether the scorer can no longer reopen or delete the match."""
+        return self.status == MatchStatus.CONFIRMED or self.is_voided
+
+    @property
+    def is_in_event(self) -> bool:
+        """Whether the match belongs to a ladder or a tournament. A challenge has a club only on a ladder."""
+        event_types = (ContextType.LADDER, ContextType.TOURNAMENT, ContextType.CHALLENGE)
+        return self.club_id is not None and self.context_type in event_types
 
 
 class Participant(models.Model):

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from rallybook.accounts.models import User
 from rallybook.common.live_updates import build_topic, publish_change
+from rallybook.matches.choices import OrganiserAction
 from rallybook.matches.models import Match
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.notifications.models import Notification
@@ -17,6 +18,15 @@ RESULT_DISPUTED = NotificationKind(
     "resultDisputed", "Result disputed", "{name} disputed your {sport} result. Edit the score or delete the match."
 )
 RESULT_CONFIRMED = NotificationKind("resultConfirmed", "Result confirmed", "Your {sport} result is confirmed.")
+_ORGANISER_NOTIFICATIONS: dict[str, NotificationKind] = {
+    OrganiserAction.SETTLED: NotificationKind("resultSettled", "Result settled", "{name} settled your {sport} result."),
+    OrganiserAction.CORRECTED: NotificationKind(
+        "resultCorrected", "Result corrected", "{name} corrected your {sport} result."
+    ),
+    OrganiserAction.VOIDED: NotificationKind(
+        "resultVoided", "Result voided", "{name} voided your {sport} result, so it no longer counts."
+    ),
+}
 
 
 def notify_result_submitted(match: Match, scorer: User) -> None:
@@ -29,12 +39,20 @@ def notify_result_disputed(match: Match, disputer: User) -> None:
 
 
 def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
+    if confirmer and match.organiser_action:
+        notify_organiser_action(match, confirmer)
+        return
     recipient_ids = _get_involved_user_ids(match) - ({confirmer.id} if confirmer else set())
     _notify_users(recipient_ids, RESULT_CONFIRMED, match)
 
 
 def delete_match_notifications(match: Match) -> None:
     Notification.objects.filter(user_id__in=_get_involved_user_ids(match), subject_id=match.id).delete()
+
+
+def notify_organiser_action(match: Match, organiser: User) -> None:
+    recipient_ids = _get_involved_user_ids(match) - {organiser.id}
+    _notify_users(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser.display_name)
 
 
 def publish_score(match: Match) -> None:

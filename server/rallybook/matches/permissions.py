@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from rallybook.matches.choices import ContextType, MatchStatus
+from rallybook.matches.choices import MatchStatus
 from rallybook.matches.models import Match, Participant
 
 
@@ -20,15 +20,14 @@ class MatchPermissions:
 def get_permissions(match: Match, user_id: UUID) -> MatchPermissions:
     is_scorer = match.created_by_id == user_id
     is_pending = match.status == MatchStatus.AWAITING_CONFIRM
-    is_confirmed = match.status == MatchStatus.CONFIRMED
     is_typed = bool(match.sets) and match.highest_seq == 0
     return MatchPermissions(
         can_score=is_scorer and not match.is_submitted,
         can_confirm=is_pending and user_id in get_confirmer_ids(match),
         can_dispute=is_pending and user_id in get_opponent_ids(match),
-        can_edit=is_scorer and match.is_submitted and (not is_confirmed or is_correctable_by_scorer(match)),
-        can_reopen=is_scorer and match.is_submitted and not is_confirmed and not is_typed,
-        can_delete=is_scorer and not is_confirmed,
+        can_edit=is_scorer and match.is_submitted and (not match.is_final or is_correctable_by_scorer(match)),
+        can_reopen=is_scorer and match.is_submitted and not match.is_final and not is_typed,
+        can_delete=is_scorer and not match.is_final,
     )
 
 
@@ -46,7 +45,7 @@ def get_confirmer_ids(match: Match) -> set[UUID]:
 
 def is_correctable_by_scorer(match: Match) -> bool:
     """A result against guests is confirmed at once, so its scorer may correct it, unless an organiser does."""
-    is_organised = match.context_type in (ContextType.LADDER, ContextType.TOURNAMENT)
+    is_organised = match.is_in_event or bool(match.organiser_action)
     return not is_organised and all(player.is_guest for player in _get_opponents(match))
 
 

@@ -5,6 +5,7 @@ from django.db.models import F, Prefetch, QuerySet
 
 from rallybook.accounts.models import User
 from rallybook.clubs.models import ClubMembership
+from rallybook.clubs.selectors import get_membership
 from rallybook.common.errors import NotFoundError
 from rallybook.matches.choices import OPEN_STATUSES, UNSUBMITTED_STATUSES, MatchStatus
 from rallybook.matches.logs import Log
@@ -55,6 +56,12 @@ def get_finished_matches(user: User) -> QuerySet[Match]:
         .annotate(played_at=F("participants__played_at"))
         .order_by("-played_at", "-id")
     )
+
+
+def get_club_matches(user: User, club_id: UUID) -> QuerySet[Match]:
+    """Return the club's started matches, newest first, or raise NotFoundError unless `user` belongs to the club."""
+    club = get_membership(user.id, club_id).club
+    return Match.objects.filter(club=club).exclude(status=MatchStatus.DRAFT).order_by("-started_at", "-id")
 
 
 def get_overdue_match_ids(now: datetime) -> list[UUID]:

@@ -15,6 +15,7 @@ class SportRating(models.Model):
     rating = models.IntegerField(default=INITIAL_RATING)
     peak = models.IntegerField(default=INITIAL_RATING)
     matches_played = models.PositiveIntegerField(default=0)
+    wins = models.PositiveIntegerField(default=0, help_text="Of the rated matches.")
     last_change = models.IntegerField(default=0)
     updated_at = models.DateTimeField(auto_now=True)
 

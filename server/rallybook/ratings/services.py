@@ -1,3 +1,4 @@
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 
 from rallybook.common.choices import Side
@@ -11,19 +12,23 @@ def apply_rating_changes(*, match: Match, now: datetime) -> list[RatingChange]:
     if not match.is_rated:
         return []
     ratings = _get_ratings_by_side(match)
-    side_a, side_b = ([PlayerRating(row.rating, row.matches_played) for row in ratings[side]] for side in Side)
-    changes = {
-        Side.A: calculate_rating_change(side_a, side_b, is_winner=match.winner == Side.A),
-        Side.B: calculate_rating_change(side_b, side_a, is_winner=match.winner == Side.B),
-    }
-    ledger_rows = [_move_rating(rating, changes[side], match, now) for side in Side for rating in ratings[side]]
+    sides = {side: [PlayerRating(row.rating, row.matches_played) for row in ratings[side]] for side in Side}
+    changes = calculate_side_changes(sides, match.winner)
+    ledger_rows = [_move_rating(rating, side, changes[side], match, now) for side in Side for rating in ratings[side]]
     SportRating.objects.bulk_create(
         ratings[Side.A] + ratings[Side.B],
         update_conflicts=True,
         unique_fields=["user", "sport"],
-        update_fields=["rating", "peak", "matches_played", "last_change", "updated_at"],
+        update_fields=["rating", "peak", "matches_played", "wins", "last_change", "updated_at"],
     )
     return RatingChange.objects.bulk_create(ledger_rows)
+
+
+def calculate_side_changes(sides: Mapping[Side, Sequence[PlayerRating]], winner: str) -> dict[Side, int]:
+    return {
+        Side.A: calculate_rating_change(sides[Side.A], sides[Side.B], is_winner=winner == Side.A),
+        Side.B: calculate_rating_change(sides[Side.B], sides[Side.A], is_winner=winner == Side.B),
+    }
 
 
 def _get_ratings_by_side(match: Match) -> dict[Side, list[SportRating]]:
@@ -38,7 +43,7 @@ def _get_ratings_by_side(match: Match) -> dict[Side, list[SportRating]]:
     }
 
 
-def _move_rating(rating: SportRating, change: int, match: Match, now: datetime) -> RatingChange:
+def _move_rating(rating: SportRating, side: Side, change: int, match: Match, now: datetime) -> RatingChange:
     """Update `rating` in memory and return its unsaved ledger row."""
     ledger_row = RatingChange(
         match=match,
@@ -52,5 +57,6 @@ def _move_rating(rating: SportRating, change: int, match: Match, now: datetime) 
     rating.rating += change
     rating.peak = max(rating.peak, rating.rating)
     rating.matches_played += 1
+    rating.wins += side == match.winner
     rating.last_change = change
     return ledger_row

@@ -3,11 +3,12 @@ from datetime import datetime
 from django.db import transaction
 
 from rallybook.accounts.models import User
-from rallybook.matches.choices import MatchStatus
+from rallybook.matches.choices import MatchStatus, OrganiserAction
 from rallybook.matches.models import Match
 from rallybook.matches.notifications import notify_result_submitted
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.matches.services.locks import lock_own_match
+from rallybook.matches.services.organiser_results import get_organiser_actions, record_action
 from rallybook.matches.services.setup import create_match, update_setup
 from rallybook.matches.services.sync import SyncPlan, apply_sync, plan_first_sync, plan_sync
 from rallybook.matches.sync_request import SyncRequest
@@ -46,7 +47,11 @@ def _apply_plan(scorer: User, match: Match, request: SyncRequest, plan: SyncPlan
 
 def _request_confirmation(scorer: User, match: Match, now: datetime) -> None:
     """Runs for each submitted or edited result that has a winner."""
-    if get_confirmer_ids(match):
+    if scorer.id not in match.user_ids and OrganiserAction.SETTLED in get_organiser_actions(match, scorer):
+        # A result that an organiser enters for an event counts at once.
+        record_action(match=match, organiser=scorer, action=OrganiserAction.SETTLED, now=now)
+        apply_result(match=match, confirmer=scorer, now=now)
+    elif get_confirmer_ids(match):
         notify_result_submitted(match, scorer)
     else:
         apply_result(match=match, confirmer=scorer, now=now)

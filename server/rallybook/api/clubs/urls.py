@@ -7,5 +7,10 @@ urlpatterns = [
     path("clubs/join", views.JoinClubView.as_view()),
     path("clubs/<uuid:pk>", views.ClubView.as_view()),
     path("clubs/<uuid:pk>/members", views.ClubMemberListView.as_view()),
+    path("clubs/<uuid:pk>/members/<uuid:user_id>", views.ClubMemberView.as_view()),
+    path("clubs/<uuid:pk>/invite-code", views.InviteCodeView.as_view()),
+    path("clubs/<uuid:pk>/leave", views.LeaveClubView.as_view()),
+    path("clubs/<uuid:pk>/matches", views.ClubMatchListView.as_view()),
+    path("invites/<slug:code>", views.InviteView.as_view()),
     path("people", views.PeopleView.as_view()),
 ]

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.leaderboards.views import LeaderboardView
+
+urlpatterns = [path("leaderboard", LeaderboardView.as_view())]

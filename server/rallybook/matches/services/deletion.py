@@ -16,7 +16,7 @@ def create_tombstone(*, user: User, match_id: UUID) -> None:
 
 def delete_unconfirmed_match(match: Match) -> None:
     """Delete a locked match, and the notifications that would open it."""
-    if match.status == MatchStatus.CONFIRMED:
+    if match.is_final:
         raise MatchConfirmedError
     publish_match_change(match)
     delete_match_notifications(match)

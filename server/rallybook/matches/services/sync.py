@@ -47,12 +47,11 @@ def plan_sync(*, match: Match, request: SyncRequest, now: datetime) -> SyncPlan 
 
     # What remains is a submission, an edit or a reopening. Each needs the current revision.
     is_current = request.revision == match.revision
-    is_confirmed = match.status == MatchStatus.CONFIRMED
-    if is_current and (not is_confirmed or _is_permitted_correction(match, request)):
+    if is_current and (not match.is_final or _is_permitted_correction(match, request)):
         return _build_plan(match, request, _get_submitted_log(stored_log, request), now)
     if _repeats_stored_state(match, stored_log, request):
         return None
-    raise MatchConfirmedError if is_confirmed else StaleRevisionError
+    raise MatchConfirmedError if match.is_final else StaleRevisionError
 
 
 def apply_sync(*, match: Match, request: SyncRequest, plan: SyncPlan, now: datetime) -> None:
@@ -69,7 +68,7 @@ def apply_sync(*, match: Match, request: SyncRequest, plan: SyncPlan, now: datet
         match.status = request.status
         match.submitted_at = now if request.is_submission else None
     match.winner, match.end_reason = plan.score.winner, plan.score.end_reason
-    match.is_rated = _is_ratable(match)
+    match.is_rated = is_ratable(match)
     match.started_at = plan.started_at
     match.ended_at = resolve_end_time(plan.started_at, request, now) if request.is_submission else None
     match.auto_confirm_at = now + CONFIRMATION_WINDOW if match.status == MatchStatus.AWAITING_CONFIRM else None
@@ -105,6 +104,6 @@ def _repeats_stored_state(match: Match, stored_log: Log, request: SyncRequest) -
     return derive_score(request, stored_log) == Score(match.sets, match.winner, match.end_reason)
 
 
-def _is_ratable(match: Match) -> bool:
+def is_ratable(match: Match) -> bool:
     has_ended_early = match.end_reason not in ("", EndReason.COMPLETED)
     return not match.is_friendly and not has_ended_early and all(player.user_id for player in match.players)

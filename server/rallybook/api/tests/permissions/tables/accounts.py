@@ -1,0 +1,27 @@
+import re
+from functools import cached_property
+
+from django.core import mail
+from django.utils import timezone
+
+from rallybook.accounts.sign_in import request_code
+from rallybook.api.tests.permissions.cases import PUBLIC, SIGNED_IN, Case, ClubScene
+
+EMAIL = "maya@example.com"
+
+
+class Scene(ClubScene):
+    @cached_property
+    def sign_in_code(self):
+        request_code(email=EMAIL, now=timezone.now())
+        return re.search(r"\d{6}", mail.outbox[-1].body)[0]
+
+
+CASES = [
+    Case("GET", "/health", PUBLIC),
+    Case("POST", "/auth/request", PUBLIC, lambda scene: {"email": EMAIL}),
+    Case("POST", "/auth/verify", PUBLIC, lambda scene: {"email": EMAIL, "code": scene.sign_in_code}),
+    Case("POST", "/auth/sign-out", SIGNED_IN),
+    Case("GET", "/me", SIGNED_IN),
+    Case("PATCH", "/me", SIGNED_IN, lambda scene: {"displayName": "Maya"}),
+]

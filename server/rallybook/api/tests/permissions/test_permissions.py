@@ -1,0 +1,55 @@
+"""Runs every route against every role, and fails for a route that no table lists."""
+
+import pkgutil
+import re
+from importlib import import_module
+
+import pytest
+from django.urls import URLResolver
+
+from rallybook.api.tests.permissions import tables
+from rallybook.api.tests.permissions.cases import OK, ROLES
+from rallybook.api.urls import urlpatterns
+from rallybook.workflows.remove_member import remove_member
+
+TABLES = [import_module(f"{tables.__name__}.{module.name}") for module in pkgutil.iter_modules(tables.__path__)]
+ROWS = [pytest.param(table.Scene, case, id=f"{case.method} {case.url}") for table in TABLES for case in table.CASES]
+
+
+def normalize_route(route):
+    """Drop the query and the parameter names, so that a table's URL equals the pattern that it exercises."""
+    return re.sub(r"<.+?>|\{.+?\}", "*", route.partition("?")[0]).strip("/")
+
+
+def list_routes(patterns, prefix=""):
+    for pattern in patterns:
+        route = prefix + str(pattern.pattern)
+        if isinstance(pattern, URLResolver):
+            yield from list_routes(pattern.url_patterns, route)
+        else:
+            methods = set(pattern.callback.view_class().allowed_methods) - {"HEAD", "OPTIONS"}
+            yield from (f"{method} {normalize_route(route)}" for method in methods)
+
+
+def format_url(url, scene):
+    return re.sub(r"\{(.+?)\}", lambda field: f"{{0.{field[1]}}}".format(scene), url)
+
+
+def test_tables_list_exactly_the_routes():
+    listed_routes = {f"{case.method} {normalize_route(case.url)}" for table in TABLES for case in table.CASES}
+
+    assert listed_routes == set(list_routes(urlpatterns))
+
+
+@pytest.mark.parametrize("role", ROLES)
+@pytest.mark.parametrize(("scene_class", "case"), ROWS)
+def test_status_matches_the_table(scene_class, case, role, create_client, anonymous_client):
+    scene = scene_class(role)
+    url, body = format_url(case.url, scene), case.body and case.body(scene)
+    remove_member(organiser=scene.owner, club_id=scene.club.id, user_id=scene.removed_member.id)
+    client = anonymous_client if role == "signed_out" else create_client(scene.caller)
+
+    response = getattr(client, case.method.lower())(url, body, format=case.body_format)
+
+    status = OK if response.status_code < 300 else response.status_code
+    assert status == getattr(case.access, role), response.content

@@ -1,0 +1,19 @@
+from uuid import UUID
+
+from django.db import transaction
+
+from rallybook.accounts.models import User
+from rallybook.clubs.notifications import publish_club_change
+from rallybook.clubs.roles import lock_club
+from rallybook.clubs.selectors import get_owned_club
+from rallybook.matches.choices import ContextType
+
+
+@transaction.atomic
+def delete_club(*, owner: User, club_id: UUID) -> None:
+    """Delete the club with its ladders, tournaments and fixtures. Its matches and their ratings stay."""
+    lock_club(club_id)
+    club = get_owned_club(owner, club_id)
+    club.matches.update(club=None, context_type=ContextType.NONE, context_id=None)
+    publish_club_change(club.id, "deleted")
+    club.delete()
