@@ -11,6 +11,8 @@ from rallybook.matches.choices import OPEN_STATUSES, UNSUBMITTED_STATUSES, Match
 from rallybook.matches.logs import Log
 from rallybook.matches.models import Match, MatchLog, Participant
 
+# Django lets a prefetch fill a cached_property, here `Match.players`.
+_PLAYERS_PROPERTY = "players"
 _SUBMITTED_STATUSES = [status for status in MatchStatus if status not in UNSUBMITTED_STATUSES]
 
 
@@ -37,7 +39,7 @@ def get_log(match: Match) -> Log:
 def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
     """Fill `Match.players` for all of `matches` in one query."""
     participants = Participant.objects.select_related("user").order_by("side", "position")
-    return matches.prefetch_related(Prefetch("participants", participants, to_attr=Match.players.name))
+    return matches.prefetch_related(Prefetch("participants", participants, to_attr=_PLAYERS_PROPERTY))
 
 
 def get_open_matches(user: User) -> QuerySet[Match]:
