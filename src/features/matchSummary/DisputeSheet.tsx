@@ -37,6 +37,7 @@ export function DisputeSheet({ match, isOpen, onClose }: Props): ReactElement {
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      hasUnsavedInput={reason !== ''}
       title={t('dispute.sheetTitle')}
       footer={<Button label={t('dispute.send')} isLoading={dispute.isPending} onPress={sendDispute} />}
     >

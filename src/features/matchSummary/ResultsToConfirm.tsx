@@ -1,19 +1,15 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Match } from '@/api/generated';
-import { listOpenMatchesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
-import { OFFLINE_CACHE } from '@/api/queryClient';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { formatEndReason, joinCaption } from '@/components/match/matchCaptions';
+import { MatchCard } from '@/components/match/MatchCard';
 import { toAvatarSubject } from '@/components/match/MatchScoreboard';
 import { findPlayer, findUserSide } from '@/components/match/matchSides';
-import { flattenPages } from '@/components/QueryList';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -22,6 +18,7 @@ import { formatTimeFromNow } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { formatScoreLine } from '@/format/scores';
 import { useCurrentUser } from '@/session/currentUser';
+import { useOpenMatches } from '@/session/useOpenMatches';
 import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
@@ -58,12 +55,13 @@ function ResultToConfirmCard({ match }: { match: Match }): ReactElement {
   );
 }
 
-/** One card for each result that waits for the user's confirmation. Renders nothing when there is none. */
+/** One card for each result that waits for the user: to confirm it, or to correct it after a dispute. */
 export function ResultsToConfirm(): ReactElement[] {
-  const { data } = useInfiniteQuery({ ...listOpenMatchesInfiniteOptions(), ...CURSOR_PAGINATION, ...OFFLINE_CACHE });
-  return flattenPages(data)
-    .filter((match) => match.canConfirm)
-    .map((match) => <ResultToConfirmCard key={match.id} match={match} />);
+  return useOpenMatches().flatMap((match) => {
+    const { id, serverMatch } = match;
+    if (serverMatch?.canConfirm) return <ResultToConfirmCard key={id} match={serverMatch} />;
+    return serverMatch?.status === 'disputed' && serverMatch.canEdit ? <MatchCard key={id} match={match} /> : [];
+  });
 }
 
 const styles = StyleSheet.create({ claim: { minHeight: MIN_TOUCH_SIZE } });
