@@ -20,7 +20,7 @@ export function ChipChoice<Value extends string>({
   onChange,
 }: ChipChoiceProps<Value>): ReactNode {
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       {label !== undefined && <Text variant="label">{label}</Text>}
       <ChipRow isWrapping>
         {options.map((option) => (

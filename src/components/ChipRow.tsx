@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
-
-import { Row } from './Row';
 
 type ChipRowProps = { isWrapping?: boolean; children: ReactNode };
 
 /** Unless it wraps, it scrolls sideways through the padding of its screen or sheet. */
 export function ChipRow({ isWrapping, children }: ChipRowProps): ReactNode {
-  if (isWrapping) {
-    return (
-      <Row isWrapping style={styles.wrapping}>
-        {children}
-      </Row>
-    );
-  }
+  if (isWrapping) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -33,7 +25,7 @@ export function ChipRow({ isWrapping, children }: ChipRowProps): ReactNode {
 const TARGET_OVERHANG = 6;
 
 const styles = StyleSheet.create({
-  wrapping: { rowGap: 0, marginVertical: -TARGET_OVERHANG },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -TARGET_OVERHANG },
   scroller: {
     flexGrow: 0,
     flexShrink: 0,

@@ -6,8 +6,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { createQueryClient } from '@/api/queryClient';
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' });
-
 type Props = { accountId: string | undefined; onMutationError(error: unknown): void; children: ReactNode };
 
 /**
@@ -16,6 +14,7 @@ type Props = { accountId: string | undefined; onMutationError(error: unknown): v
  */
 export function QueryCacheProvider({ accountId, onMutationError, children }: Props): ReactElement {
   const [queryClient] = useState(() => createQueryClient(onMutationError));
+  const [persister] = useState(() => createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' }));
   return (
     <PersistQueryClientProvider
       client={queryClient}

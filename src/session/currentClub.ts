@@ -11,9 +11,10 @@ export function useClubs(): UseQueryResult<Club[]> {
   return useQuery({ queryKey: ['clubs'], queryFn: () => fetchAllRows(listClubs), ...OFFLINE_CACHE });
 }
 
-/** The club chosen in the header, or the user's first. */
+/** The club chosen in the header, or else the user's largest. */
 export function useCurrentClub(): { club: Club | undefined; selectClub(clubId: string): void } {
-  const { data: clubs } = useClubs();
+  const { data: clubs = [] } = useClubs();
   const [clubId, selectClub] = usePreference('currentClubId');
-  return { club: clubs?.find(({ id }) => id === clubId) ?? clubs?.[0], selectClub };
+  const [largestClub] = [...clubs].sort((first, second) => second.memberCount - first.memberCount);
+  return { club: clubs.find(({ id }) => id === clubId) ?? largestClub, selectClub };
 }

@@ -2,8 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BySide, Sport } from '@/scoring';
-import { SIDES } from '@/scoring';
+import { type BySide, SIDES, type Sport } from '@/scoring';
 
 import { ChipChoice } from '../ChipChoice';
 import { DateTimeRow } from '../DateTimeRow';

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { goBack } from '@/components/goBack';
+import { getSideNames } from '@/components/match/matchSides';
 import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { TypedScoreFields } from '@/components/typedScore/TypedScoreFields';
 import { useTypedScoreForm } from '@/components/typedScore/useTypedScoreForm';
-import { formatSideName } from '@/format/names';
-import { mapSides } from '@/scoring';
 import { type MatchView, type TypedResult, useLocalMatch, useMatchActions, useMatchView } from '@/sync';
 
 export function EditResultScreen({ matchId }: { matchId: string }): ReactNode {
@@ -54,11 +53,7 @@ function EditResultForm({ match }: { match: MatchView }): ReactNode {
       {match.events?.some(({ type }) => type === 'point') && (
         <Notice tone="warning" message={t('typedScore.editNotice')} />
       )}
-      <TypedScoreFields
-        form={form}
-        sport={match.sport}
-        sideNames={mapSides((side) => formatSideName(match[`side${side}`].map(({ displayName }) => displayName)))}
-      />
+      <TypedScoreFields form={form} sport={match.sport} sideNames={getSideNames(match)} />
     </Screen>
   );
 }

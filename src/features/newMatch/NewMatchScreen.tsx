@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { ListCard } from '@/components/ListCard';
+import { getSideNames } from '@/components/match/matchSides';
 import { SideCards } from '@/components/players/SideCards';
 import { isSideComplete } from '@/components/players/sideSizes';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
@@ -18,7 +19,6 @@ import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TypedScoreSheet } from '@/components/typedScore/TypedScoreSheet';
 import { useDisclosure } from '@/components/useDisclosure';
-import { formatSideName } from '@/format/names';
 import { mapSides, SIDES, SPORT_FORMATS } from '@/scoring';
 import { useRecentMatches } from '@/session/useRecentMatches';
 import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
@@ -57,18 +57,17 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
 
   const { sport, format, options, sides } = draft;
   const isRatable = !hasGuest(draft);
-  const sideNames = mapSides(
-    (side) => formatSideName(sides[side].map(({ displayName }) => displayName)) || t(`matchSetup:players.side${side}`),
-  );
+  const setup = toMatchSetup(draft);
+  const sideNames = mapSides((side) => getSideNames(setup)[side] || t(`matchSetup:players.side${side}`));
 
   function startScoring(): void {
-    const matchId = actions.createMatch({ ...toMatchSetup(draft), firstServer: draft.firstServer });
+    const matchId = actions.createMatch({ ...setup, firstServer: draft.firstServer });
     router.replace(`/matches/${matchId}/score`);
   }
 
   function saveTypedResult(result: TypedResult): void {
     typedScoreSheet.close();
-    router.replace(`/matches/${actions.createTypedMatch(toMatchSetup(draft), result)}`);
+    router.replace(`/matches/${actions.createTypedMatch(setup, result)}`);
   }
 
   return (
@@ -95,7 +94,7 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
         />
       )}
       <SideCards sport={sport} format={format} sides={sides} onChange={(next) => setDraft({ ...draft, sides: next })} />
-      {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(toMatchSetup(draft))}
+      {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(setup)}
       <ListCard>
         <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setDraft({ ...draft, options: next })} />
         {options.kind !== 'periods' && (

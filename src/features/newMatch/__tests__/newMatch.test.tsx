@@ -1,0 +1,123 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { getDefaultOptions } from '@/scoring';
+import { renderApp } from '@test/renderApp';
+import { createInMemoryServer } from '@test/server';
+
+async function openNewMatch() {
+  const server = createInMemoryServer();
+  const maya = server.addUser({ displayName: 'Maya Okafor', homeSports: ['tennis'] });
+  const zoe = server.addUser({ displayName: 'Zoë O’Neil' });
+  const club = server.addClub({ name: 'Riverside', members: [maya, zoe] });
+  await renderApp({ server, user: maya });
+  await screen.findByText('Riverside');
+  await pressButton('Score a match');
+
+  async function waitForSyncedMatch() {
+    const getLastSync = () => server.requests.findLast(({ path }) => path === '/matches/sync');
+    await waitFor(() => expect(getLastSync()).toBeDefined());
+    return getLastSync()?.body;
+  }
+  return { maya, zoe, club, waitForSyncedMatch };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function pickOpponent(searchText: string, rowName: RegExp) {
+  await pressButton('Add player to Opponents');
+  fireEvent.changeText(await screen.findByPlaceholderText(/^Search/), searchText);
+  await pressButton(rowName);
+}
+
+async function typeScore(...sets: [string, string][]) {
+  await pressButton('Already played? Enter the score');
+  for (const [index, [gamesA, gamesB]] of sets.entries()) {
+    fireEvent.changeText(await screen.findByLabelText(`Set ${index + 1}, Maya Okafor`), gamesA);
+    fireEvent.changeText(screen.getByLabelText(`Set ${index + 1}, Zoë O’Neil`), gamesB);
+  }
+}
+
+test('starts a rated match against a club mate, counted for the current club', async () => {
+  const { maya, zoe, club, waitForSyncedMatch } = await openNewMatch();
+
+  await pickOpponent("zoe o'n", /^Zoë/);
+  await pressButton('Start scoring');
+
+  expect(await waitForSyncedMatch()).toMatchObject({
+    match: {
+      sport: 'tennis',
+      options: getDefaultOptions('tennis'),
+      sideA: [{ userId: maya.id }],
+      sideB: [{ userId: zoe.id }],
+      rated: true,
+      contextId: club.id,
+    },
+  });
+});
+
+test('keeps a guest’s name as typed', async () => {
+  const { waitForSyncedMatch } = await openNewMatch();
+
+  await pickOpponent(' <b>Al</b> ', /as a guest/);
+  await pressButton('Start scoring');
+
+  expect(await waitForSyncedMatch()).toMatchObject({ match: { sideB: [{ guestName: '<b>Al</b>' }] } });
+});
+
+test('does not offer a player who is already in the match', async () => {
+  await openNewMatch();
+
+  await pressButton('Add player to Opponents');
+  await screen.findByRole('button', { name: /^Zoë/ });
+
+  expect(within(screen.getByLabelText('Choose a player')).queryByText('Maya Okafor')).toBeNull();
+});
+
+test('refuses to start with an empty side', async () => {
+  await openNewMatch();
+
+  await pressButton('Start scoring');
+
+  expect(await screen.findByText('Add a player to each side.')).toBeOnTheScreen();
+});
+
+test('applies a preset and an edited option', async () => {
+  const { waitForSyncedMatch } = await openNewMatch();
+  await pickOpponent('Zo', /^Zoë/);
+
+  await pressButton(/^Scoring/);
+  fireEvent.press(await screen.findByText('No-ad'));
+  await pressButton('Increase Best of');
+  await pressButton('Done');
+  await pressButton('Start scoring');
+
+  expect(await waitForSyncedMatch()).toMatchObject({ match: { options: { bestOf: 5, deuceRule: 'goldenPoint' } } });
+});
+
+test('accepts a typed 6-3 6-4 dated yesterday', async () => {
+  const { waitForSyncedMatch } = await openNewMatch();
+  const yesterday = new Date(Date.now() - 86_400_000).toISOString();
+  await pickOpponent('Zo', /^Zoë/);
+
+  await typeScore(['6', '3'], ['6', '4']);
+  await pressButton(/^Played on/);
+  fireEvent.changeText(screen.getByTestId('dateTimePicker'), yesterday);
+  await pressButton('Save result');
+
+  expect(await waitForSyncedMatch()).toMatchObject({
+    match: { status: 'awaitingConfirm', startedAt: yesterday, sets: [{ gamesB: 3 }, { gamesB: 4 }] },
+  });
+});
+
+test('refuses a typed 6-5 6-4 with the reason beside the set', async () => {
+  await openNewMatch();
+  await pickOpponent('Zo', /^Zoë/);
+
+  await typeScore(['6', '5'], ['6', '4']);
+  await pressButton('Save result');
+
+  expect(await screen.findByText('Nobody has won at this score yet.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Set 1, Zoë O’Neil')).toHaveDisplayValue('5');
+});
