@@ -2,7 +2,7 @@ const { watchPlugins: _watchPlugins, ...iosPreset } = require('jest-expo/ios/jes
 
 module.exports = {
   ...iosPreset,
-  roots: ['src', 'test'],
+  roots: ['src', 'test', 'watch'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['./test/setup.ts'],
   // The first screen test in a file also compiles the app.

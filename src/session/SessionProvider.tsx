@@ -3,16 +3,17 @@ import { type StoreApi, useStore } from 'zustand';
 
 import { configureClient } from '@/api/configureClient';
 import type { TokenStorage } from '@/services/types';
+import type { KeyValueStorage } from '@/sync';
 
 import { createSessionStore, type SessionState } from './sessionStore';
 
 const SessionContext = createContext<StoreApi<SessionState> | null>(null);
 
-type Props = { apiUrl: string; tokenStorage: TokenStorage; children: ReactNode };
+type Props = { apiUrl: string; tokenStorage: TokenStorage; storage?: KeyValueStorage; children: ReactNode };
 
 /** Loads the stored session and authenticates the API client with it. */
-export function SessionProvider({ apiUrl, tokenStorage, children }: Props): ReactElement {
-  const [store] = useState(() => createSessionStore(tokenStorage));
+export function SessionProvider({ apiUrl, tokenStorage, storage, children }: Props): ReactElement {
+  const [store] = useState(() => createSessionStore(tokenStorage, storage));
 
   useEffect(() => {
     configureClient({

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { TokenStorage } from '@/services/types';
+import type { KeyValueStorage } from '@/sync';
 
 // iOS keeps the keychain after an uninstall and AsyncStorage does not, so a session needs both of its halves.
 const ACCOUNT_ID_KEY = 'session.accountId';
@@ -19,14 +20,17 @@ export type SessionState = {
   endSession(): Promise<void>;
 };
 
-export function createSessionStore(tokenStorage: TokenStorage): StoreApi<SessionState> {
+export function createSessionStore(
+  tokenStorage: TokenStorage,
+  storage: KeyValueStorage = AsyncStorage,
+): StoreApi<SessionState> {
   return createStore<SessionState>((set) => ({
     status: 'loading',
     credentials: null,
 
     async loadSession() {
       try {
-        const [accountId, token] = await Promise.all([AsyncStorage.getItem(ACCOUNT_ID_KEY), tokenStorage.readToken()]);
+        const [accountId, token] = await Promise.all([storage.getItem(ACCOUNT_ID_KEY), tokenStorage.readToken()]);
         set({ status: 'loaded', credentials: accountId && token ? { accountId, token } : null });
       } catch {
         set({ status: 'unreadable' });
@@ -35,15 +39,15 @@ export function createSessionStore(tokenStorage: TokenStorage): StoreApi<Session
 
     async startSession(credentials, signInEmail) {
       // In this order, a crash part-way never pairs one account's token with another's stored matches.
-      await AsyncStorage.removeItem(ACCOUNT_ID_KEY);
+      await storage.removeItem(ACCOUNT_ID_KEY);
       await tokenStorage.writeToken(credentials.token);
-      await AsyncStorage.setItem(ACCOUNT_ID_KEY, credentials.accountId);
+      await storage.setItem(ACCOUNT_ID_KEY, credentials.accountId);
       set({ credentials, signInEmail });
     },
 
     async endSession() {
       set({ credentials: null, signInEmail: undefined });
-      await Promise.all([AsyncStorage.removeItem(ACCOUNT_ID_KEY), tokenStorage.deleteToken()]);
+      await Promise.all([storage.removeItem(ACCOUNT_ID_KEY), tokenStorage.deleteToken()]);
     },
   }));
 }

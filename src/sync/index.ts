@@ -4,7 +4,8 @@ export { createMatchStore, type MatchActions, type MatchStore } from './createMa
 export { isBlocked, isInProgress } from './localMatch';
 export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';
-export { removeAccountMatches } from './recordStorage';
+export { type KeyValueStorage, removeAccountMatches } from './recordStorage';
+export { findUnavailablePlayers, isContextRefusal, type Refusal } from './refusals';
 export { useLocalMatch, useLocalMatches, useMatchActions, useQueueStatus, useSyncIssueIds } from './storeHooks';
 export type {
   LocalMatch,

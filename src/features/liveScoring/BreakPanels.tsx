@@ -6,9 +6,9 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { type Side, SIDES } from '@/scoring';
 
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { Panel, PanelScore } from './Panel';
 import { useElapsedTime } from './useElapsedTime';
-import type { LiveMatchModel } from './useLiveMatch';
 
 type BreakPanelProps = { model: LiveMatchModel };
 

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '@/scoring';
 
+import { formatServe, formatServeCall } from '@/liveMatch/scoreText';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { PausePanel, TimeoutPanel, TossPanel } from './BreakPanels';
 import { useZoneSwap } from './preferences';
-import { formatServe, formatServeCall } from './scoreText';
 import { ScoreZone } from './ScoreZone';
 import { SetsStrip } from './SetsStrip';
-import type { LiveMatchModel } from './useLiveMatch';
 
 /** The two tap zones, or the panel that replaces them while play is stopped. */
 export function Court({ model }: { model: LiveMatchModel }): ReactNode {

@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { canUndo, getLeader, getOpponent, getPlayedSets, SIDES } from '@/scoring';
 import { type MatchEnding, useMatchActions } from '@/sync';
 
-import type { LiveMatchModel } from './useLiveMatch';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 
 type EndingProps = { model: LiveMatchModel; onClose: () => void };
 

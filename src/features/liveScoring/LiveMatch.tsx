@@ -1,4 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import * as Speech from 'expo-speech';
 import { type ReactNode, use, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,15 +9,22 @@ import { canUndo } from '@/scoring';
 import type { LocalMatch } from '@/sync';
 import { createStyles, spacing } from '@/theme';
 
+import { formatSetName } from '@/liveMatch/scoreText';
+import { useLiveMatch } from '@/liveMatch/useLiveMatch';
+import { useScoreFeedback } from '@/liveMatch/useScoreFeedback';
 import { ControlBar } from './ControlBar';
 import { Court } from './Court';
 import { LiveHeader } from './LiveHeader';
 import { MatchMenu, type MenuPage } from './MatchMenu';
+import { useSpokenScore } from './preferences';
 import { ResultPanel } from './ResultPanel';
-import { formatSetName } from './scoreText';
 import { StatusLine } from './StatusLine';
-import { useLiveMatch } from './useLiveMatch';
-import { useScoreFeedback } from './useScoreFeedback';
+
+function speakText(text: string): void {
+  // Utterances queue, so a quick run of taps would otherwise leave the voice behind the score.
+  void Speech.stop();
+  Speech.speak(text, { language: 'en-GB' });
+}
 
 export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
   const styles = useStyles();
@@ -25,9 +33,10 @@ export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
   const model = useLiveMatch(match);
   const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
   const openMenu = useCallback(() => setMenuPage('options'), []);
+  const [isSpeechOn] = useSpokenScore();
   const { winner } = model.state;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useScoreFeedback(model);
+  useScoreFeedback(model, isSpeechOn ? speakText : undefined);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

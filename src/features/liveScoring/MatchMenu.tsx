@@ -5,10 +5,10 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { SIDES } from '@/scoring';
 import { type MatchEnding, useMatchActions } from '@/sync';
 
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { EndingDialog, EndingSheet } from './EarlyEnding';
 import { useZoneSwap } from './preferences';
 import { ServerSheet } from './ServerSheet';
-import type { LiveMatchModel } from './useLiveMatch';
 
 /** A `MatchEnding` is the confirmation dialog for that ending. */
 export type MenuPage = 'options' | 'server' | 'endings' | MatchEnding;

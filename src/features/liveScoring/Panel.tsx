@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { mapSides } from '@/scoring';
 import { brandColors, palette, radii, spacing } from '@/theme';
 
-import type { LiveMatchModel } from './useLiveMatch';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 
 type PanelProps = { icon: IconName; title: string; message: string; children: ReactNode };
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Celebration } from '@/components/Celebration';
 import type { Side } from '@/scoring';
 
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { Panel, PanelScore } from './Panel';
-import type { LiveMatchModel } from './useLiveMatch';
 
 export function ResultPanel({ model, winner }: { model: LiveMatchModel; winner: Side }): ReactNode {
   const { t } = useTranslation('liveScoring');

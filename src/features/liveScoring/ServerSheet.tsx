@@ -5,7 +5,7 @@ import { OptionSheet } from '@/components/OptionSheet';
 import { type PlayerIndex, type ServeAction, type ServerNumber, SIDES } from '@/scoring';
 import { useMatchActions } from '@/sync';
 
-import type { LiveMatchModel } from './useLiveMatch';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 
 const PLAYER_INDEXES: readonly PlayerIndex[] = [0, 1];
 const SERVER_NUMBERS: readonly ServerNumber[] = [1, 2];

@@ -7,8 +7,8 @@ import { Row } from '@/components/Row';
 import { canUndo } from '@/scoring';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
-import { formatSituation } from './scoreText';
-import type { LiveMatchModel } from './useLiveMatch';
+import { formatSituation } from '@/liveMatch/scoreText';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 
 /** The dead strip between the zones and the controls. Its height is fixed, so the zones never move. */
 export function StatusLine({ model }: { model: LiveMatchModel }): ReactNode {

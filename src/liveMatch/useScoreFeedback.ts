@@ -1,11 +1,9 @@
 import * as Haptics from 'expo-haptics';
-import * as Speech from 'expo-speech';
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { hasGameEnded, type MatchState, type ScoreAction } from '@/scoring';
 
-import { useSpokenScore } from './preferences';
 import { formatAnnouncement } from './scoreText';
 import type { LiveMatchModel } from './useLiveMatch';
 
@@ -15,15 +13,8 @@ function playHaptic(previousState: MatchState, state: MatchState, event: ScoreAc
   return Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium);
 }
 
-function speakText(text: string): void {
-  // Utterances queue, so a quick run of taps would otherwise leave the voice behind the score.
-  void Speech.stop();
-  Speech.speak(text, { language: 'en-GB' });
-}
-
 /** Plays a haptic and announces the score after each event appended while the screen is open. */
-export function useScoreFeedback(model: LiveMatchModel): void {
-  const [isSpeechOn] = useSpokenScore();
+export function useScoreFeedback(model: LiveMatchModel, onAnnouncement?: (text: string) => void): void {
   const lastEvent = model.match.events.at(-1);
   const previous = useRef({ state: model.state, seq: lastEvent?.seq });
 
@@ -34,6 +25,6 @@ export function useScoreFeedback(model: LiveMatchModel): void {
     void playHaptic(previousState, model.state, lastEvent);
     const announcement = formatAnnouncement(model, previousState, lastEvent);
     AccessibilityInfo.announceForAccessibility(announcement);
-    if (isSpeechOn) speakText(announcement);
-  }, [model, lastEvent, isSpeechOn]);
+    onAnnouncement?.(announcement);
+  }, [model, lastEvent, onAnnouncement]);
 }
