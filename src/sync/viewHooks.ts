@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { hasErrorCode } from '@/api/errors';
 import type { Match, MatchDetail } from '@/api/generated';
@@ -8,6 +9,7 @@ import { getMatchOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useMatchStore } from './MatchStoreProvider';
 import { mergeMatch, mergeMatchList, toMatchView, type MatchView } from './matchView';
 import { useStoreSelector } from './storeHooks';
+import type { MatchRecord } from './types';
 
 /** `match` is undefined while neither the device nor the server has supplied it, and once it is deleted. */
 export function useMatchView(id: string): { match: MatchView | undefined; query: UseQueryResult<MatchDetail> } {
@@ -26,6 +28,17 @@ export function useMatchView(id: string): { match: MatchView | undefined; query:
   return { match, query };
 }
 
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+/** Subscribes only while the screen has focus, so that a tap in Live scoring does not re-render the lists under it. */
+function useRecordsWhileFocused(): Record<string, MatchRecord> {
+  const { state } = useMatchStore();
+  const isFocused = useIsFocused();
+  return useSyncExternalStore(isFocused ? state.subscribe : subscribeToNothing, () => state.getState().records);
+}
+
 function includeAll(): boolean {
   return true;
 }
@@ -36,7 +49,7 @@ export function useMergedMatchViews(
   includeLocal: (view: MatchView) => boolean = includeAll,
 ): MatchView[] {
   const { accountId } = useMatchStore();
-  const records = useStoreSelector((state) => state.records);
+  const records = useRecordsWhileFocused();
   return useMemo(
     () => mergeMatchList(serverMatches, { records, accountId, includeLocal }),
     [serverMatches, records, accountId, includeLocal],

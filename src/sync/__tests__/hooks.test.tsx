@@ -1,12 +1,18 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, renderHook } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { MatchStoreProvider, useLocalMatch, useMergedMatchViews, useQueueStatus } from '..';
 import { createClubMates, createDevice, flushPromises, scorePoints, startDevice, submitWin } from './testDevice';
 
-beforeEach(() => jest.useFakeTimers());
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
 
 async function renderWithStore<Value>(store: ReturnType<typeof createDevice>, useValue: () => Value) {
   const wrapper = ({ children }: { children: ReactNode }) => (
@@ -29,6 +35,21 @@ test('useLocalMatch does not re-render for another match', async () => {
   await act(flushPromises);
 
   expect(useMatch).not.toHaveBeenCalled();
+});
+
+test('useMergedMatchViews does not re-render a screen that has lost focus', async () => {
+  const { server, maya, setup } = createClubMates();
+  const phone = await startDevice({ server, user: maya });
+  const id = phone.actions.createMatch(setup);
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  const useViews = jest.fn(() => useMergedMatchViews([]));
+  await renderWithStore(phone, useViews);
+  useViews.mockClear();
+
+  act(() => scorePoints(phone, id, 'A'));
+  await act(flushPromises);
+
+  expect(useViews).not.toHaveBeenCalled();
 });
 
 test.each([
