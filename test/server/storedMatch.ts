@@ -30,6 +30,7 @@ export function buildStoredMatch(fields: Partial<StoredMatch>): StoredMatch {
     status: 'live',
     revision: 0,
     isFriendly: false,
+    isHidden: false,
     winner: null,
     endReason: null,
     sets: [],

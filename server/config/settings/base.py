@@ -134,6 +134,10 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "roll-over-streaks": {
+        "task": "rallybook.streaks.tasks.roll_over_streaks",
+        "schedule": timedelta(minutes=15),
+    },
     "check-due-subscriptions": {
         "task": "rallybook.billing.tasks.check_due_subscriptions",
         "schedule": timedelta(minutes=10),
@@ -195,6 +199,7 @@ SPECTACULAR_SETTINGS = {
         "OrganiserAction": "rallybook.matches.choices.OrganiserAction",
         "RelationshipStatus": "rallybook.clubs.friend_selectors.RelationshipStatus",
         "ReportReason": "rallybook.clubs.models.ReportReason",
+        "Outcome": "rallybook.matches.choices.Outcome",
         "Side": "rallybook.common.choices.Side",
         "Sport": "rallybook.common.choices.Sport",
         "SyncStatus": "rallybook.matches.choices.SYNC_STATUS_CHOICES",

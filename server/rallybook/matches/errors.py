@@ -65,3 +65,8 @@ class OwnMatchError(ForbiddenError):
 class OrganiserActionUnavailableError(ConflictError):
     code = "organiser_action_unavailable"
     message = "The status or context of the match does not allow this action."
+
+
+class MatchNotFinalError(ConflictError):
+    code = "match_not_final"
+    message = "Only a confirmed or abandoned match can be hidden."

@@ -1,19 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from django.db.models import F, Prefetch, QuerySet
+from django.db.models import Prefetch, QuerySet
 
 from rallybook.accounts.models import User
 from rallybook.clubs.models import ClubMembership
 from rallybook.clubs.selectors import get_membership
 from rallybook.common.errors import NotFoundError
-from rallybook.matches.choices import OPEN_STATUSES, UNSUBMITTED_STATUSES, MatchStatus
+from rallybook.matches.choices import OPEN_STATUSES, MatchStatus
 from rallybook.matches.logs import Log
 from rallybook.matches.models import Match, MatchLog, Participant
 
 # Django lets a prefetch fill a cached_property, here `Match.players`.
 _PLAYERS_PROPERTY = "players"
-_SUBMITTED_STATUSES = [status for status in MatchStatus if status not in UNSUBMITTED_STATUSES]
 
 
 def is_match_visible(match: Match, user: User) -> bool:
@@ -47,17 +46,6 @@ def get_open_matches(user: User) -> QuerySet[Match]:
     played_ids = Participant.objects.filter(user=user, status__in=OPEN_STATUSES).values("match_id")
     scored_ids = Match.objects.filter(created_by=user, status__in=OPEN_STATUSES).values("id")
     return Match.objects.filter(id__in=scored_ids.union(played_ids)).order_by("-started_at", "-id")
-
-
-def get_finished_matches(user: User) -> QuerySet[Match]:
-    """Return the submitted matches that `user` played and has not hidden, newest first."""
-    return (
-        Match.objects.filter(
-            participants__user=user, participants__status__in=_SUBMITTED_STATUSES, participants__is_hidden=False
-        )
-        .annotate(played_at=F("participants__played_at"))
-        .order_by("-played_at", "-id")
-    )
 
 
 def get_club_matches(user: User, club_id: UUID) -> QuerySet[Match]:

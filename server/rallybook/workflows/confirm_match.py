@@ -14,15 +14,17 @@ from rallybook.matches.selectors import get_overdue_match_ids
 from rallybook.matches.services.confirmation import check_confirmation, mark_confirmed
 from rallybook.matches.services.locks import lock_match, lock_players, lock_visible_match
 from rallybook.ratings.services import apply_rating_changes
+from rallybook.workflows.player_records import update_player_records
 
 logger = logging.getLogger(__name__)
 
 
 def apply_result(*, match: Match, confirmer: User | None, now: datetime) -> None:
     """Confirm a locked, unconfirmed result and let each app act on it. `confirmer` is None for the sweep."""
-    lock_players(match)
+    users = lock_players(match)
     mark_confirmed(match=match, now=now)
-    apply_rating_changes(match=match, now=now)
+    rating_changes = apply_rating_changes(match=match, now=now)
+    update_player_records(match=match, users=users, rating_changes=rating_changes, now=now)
     notify_result_confirmed(match, confirmer)
 
 

@@ -14,6 +14,7 @@ from rallybook.matches.services.sync import SyncPlan, apply_sync, plan_first_syn
 from rallybook.matches.sync_request import SyncRequest
 from rallybook.workflows.confirm_match import apply_result
 from rallybook.workflows.match_contexts import resolve_context
+from rallybook.workflows.player_records import rebuild_player_records
 
 
 @transaction.atomic
@@ -43,6 +44,9 @@ def _apply_plan(scorer: User, match: Match, request: SyncRequest, plan: SyncPlan
     apply_sync(match=match, request=request, plan=plan, now=now)
     if match.status == MatchStatus.AWAITING_CONFIRM:
         _request_confirmation(scorer, match, now)
+    elif match.status == MatchStatus.CONFIRMED:
+        # The scorer corrected a result against guests.
+        rebuild_player_records(match=match, now=now)
 
 
 def _request_confirmation(scorer: User, match: Match, now: datetime) -> None:

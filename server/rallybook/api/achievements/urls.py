@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.achievements import views
+
+urlpatterns = [path("achievements", views.AchievementListView.as_view())]

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.history import views
+
+urlpatterns = [
+    path("matches", views.MatchListView.as_view()),
+    path("matches/opponents", views.OpponentListView.as_view()),
+    path("matches/<uuid:pk>/visibility", views.MatchVisibilityView.as_view()),
+]

@@ -49,6 +49,7 @@ class MatchSerializer(serializers.Serializer[Match]):
     ratingChanges = RatingChangeSerializer(source="rating_changes", many=True)
     disputedBy = serializers.UUIDField(source="match.disputed_by_id", allow_null=True)
     disputeReason = serializers.CharField(source="match.dispute_reason", allow_blank=True)
+    isHidden = serializers.BooleanField(source="is_hidden", help_text="Hidden from the caller's history.")
 
     startedAt = serializers.DateTimeField(source="match.started_at")
     endedAt = serializers.DateTimeField(source="match.ended_at", allow_null=True)
@@ -70,6 +71,9 @@ class MatchSerializer(serializers.Serializer[Match]):
             "match": instance,
             "side_a": [player for player in instance.players if player.side == Side.A],
             "side_b": [player for player in instance.players if player.side == Side.B],
+            "is_hidden": any(
+                player.is_hidden for player in instance.players if player.user_id == self.context["request"].user.id
+            ),
             "rating_changes": instance.rating_changes.all() if is_confirmed else [],
             "permissions": get_permissions(instance, self.context["request"].user.id),
         }

@@ -3,7 +3,6 @@ from django.urls import path
 from rallybook.api.matches import views
 
 urlpatterns = [
-    path("matches", views.MatchListView.as_view()),
     path("matches/open", views.OpenMatchListView.as_view()),
     path("matches/sync", views.MatchSyncView.as_view()),
     path("matches/<uuid:pk>", views.MatchView.as_view()),

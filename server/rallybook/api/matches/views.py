@@ -13,21 +13,11 @@ from rallybook.api.matches.request_serializers import (
 )
 from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
-from rallybook.matches.selectors import get_finished_matches, get_match, get_open_matches
+from rallybook.matches.selectors import get_match, get_open_matches
 from rallybook.matches.services.confirmation import dispute_match
 from rallybook.workflows.confirm_match import confirm_match
 from rallybook.workflows.delete_match import delete_match
 from rallybook.workflows.sync_match import sync_match
-
-
-class MatchListView(PaginatedView):
-    watch_methods = {"GET"}
-    page_size = 25
-
-    @extend_schema(operation_id="listMatches", responses=MatchSerializer(many=True))
-    def get(self, request: AuthenticatedRequest) -> Response:
-        """The caller's finished matches, newest first."""
-        return self.build_page_response(MatchSerializer, prefetch_match_replies(get_finished_matches(request.user)))
 
 
 class OpenMatchListView(PaginatedView):

@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from rallybook.api.streaks import views
+
+urlpatterns = [
+    path("streak", views.StreakView.as_view()),
+    path("streak/freeze-setting", views.FreezeSettingView.as_view()),
+]
