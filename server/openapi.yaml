@@ -3,6 +3,25 @@ info:
   title: Rallybook API
   version: 1.0.0
 paths:
+  /achievements:
+    get:
+      operationId: getAchievements
+      description: Every achievement, with the caller's progress.
+      tags:
+      - achievements
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AchievementList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /auth/request:
     post:
       operationId: requestCode
@@ -446,6 +465,63 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /forecast:
+    get:
+      operationId: getForecast
+      description: Each side's win probability, and its rating change if it wins.
+        Members only.
+      parameters:
+      - in: query
+        name: sideA
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 15
+          minItems: 1
+        required: true
+      - in: query
+        name: sideB
+        schema:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 15
+          minItems: 1
+        required: true
+      - in: query
+        name: sport
+        schema:
+          enum:
+          - tennis
+          - padel
+          - pickleball
+          - badminton
+          - tableTennis
+          - squash
+          - racquetball
+          - basketball
+          - volleyball
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - forecast
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Forecast'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /friend-codes/{code}:
     get:
       operationId: getFriendCodeOwner
@@ -750,6 +826,50 @@ paths:
         description: The pagination cursor value.
         schema:
           type: string
+      - in: query
+        name: guestName
+        schema:
+          type: string
+          maxLength: 30
+          minLength: 1
+        description: An opposing guest.
+      - in: query
+        name: isHidden
+        schema:
+          type: boolean
+        description: True lists only the hidden matches.
+      - in: query
+        name: opponentId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: playedBefore
+        schema:
+          type: string
+          format: date-time
+        description: Exclusive.
+      - in: query
+        name: playedFrom
+        schema:
+          type: string
+          format: date-time
+        description: Inclusive.
+      - in: query
+        name: sport
+        schema:
+          enum:
+          - tennis
+          - padel
+          - pickleball
+          - badminton
+          - tableTennis
+          - squash
+          - racquetball
+          - basketball
+          - volleyball
+          type: string
+          minLength: 1
       tags:
       - matches
       security:
@@ -963,6 +1083,35 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /matches/{id}/visibility:
+    put:
+      operationId: setMatchVisibility
+      description: Hide a match from the caller's history, or show it again. A hidden
+        match still counts.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MatchVisibility'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /matches/{id}/void:
     post:
       operationId: voidResult
@@ -1016,6 +1165,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /matches/opponents:
+    get:
+      operationId: listOpponents
+      description: The players and guests whom the caller has faced, by name.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOpponentList'
           description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
@@ -1188,6 +1363,73 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /players/{id}:
+    get:
+      operationId: getPlayerProfile
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerProfile'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /players/{id}/rating-history:
+    get:
+      operationId: getRatingHistory
+      description: Members only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: sport
+        schema:
+          enum:
+          - tennis
+          - padel
+          - pickleball
+          - badminton
+          - tableTennis
+          - squash
+          - racquetball
+          - basketball
+          - volleyball
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RatingHistory'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /players/{id}/relationship:
     get:
       operationId: getRelationship
@@ -1213,6 +1455,39 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /players/{id}/standings:
+    get:
+      operationId: getPlayerStandings
+      description: The player's rank in one of the caller's clubs, for each rated
+        sport. Empty unless they belong to it.
+      parameters:
+      - in: query
+        name: clubId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - players
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerStandingList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /reports:
     post:
       operationId: createReport
@@ -1229,6 +1504,50 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /streak:
+    get:
+      operationId: getStreak
+      tags:
+      - streak
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Streak'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /streak/freeze-setting:
+    put:
+      operationId: setFreezeSetting
+      description: Choose whether a freeze covers a missed week. Weeks that have already
+        ended are not affected.
+      tags:
+      - streak
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FreezeSetting'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Streak'
+          description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
         5XX:
@@ -1343,6 +1662,61 @@ paths:
           $ref: '#/components/responses/ErrorReply'
 components:
   schemas:
+    Achievement:
+      type: object
+      properties:
+        rule:
+          $ref: '#/components/schemas/AchievementRule'
+        progress:
+          type: integer
+          description: From 0 to the rule's target.
+        unlock:
+          allOf:
+          - $ref: '#/components/schemas/AchievementUnlock'
+          nullable: true
+          description: Null while locked.
+      required:
+      - progress
+      - rule
+      - unlock
+    AchievementList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Achievement'
+      required:
+      - results
+    AchievementRule:
+      type: object
+      properties:
+        code:
+          type: string
+        title:
+          type: string
+        description:
+          type: string
+        target:
+          type: integer
+      required:
+      - code
+      - description
+      - target
+      - title
+    AchievementUnlock:
+      type: object
+      properties:
+        unlockedAt:
+          type: string
+          format: date-time
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - matchId
+      - unlockedAt
     AddFriend:
       type: object
       properties:
@@ -1530,6 +1904,23 @@ components:
       - tiebreakTo10
       - matchTiebreak
       type: string
+    Forecast:
+      type: object
+      properties:
+        sideA:
+          $ref: '#/components/schemas/SideForecast'
+        sideB:
+          $ref: '#/components/schemas/SideForecast'
+      required:
+      - sideA
+      - sideB
+    FreezeSetting:
+      type: object
+      properties:
+        isFreezeEnabled:
+          type: boolean
+      required:
+      - isFreezeEnabled
     FriendCode:
       type: object
       properties:
@@ -1726,6 +2117,9 @@ components:
           nullable: true
         disputeReason:
           type: string
+        isHidden:
+          type: boolean
+          description: Hidden from the caller's history.
         startedAt:
           type: string
           format: date-time
@@ -1777,6 +2171,7 @@ components:
       - highestSeq
       - id
       - isFriendly
+      - isHidden
       - options
       - rated
       - ratingChanges
@@ -1855,6 +2250,9 @@ components:
           nullable: true
         disputeReason:
           type: string
+        isHidden:
+          type: boolean
+          description: Hidden from the caller's history.
         startedAt:
           type: string
           format: date-time
@@ -1911,6 +2309,7 @@ components:
       - highestSeq
       - id
       - isFriendly
+      - isHidden
       - options
       - rated
       - ratingChanges
@@ -1960,6 +2359,13 @@ components:
       - disputed
       - abandoned
       type: string
+    MatchVisibility:
+      type: object
+      properties:
+        isHidden:
+          type: boolean
+      required:
+      - isHidden
     Me:
       type: object
       description: A person with a rating for each sport played. Prefetch `ratings`
@@ -2034,6 +2440,22 @@ components:
       - 1
       - 2
       type: integer
+    Opponent:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a guest.
+        displayName:
+          type: string
+        matchCount:
+          type: integer
+      required:
+      - displayName
+      - matchCount
+      - userId
     OrganiserAction:
       enum:
       - settled
@@ -2080,6 +2502,11 @@ components:
       - availableActions
       - lastAction
       - organiserName
+    Outcome:
+      enum:
+      - win
+      - loss
+      type: string
     PaginatedClubList:
       type: object
       required:
@@ -2129,6 +2556,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Match'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedOpponentList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Opponent'
         nextCursor:
           type: string
           nullable: true
@@ -2200,6 +2640,19 @@ components:
           description: Null until the user approves the code.
       required:
       - credentials
+    Partnership:
+      type: object
+      properties:
+        partner:
+          $ref: '#/components/schemas/Person'
+        wins:
+          type: integer
+        losses:
+          type: integer
+      required:
+      - losses
+      - partner
+      - wins
     PeriodEndEvent:
       type: object
       properties:
@@ -2260,6 +2713,22 @@ components:
       - displayName
       - id
       - photoUrl
+    PersonalBest:
+      type: object
+      properties:
+        kind:
+          type: string
+        value:
+          type: integer
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null on another player's profile.
+      required:
+      - kind
+      - matchId
+      - value
     PlayerId:
       type: object
       properties:
@@ -2273,6 +2742,28 @@ components:
       - 0
       - 1
       type: integer
+    PlayerProfile:
+      type: object
+      properties:
+        player:
+          $ref: '#/components/schemas/Person'
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/SportProfile'
+          description: Most played first.
+        streakWeeks:
+          type: integer
+        achievements:
+          type: array
+          items:
+            $ref: '#/components/schemas/AchievementRule'
+          description: Unlocked, newest first.
+      required:
+      - achievements
+      - player
+      - sports
+      - streakWeeks
     PlayerRef:
       type: object
       description: 'A registered player or a guest: exactly one of the two fields.'
@@ -2283,6 +2774,28 @@ components:
         guestName:
           type: string
           maxLength: 30
+    PlayerStanding:
+      type: object
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        rank:
+          type: integer
+        playerCount:
+          type: integer
+      required:
+      - playerCount
+      - rank
+      - sport
+    PlayerStandingList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerStanding'
+      required:
+      - results
     PointEvent:
       type: object
       properties:
@@ -2440,6 +2953,19 @@ components:
       - tierAfter
       - tierBefore
       - userId
+    RatingHistory:
+      type: object
+      properties:
+        ratings:
+          type: array
+          items:
+            type: integer
+          description: Oldest first, ending at the current rating.
+        changeIn30Days:
+          type: integer
+      required:
+      - changeIn30Days
+      - ratings
     Receipt:
       type: object
       properties:
@@ -2611,6 +3137,17 @@ components:
       - A
       - B
       type: string
+    SideForecast:
+      type: object
+      properties:
+        winProbability:
+          type: number
+          format: double
+        changeOnWin:
+          type: integer
+      required:
+      - changeOnWin
+      - winProbability
     SignIn:
       type: object
       properties:
@@ -2633,11 +3170,81 @@ components:
       - basketball
       - volleyball
       type: string
+    SportProfile:
+      type: object
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        rating:
+          allOf:
+          - $ref: '#/components/schemas/Rating'
+          nullable: true
+          description: Null until the first rated match.
+        wins:
+          type: integer
+        losses:
+          type: integer
+        form:
+          type: array
+          items:
+            $ref: '#/components/schemas/Outcome'
+          description: Oldest first.
+        bests:
+          type: array
+          items:
+            $ref: '#/components/schemas/PersonalBest'
+        bestPartnership:
+          allOf:
+          - $ref: '#/components/schemas/Partnership'
+          nullable: true
+      required:
+      - bestPartnership
+      - bests
+      - form
+      - losses
+      - rating
+      - sport
+      - wins
     Store:
       enum:
       - appStore
       - playStore
       type: string
+    Streak:
+      type: object
+      description: A week is given as the date of its Monday, in the player's time
+        zone.
+      properties:
+        weeks:
+          type: integer
+        longestWeeks:
+          type: integer
+        currentWeek:
+          type: string
+          format: date
+        activeWeeks:
+          type: array
+          items:
+            type: string
+            format: date
+        frozenWeeks:
+          type: array
+          items:
+            type: string
+            format: date
+        freezeCount:
+          type: integer
+          description: Spent only while the player is a member.
+        isFreezeEnabled:
+          type: boolean
+      required:
+      - activeWeeks
+      - currentWeek
+      - freezeCount
+      - frozenWeeks
+      - isFreezeEnabled
+      - longestWeeks
+      - weeks
     SyncMatch:
       type: object
       description: Adds two sides of the format's size, in which no registered player
