@@ -203,7 +203,11 @@ SPECTACULAR_SETTINGS = {
         "Side": "rallybook.common.choices.Side",
         "Sport": "rallybook.common.choices.Sport",
         "SyncStatus": "rallybook.matches.choices.SYNC_STATUS_CHOICES",
+        "TiebreakRule": "rallybook.tournaments.standings.TiebreakRule",
         "Tier": "rallybook.ratings.tiers.Tier",
+        "TournamentFixtureStatus": "rallybook.tournaments.draws.TournamentFixtureStatus",
+        "TournamentStatus": "rallybook.tournaments.models.TournamentStatus",
+        "TournamentType": "rallybook.tournaments.models.TournamentType",
     },
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.hooks.postprocess_schema_enums",

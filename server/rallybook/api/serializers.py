@@ -1,6 +1,8 @@
 """Serializers and fields that several subjects share."""
 
 import unicodedata
+import zoneinfo
+from functools import cache
 from typing import Any
 
 from rest_framework import serializers
@@ -8,6 +10,8 @@ from rest_framework import serializers
 from rallybook.accounts.models import User
 from rallybook.api.ratings import RatingSerializer
 from rallybook.common.choices import Sport
+
+_get_time_zones = cache(zoneinfo.available_timezones)
 
 
 class NameField(serializers.CharField):
@@ -20,6 +24,16 @@ class NameField(serializers.CharField):
         if any(unicodedata.category(character) == "Cc" for character in name):
             self.fail("control_character")
         return name
+
+
+class TimeZoneField(serializers.CharField):
+    default_error_messages = {"unknown": "Must be an IANA time zone name, such as Europe/London."}
+
+    def to_internal_value(self, data: str) -> str:
+        time_zone = super().to_internal_value(data)
+        if time_zone not in _get_time_zones():
+            self.fail("unknown")
+        return time_zone
 
 
 class SportListField(serializers.ListField):

@@ -42,6 +42,11 @@ class ContextUnavailableError(InvalidInputError):
         super().__init__(message, fields={"match.contextId": [message or self.message]})
 
 
+class ContextHasResultError(ConflictError):
+    code = "context_has_result"
+    message = "The fixture or challenge already has a submitted result."
+
+
 class InvalidScoreError(InvalidInputError):
     code = "invalid_score"
     message = "The score is not a valid result under the match options."

@@ -12,7 +12,7 @@ from rallybook.tournaments.pairings import Pairing, get_feeder_keys
 
 @dataclass(frozen=True)
 class Timetable:
-    """The daily hours are local to `time_zone`. On the first day, play starts at `starts_at`."""
+    """The daily hours are local to `time_zone` and hold at least one slot. The first day opens at `starts_at`."""
 
     starts_at: datetime
     daily_start_time: time
@@ -62,5 +62,5 @@ def _generate_start_times(timetable: Timetable) -> Iterator[datetime]:
         opens_at = datetime.combine(day, timetable.daily_start_time, zone) if day_offset else timetable.starts_at
         closes_at = datetime.combine(day, timetable.daily_end_time, zone).astimezone(UTC)
         start = opens_at.astimezone(UTC)
-        slot_count = max(1, (closes_at - start) // timetable.slot_duration)
+        slot_count = (closes_at - start) // timetable.slot_duration
         yield from (start + index * timetable.slot_duration for index in range(slot_count))

@@ -14,6 +14,7 @@ from rallybook.matches.selectors import get_overdue_match_ids
 from rallybook.matches.services.confirmation import check_confirmation, mark_confirmed
 from rallybook.matches.services.locks import lock_match, lock_players, lock_visible_match
 from rallybook.ratings.services import apply_rating_changes
+from rallybook.tournaments.services.results import update_tournament_fixture
 from rallybook.workflows.player_records import update_player_records
 
 logger = logging.getLogger(__name__)
@@ -25,6 +26,7 @@ def apply_result(*, match: Match, confirmer: User | None, now: datetime) -> None
     mark_confirmed(match=match, now=now)
     rating_changes = apply_rating_changes(match=match, now=now)
     update_player_records(match=match, users=users, rating_changes=rating_changes, now=now)
+    update_tournament_fixture(match)
     notify_result_confirmed(match, confirmer)
 
 

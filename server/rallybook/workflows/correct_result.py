@@ -20,13 +20,15 @@ from rallybook.matches.services.organiser_results import (
     store_result,
 )
 from rallybook.ratings.corrections import revise_rating_changes
+from rallybook.tournaments.services.results import is_knockout_match, update_tournament_fixture
 from rallybook.workflows.confirm_match import apply_result
 from rallybook.workflows.player_records import rebuild_player_records
 
 
 def get_available_actions(match: Match, user: User) -> set[OrganiserAction]:
     """Return the actions to offer `user`, less those that the match's event refuses."""
-    return get_organiser_actions(match, user)
+    actions = get_organiser_actions(match, user)
+    return actions - {OrganiserAction.VOIDED} if is_knockout_match(match) else actions
 
 
 @transaction.atomic
@@ -75,5 +77,6 @@ def _lock_confirmed_match(organiser: User, match_id: UUID, action: OrganiserActi
 
 def _apply_correction(match: Match, previous_winner: str, now: datetime) -> None:
     """Let each app follow a corrected or voided result. An app refuses it by raising. No ladder moves."""
+    update_tournament_fixture(match)
     revise_rating_changes(match=match, previous_winner=previous_winner, now=now)
     rebuild_player_records(match=match, now=now)

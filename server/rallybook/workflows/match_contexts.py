@@ -6,6 +6,7 @@ from rallybook.matches.choices import ContextType
 from rallybook.matches.errors import ContextUnavailableError
 from rallybook.matches.services.setup import MatchContext
 from rallybook.matches.sync_request import MatchSetup
+from rallybook.tournaments.services.results import resolve_tournament_context
 
 
 def resolve_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
@@ -16,4 +17,6 @@ def resolve_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
         case ContextType.CLUB | ContextType.GROUP:
             if ClubMembership.objects.filter(club_id=setup.context_id, user=scorer).exists():
                 return MatchContext(club_id=setup.context_id)
+        case ContextType.TOURNAMENT:
+            return resolve_tournament_context(scorer=scorer, setup=setup)
     raise ContextUnavailableError

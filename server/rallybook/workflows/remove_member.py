@@ -10,6 +10,7 @@ from rallybook.clubs.roles import delete_membership, find_successor, lock_club
 from rallybook.clubs.selectors import get_managed_club, get_membership
 from rallybook.common.errors import InvalidInputError
 from rallybook.notifications.services import Subject, notify_user
+from rallybook.tournaments.services.entrants import remove_player_from_tournaments
 from rallybook.workflows.delete_club import delete_club
 
 
@@ -46,4 +47,5 @@ def leave_all_clubs(*, user: User) -> None:
 
 def _end_membership(membership: ClubMembership) -> None:
     """Take the player out of everything that the club runs, then out of the club."""
+    remove_player_from_tournaments(user_id=membership.user_id, club_id=membership.club_id)
     delete_membership(membership)

@@ -1,16 +1,11 @@
-import zoneinfo
-from functools import cache
-
 from rest_framework import serializers
 
 from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH, User
 from rallybook.accounts.sign_in import CODE_DIGIT_COUNT, SignIn
-from rallybook.api.serializers import NameField, RatedPersonSerializer, SportListField
+from rallybook.api.serializers import NameField, RatedPersonSerializer, SportListField, TimeZoneField
 from rallybook.common.codes import normalize_code
 
 EMAIL_MAX_LENGTH = 254
-
-_get_time_zones = cache(zoneinfo.available_timezones)
 
 
 class RequestCodeSerializer(serializers.Serializer[None]):
@@ -48,7 +43,7 @@ class UpdateMeSerializer(serializers.Serializer[None]):
         source="display_name", min_length=DISPLAY_NAME_MIN_LENGTH, max_length=DISPLAY_NAME_MAX_LENGTH, required=False
     )
     homeSports = SportListField(source="home_sports", required=False)
-    timeZone = serializers.CharField(source="time_zone", required=False)
+    timeZone = TimeZoneField(source="time_zone", required=False)
     contactEmail = serializers.EmailField(
         source="contact_email",
         max_length=EMAIL_MAX_LENGTH,
@@ -56,8 +51,3 @@ class UpdateMeSerializer(serializers.Serializer[None]):
         allow_null=True,
         help_text="The sign-in address to opt in to mail, or null to opt out.",
     )
-
-    def validate_timeZone(self, time_zone: str) -> str:
-        if time_zone not in _get_time_zones():
-            raise serializers.ValidationError("Must be an IANA time zone name, such as Europe/London.")
-        return time_zone

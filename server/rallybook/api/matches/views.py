@@ -14,9 +14,9 @@ from rallybook.api.matches.request_serializers import (
 from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.matches.selectors import get_match, get_open_matches
-from rallybook.matches.services.confirmation import dispute_match
 from rallybook.workflows.confirm_match import confirm_match
 from rallybook.workflows.delete_match import delete_match
+from rallybook.workflows.dispute_result import dispute_result
 from rallybook.workflows.sync_match import sync_match
 
 
@@ -67,4 +67,4 @@ class MatchDisputeView(AuthenticatedView):
     @extend_schema(operation_id="disputeMatch", request=DisputeMatchRequestSerializer, responses=MatchSerializer)
     def post(self, request: AuthenticatedRequest, pk: UUID) -> Response:
         body = self.validate_body(DisputeMatchRequestSerializer)
-        return self.build_response(MatchSerializer, dispute_match(user=request.user, match_id=pk, **body))
+        return self.build_response(MatchSerializer, dispute_result(user=request.user, match_id=pk, **body))

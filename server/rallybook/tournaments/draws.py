@@ -1,0 +1,167 @@
+"""Reads a whole draw in a constant number of queries."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from datetime import datetime
+from uuid import UUID
+
+from django.db import models
+from django.db.models import QuerySet
+
+from rallybook.matches.choices import ContextType, EndReason, MatchStatus
+from rallybook.matches.models import Match
+from rallybook.matches.scoring import ScoringOptions, SetScore, Side
+from rallybook.matches.scoring.rules import OPPONENTS, get_set_condition, get_set_tally
+from rallybook.tournaments.errors import DrawPublishedError
+from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
+from rallybook.tournaments.planning import plan_draw
+from rallybook.tournaments.seeding import seed_entrants
+from rallybook.tournaments.selectors import get_entrants
+from rallybook.tournaments.standings import Result, Standing, build_standings
+
+
+class TournamentFixtureStatus(models.TextChoices):
+    BYE = "bye"
+    SCHEDULED = "scheduled"
+    LIVE = "live"
+    AWAITING_CONFIRM = "awaitingConfirm"
+    DISPUTED = "disputed"
+    FINISHED = "finished"
+
+
+@dataclass(frozen=True)
+class MatchScore:
+    id: UUID
+    status: str
+    end_reason: str
+    sets: list[SetScore]
+
+
+@dataclass(frozen=True)
+class DrawFixture:
+    """A fixture with the score of its result or live match. `winner` is set once the result counts."""
+
+    id: UUID
+    round: int
+    position: int
+    seed_a: int | None
+    seed_b: int | None
+    scheduled_at: datetime | None
+    court: int | None
+    status: str
+    winner: str
+    end_reason: str
+    match_id: UUID | None
+    sets: list[SetScore]
+
+
+@dataclass(frozen=True)
+class Draw:
+    """`entrants[seed - 1]` is the entrant with that seed. `fixtures` are by round and position.
+
+    `fixtures` are empty until the draw is published, and `standings` also in a knockout.
+    """
+
+    tournament: Tournament
+    entrants: list[Entrant]
+    fixtures: list[DrawFixture] = field(default_factory=list)
+    standings: list[Standing] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
+class DrawPreview:
+    draw: Draw
+    ends_at: datetime
+    fits_dates: bool
+
+
+def get_draw(tournament: Tournament) -> Draw:
+    entrants = get_entrants(tournament)
+    if not tournament.is_drawn:
+        return Draw(tournament, seed_entrants(tournament, entrants))
+
+    fixtures = list(tournament.fixtures.order_by("round", "position"))
+    results = _get_scores(Match.objects.filter(id__in=tournament.fixtures.values("match")))
+    live_scores = _get_scores(get_live_matches(tournament.fixtures.filter(winner="")).order_by("updated_at"))
+    draw_fixtures = [_describe_fixture(item, results.get(item.id) or live_scores.get(item.id)) for item in fixtures]
+    standings = [] if tournament.is_knockout else _rank_entrants(tournament, len(entrants), draw_fixtures)
+    return Draw(tournament, entrants, draw_fixtures, standings)
+
+
+def preview_draw(tournament: Tournament) -> DrawPreview:
+    """Return the draw that publishing would store now. Its fixture ids are not kept."""
+    if tournament.is_drawn:
+        raise DrawPublishedError
+    entrants = get_draw(tournament).entrants
+    plan = plan_draw(tournament, len(entrants))
+    fixtures = [_describe_fixture(fixture, None) for fixture in plan.fixtures]
+    return DrawPreview(Draw(tournament, entrants, fixtures), plan.ends_at, plan.fits_dates)
+
+
+def get_live_matches(fixtures: QuerySet[TournamentFixture]) -> QuerySet[Match]:
+    return Match.objects.filter(
+        context_type=ContextType.TOURNAMENT,
+        context_id__in=fixtures.values("id"),
+        status__in=(MatchStatus.LIVE, MatchStatus.PAUSED),
+    )
+
+
+def _get_scores(matches: QuerySet[Match]) -> dict[UUID | None, MatchScore]:
+    """Return the scores by fixture id. Of two matches of one fixture, the later in `matches` is kept."""
+    rows = matches.values_list("context_id", "id", "status", "end_reason", "sets")
+    return {row[0]: MatchScore(*row[1:]) for row in rows}
+
+
+def _describe_fixture(fixture: TournamentFixture, score: MatchScore | None) -> DrawFixture:
+    is_awarded = bool(fixture.winner) and not fixture.is_bye and score is None
+    return DrawFixture(
+        id=fixture.id,
+        round=fixture.round,
+        position=fixture.position,
+        seed_a=fixture.seed_a,
+        seed_b=fixture.seed_b,
+        scheduled_at=fixture.scheduled_at,
+        court=fixture.court,
+        status=_get_status(fixture, score),
+        winner=fixture.winner,
+        end_reason=EndReason.WALKOVER if is_awarded else score.end_reason if score else "",
+        match_id=score.id if score else None,
+        sets=score.sets if score else [],
+    )
+
+
+def _get_status(fixture: TournamentFixture, score: MatchScore | None) -> str:
+    if fixture.winner:
+        return TournamentFixtureStatus.BYE if fixture.is_bye else TournamentFixtureStatus.FINISHED
+    if score is None:
+        return TournamentFixtureStatus.SCHEDULED
+    is_pending = score.status in (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED)
+    return score.status if is_pending else TournamentFixtureStatus.LIVE
+
+
+def _rank_entrants(tournament: Tournament, entrant_count: int, fixtures: Sequence[DrawFixture]) -> list[Standing]:
+    results = []
+    for fixture in fixtures:
+        if fixture.winner and fixture.seed_a and fixture.seed_b:
+            seeds: dict[Side, int] = {"A": fixture.seed_a, "B": fixture.seed_b}
+            results.append(
+                _build_result(tournament.options, seeds, "A" if fixture.winner == "A" else "B", fixture.sets)
+            )
+    return build_standings(entrant_count, results)
+
+
+def _build_result(options: ScoringOptions, seeds: dict[Side, int], winner: Side, sets: list[SetScore]) -> Result:
+    """An unfinished set counts its games or points but is won by no one. Basketball's periods are not sets."""
+    loser = OPPONENTS[winner]
+    tallies = [get_set_tally(options, set_score) for set_score in sets]
+    set_winners = (
+        []
+        if options["kind"] == "periods"
+        else [get_set_condition(options, index).find_winner(tally) for index, tally in enumerate(tallies)]
+    )
+    return Result(
+        winner=seeds[winner],
+        loser=seeds[loser],
+        sets=(set_winners.count(winner), set_winners.count(loser)),
+        points=(sum(tally[winner] for tally in tallies), sum(tally[loser] for tally in tallies)),
+    )

@@ -1,0 +1,52 @@
+"""Inbox notifications and live updates about a tournament."""
+
+from collections.abc import Iterable
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+from rallybook.common.live_updates import build_topic, publish_change
+from rallybook.matches.models import Match
+from rallybook.notifications.services import NotificationKind, Subject, notify_user
+from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
+
+ENTERED = NotificationKind("tournamentEntered", "You’re entered", "{name} entered you in {tournament}.")
+DRAW_PUBLISHED = NotificationKind("tournamentDrawn", "The draw is out", "See who you play in {tournament}.")
+NEXT_MATCH = NotificationKind(
+    "tournamentNextMatch", "Your next match", "You play {name} in {tournament}: {time}, court {court}."
+)
+MATCH_MOVED = NotificationKind(
+    "tournamentMatchMoved", "Match moved", "Your match in {tournament} is now {time}, court {court}."
+)
+WALKOVER = NotificationKind("tournamentWalkover", "Walkover", "{name} won your match in {tournament} by walkover.")
+WALKOVER_WON = NotificationKind("tournamentWalkoverWon", "Walkover", "You beat {name} by walkover in {tournament}.")
+WITHDRAWN = NotificationKind("tournamentWithdrawn", "Withdrawn", "You are no longer playing in {tournament}.")
+CHAMPION = NotificationKind("tournamentChampion", "We have a champion", "{name} won {tournament}.")
+
+
+def notify_entrants(
+    tournament: Tournament, entrants: Iterable[Entrant], kind: NotificationKind, **params: str | int
+) -> None:
+    subject = Subject("tournament", tournament.id)
+    for entrant in entrants:
+        for user_id in entrant.user_ids:
+            notify_user(user_id, kind, {"tournament": tournament.name, **params}, subject)
+
+
+def describe_slot(tournament: Tournament, fixture: TournamentFixture) -> dict[str, str | int]:
+    """Return the `time` and `court` params, with the time local to the tournament."""
+    scheduled_at: datetime = fixture.scheduled_at or tournament.starts_at
+    local_time = scheduled_at.astimezone(ZoneInfo(tournament.time_zone))
+    return {"time": f"{local_time:%a} {local_time.day} {local_time:%b %H:%M}", "court": fixture.court or 1}
+
+
+def publish_tournament_change(tournament: Tournament) -> None:
+    """Tell the followers of the draw, and the club, whose lists and Home screens show it."""
+    data = {"tournamentId": str(tournament.id)}
+    publish_change(build_topic("tournament", tournament.id), "draw", data)
+    publish_change(build_topic("club", tournament.club_id), "tournaments", data)
+
+
+def publish_fixture_score(fixture: TournamentFixture, match: Match) -> None:
+    """Carries the score, so that a follower need not refetch the draw for each point."""
+    data = {"fixtureId": str(fixture.id), "matchId": str(match.id), "sets": match.sets}
+    publish_change(build_topic("tournament", fixture.tournament_id), "score", data)
