@@ -76,7 +76,7 @@ export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactEl
         onClose={discardDialog.close}
         title={t('refusal.discardTitle')}
         message={t('refusal.discardMessage')}
-        confirmLabel={t('refusal.discard')}
+        confirmLabel={t('refusal.discardConfirm')}
         onConfirm={discardMatch}
         isDestructive
       />

@@ -69,6 +69,7 @@ export const matchSummary = {
     detach: 'Keep as a casual match',
     dismiss: 'OK',
     discard: 'Discard',
+    discardConfirm: 'Yes, discard',
     discardTitle: 'Discard what’s on this phone?',
     discardMessage: 'Anything that hasn’t been synced is lost. This can’t be undone.',
   },
