@@ -1552,6 +1552,457 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /tournaments:
+    get:
+      operationId: listTournaments
+      description: A club's tournaments, latest start first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTournamentSummaryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: createTournament
+      description: Create a draft, which only organisers see.
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTournament'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}:
+    get:
+      operationId: getTournament
+      description: 'The whole draw: setup, entrants, fixtures with their scores, and
+        standings.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Draw'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    put:
+      operationId: updateTournament
+      description: Replace the setup, until the draw is published.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TournamentSetup'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: deleteTournament
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/bracket:
+    post:
+      operationId: publishDraw
+      description: Draw and schedule the fixtures, and start the tournament. Idempotent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PublishDraw'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bracket'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/bracket/preview:
+    get:
+      operationId: previewDraw
+      description: The draw and schedule that publishing would store now.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DrawPreview'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/entrants:
+    post:
+      operationId: addEntrants
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddEntrants'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/entrants/{entrant_id}:
+    delete:
+      operationId: removeEntrant
+      description: Remove an entrant before the draw.
+      parameters:
+      - in: path
+        name: entrant_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/entrants/{entrant_id}/withdraw:
+    post:
+      operationId: withdrawEntrant
+      description: Turn an entrant's remaining fixtures into walkovers.
+      parameters:
+      - in: path
+        name: entrant_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/fixtures/{fixture_id}/slot:
+    put:
+      operationId: moveTournamentFixture
+      parameters:
+      - in: path
+        name: fixture_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FixtureSlot'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/fixtures/{fixture_id}/walkover:
+    put:
+      operationId: setWalkover
+      parameters:
+      - in: path
+        name: fixture_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Walkover'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/open:
+    post:
+      operationId: openTournamentEntries
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/public-link:
+    put:
+      operationId: enableTournamentLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: revokeTournamentLink
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/{id}/seeding:
+    put:
+      operationId: reorderEntrants
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Seeding'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /tournaments/running:
+    get:
+      operationId: listRunningTournaments
+      description: The running tournaments that the caller plays in or organises.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - tournaments
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTournamentSummaryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /watch-pairings:
     post:
       operationId: startWatchPairing
@@ -1717,6 +2168,19 @@ components:
       required:
       - matchId
       - unlockedAt
+    AddEntrants:
+      type: object
+      properties:
+        entrants:
+          type: array
+          items:
+            type: array
+            items:
+              $ref: '#/components/schemas/PlayerRef'
+          maxItems: 64
+          minItems: 1
+      required:
+      - entrants
     AddFriend:
       type: object
       properties:
@@ -1726,6 +2190,52 @@ components:
           maxLength: 32
       required:
       - friendCode
+    Bracket:
+      type: object
+      description: The fixtures with their sides spelled out. A side is null for a
+        bye or while its feeder is undecided.
+      properties:
+        fixtures:
+          type: array
+          items:
+            $ref: '#/components/schemas/BracketFixture'
+      required:
+      - fixtures
+    BracketFixture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        round:
+          type: integer
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+          nullable: true
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+          nullable: true
+        isBye:
+          type: boolean
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+        court:
+          type: integer
+          nullable: true
+      required:
+      - court
+      - id
+      - isBye
+      - round
+      - scheduledAt
+      - sideA
+      - sideB
     ChangeRole:
       type: object
       properties:
@@ -1867,6 +2377,71 @@ components:
           maxLength: 500
       required:
       - reason
+    CreateTournament:
+      type: object
+      description: Leave `entrants` out to add them later, or to let members enter
+        themselves.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        type:
+          $ref: '#/components/schemas/TournamentType'
+        startsAt:
+          type: string
+          format: date-time
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+          description: The last day of play.
+        timeZone:
+          type: string
+          description: The caller's by default.
+        dailyStartTime:
+          type: string
+          format: time
+          description: 09:00 by default.
+        dailyEndTime:
+          type: string
+          format: time
+          description: 21:00 by default.
+        courtCount:
+          type: integer
+          maximum: 32
+          minimum: 1
+          default: 2
+        slotMinutes:
+          type: integer
+          maximum: 240
+          minimum: 10
+          default: 60
+        groupId:
+          type: string
+          format: uuid
+        entrants:
+          type: array
+          items:
+            type: array
+            items:
+              $ref: '#/components/schemas/PlayerRef'
+          maxItems: 64
+          minItems: 4
+      required:
+      - format
+      - groupId
+      - name
+      - options
+      - sport
+      - startsAt
+      - type
     DeuceRule:
       enum:
       - advantage
@@ -1889,6 +2464,44 @@ components:
           maxLength: 140
       required:
       - revision
+    Draw:
+      type: object
+      description: '`entrants` are in seed order. `fixtures` are by round and position,
+        and empty until the draw is published.'
+      properties:
+        tournament:
+          $ref: '#/components/schemas/Tournament'
+        entrants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entrant'
+        fixtures:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentFixture'
+        standings:
+          type: array
+          items:
+            $ref: '#/components/schemas/Standing'
+      required:
+      - entrants
+      - fixtures
+      - standings
+      - tournament
+    DrawPreview:
+      type: object
+      properties:
+        draw:
+          $ref: '#/components/schemas/Draw'
+        endsAt:
+          type: string
+          format: date-time
+        fitsDates:
+          type: boolean
+      required:
+      - draw
+      - endsAt
+      - fitsDates
     EndReason:
       enum:
       - completed
@@ -1897,6 +2510,30 @@ components:
       - walkover
       - timeUp
       type: string
+    Entrant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seed:
+          type: integer
+        players:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        rating:
+          type: integer
+          nullable: true
+          description: Null for a guest, and after the draw.
+        isWithdrawn:
+          type: boolean
+      required:
+      - id
+      - isWithdrawn
+      - players
+      - rating
+      - seed
     FinalSetRule:
       enum:
       - standard
@@ -1904,6 +2541,19 @@ components:
       - tiebreakTo10
       - matchTiebreak
       type: string
+    FixtureSlot:
+      type: object
+      properties:
+        scheduledAt:
+          type: string
+          format: date-time
+        court:
+          type: integer
+          maximum: 32
+          minimum: 1
+      required:
+      - court
+      - scheduledAt
     Forecast:
       type: object
       properties:
@@ -2598,6 +3248,19 @@ components:
         nextCursor:
           type: string
           nullable: true
+    PaginatedTournamentSummaryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentSummary'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedWatchList:
       type: object
       required:
@@ -2876,6 +3539,16 @@ components:
           maxLength: 100
       required:
       - secret
+    PublishDraw:
+      type: object
+      properties:
+        entrantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: The previewed seeding.
+          maxItems: 64
     RatedPerson:
       type: object
       description: A person with a rating for each sport played. Prefetch `ratings`
@@ -3031,6 +3704,19 @@ components:
       - $ref: '#/components/schemas/SetsOptions'
       - $ref: '#/components/schemas/PointsOptions'
       - $ref: '#/components/schemas/PeriodsOptions'
+    Seeding:
+      type: object
+      properties:
+        entrantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          nullable: true
+          description: Top seed first; null for by rating.
+          maxItems: 64
+      required:
+      - entrantIds
     ServeEvent:
       type: object
       properties:
@@ -3205,6 +3891,32 @@ components:
       - rating
       - sport
       - wins
+    Standing:
+      type: object
+      properties:
+        rank:
+          type: integer
+        seed:
+          type: integer
+        matches:
+          $ref: '#/components/schemas/Tally'
+        sets:
+          $ref: '#/components/schemas/Tally'
+        points:
+          allOf:
+          - $ref: '#/components/schemas/Tally'
+          description: Games in tennis and padel.
+        tiebreak:
+          allOf:
+          - $ref: '#/components/schemas/Tiebreak'
+          nullable: true
+      required:
+      - matches
+      - points
+      - rank
+      - seed
+      - sets
+      - tiebreak
     Store:
       enum:
       - appStore
@@ -3332,6 +4044,36 @@ components:
       - awaitingConfirm
       - abandoned
       type: string
+    Tally:
+      type: object
+      properties:
+        won:
+          type: integer
+        lost:
+          type: integer
+      required:
+      - lost
+      - won
+    Tiebreak:
+      type: object
+      properties:
+        rule:
+          $ref: '#/components/schemas/TiebreakRule'
+        won:
+          type: integer
+        lost:
+          type: integer
+      required:
+      - lost
+      - rule
+      - won
+    TiebreakRule:
+      enum:
+      - headToHead
+      - setRatio
+      - pointRatio
+      - seed
+      type: string
     Tier:
       enum:
       - firstServe
@@ -3382,6 +4124,255 @@ components:
     TimeoutEventType:
       enum:
       - timeout
+      type: string
+    Tournament:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        type:
+          $ref: '#/components/schemas/TournamentType'
+        status:
+          $ref: '#/components/schemas/TournamentStatus'
+        startsAt:
+          type: string
+          format: date-time
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+        entrantCount:
+          type: integer
+        isEntered:
+          type: boolean
+        canManage:
+          type: boolean
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        timeZone:
+          type: string
+        dailyStartTime:
+          type: string
+          format: time
+        dailyEndTime:
+          type: string
+          format: time
+        courtCount:
+          type: integer
+        slotMinutes:
+          type: integer
+        isSeededManually:
+          type: boolean
+        championSeed:
+          type: integer
+          nullable: true
+        publicToken:
+          type: string
+          nullable: true
+          description: The page is at /t/{token}.
+      required:
+      - canManage
+      - championSeed
+      - courtCount
+      - dailyEndTime
+      - dailyStartTime
+      - endsOn
+      - entrantCount
+      - format
+      - groupId
+      - id
+      - isEntered
+      - isSeededManually
+      - name
+      - options
+      - publicToken
+      - slotMinutes
+      - sport
+      - startsAt
+      - status
+      - timeZone
+      - type
+    TournamentFixture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        round:
+          type: integer
+        position:
+          type: integer
+        seedA:
+          type: integer
+          nullable: true
+        seedB:
+          type: integer
+          nullable: true
+        scheduledAt:
+          type: string
+          format: date-time
+          nullable: true
+        court:
+          type: integer
+          nullable: true
+        status:
+          $ref: '#/components/schemas/TournamentFixtureStatus'
+        winner:
+          allOf:
+          - $ref: '#/components/schemas/Side'
+          nullable: true
+        endReason:
+          allOf:
+          - $ref: '#/components/schemas/EndReason'
+          nullable: true
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+        sets:
+          type: array
+          items:
+            $ref: '#/components/schemas/SetScore'
+      required:
+      - court
+      - endReason
+      - id
+      - matchId
+      - position
+      - round
+      - scheduledAt
+      - seedA
+      - seedB
+      - sets
+      - status
+      - winner
+    TournamentFixtureStatus:
+      enum:
+      - bye
+      - scheduled
+      - live
+      - awaitingConfirm
+      - disputed
+      - finished
+      type: string
+    TournamentSetup:
+      type: object
+      description: A sport with a format and options that fit it.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        type:
+          $ref: '#/components/schemas/TournamentType'
+        startsAt:
+          type: string
+          format: date-time
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+          description: The last day of play.
+        timeZone:
+          type: string
+          description: The caller's by default.
+        dailyStartTime:
+          type: string
+          format: time
+          description: 09:00 by default.
+        dailyEndTime:
+          type: string
+          format: time
+          description: 21:00 by default.
+        courtCount:
+          type: integer
+          maximum: 32
+          minimum: 1
+          default: 2
+        slotMinutes:
+          type: integer
+          maximum: 240
+          minimum: 10
+          default: 60
+      required:
+      - format
+      - name
+      - options
+      - sport
+      - startsAt
+      - type
+    TournamentStatus:
+      enum:
+      - draft
+      - open
+      - running
+      - complete
+      type: string
+    TournamentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        type:
+          $ref: '#/components/schemas/TournamentType'
+        status:
+          $ref: '#/components/schemas/TournamentStatus'
+        startsAt:
+          type: string
+          format: date-time
+        endsOn:
+          type: string
+          format: date
+          nullable: true
+        entrantCount:
+          type: integer
+        isEntered:
+          type: boolean
+        canManage:
+          type: boolean
+      required:
+      - canManage
+      - endsOn
+      - entrantCount
+      - format
+      - groupId
+      - id
+      - isEntered
+      - name
+      - sport
+      - startsAt
+      - status
+      - type
+    TournamentType:
+      enum:
+      - singleElim
+      - roundRobin
       type: string
     UndoEvent:
       type: object
@@ -3455,6 +4446,17 @@ components:
       required:
       - code
       - email
+    Walkover:
+      type: object
+      properties:
+        absentSides:
+          type: array
+          items:
+            $ref: '#/components/schemas/Side'
+          description: Empty to cancel.
+          maxItems: 2
+      required:
+      - absentSides
     Watch:
       type: object
       properties:
