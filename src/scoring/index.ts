@@ -1,16 +1,10 @@
 export { type GameBreakdown, getMatchBreakdown, type PointBreakdown, type SetBreakdown } from './breakdown';
 export { applyScoreEvent, createMatchState, replayMatch } from './engine';
-export { canUndo, getEffectiveEvents } from './eventLog';
+export { canUndo } from './eventLog';
 export { createIncrementalReplay } from './incrementalReplay';
-export {
-  clampDependentOptions,
-  getMaxPointsRange,
-  getTiebreakAtGamesRange,
-  OPTION_RANGES,
-  type OptionRange,
-} from './optionRanges';
-export { findPresetId, getDefaultOptions, type PresetId, SCORING_PRESETS, type ScoringPreset } from './presets';
-export { findSetWinner, findWinner, getLeader, hasTiebreak, isMatchTiebreak } from './rules';
+export { clampDependentOptions, getMaxPointsRange, getTiebreakAtGamesRange, OPTION_RANGES } from './optionRanges';
+export { findPresetId, getDefaultOptions, type PresetId, SCORING_PRESETS } from './presets';
+export { findWinner, getLeader, isMatchTiebreak } from './rules';
 export {
   ADVANTAGE_LABEL,
   getPointLabels,

@@ -113,12 +113,12 @@ describe('result', () => {
   });
 
   test('Confirm result submits the match and opens its summary', async () => {
-    const { matchId, getServerMatch } = await openLiveMatch({ log: 'A*48' });
+    const { app, matchId, getServerMatch } = await openLiveMatch({ log: 'A*48' });
 
     await pressControl('Confirm result');
     await advanceTime(5000);
 
-    expect(screen).toHavePathname(`/matches/${matchId}`);
+    expect(app.getPathname()).toBe(`/matches/${matchId}`);
     expect(getServerMatch()).toMatchObject({ status: 'awaitingConfirm', winner: 'A', endReason: 'completed' });
   });
 });
@@ -127,8 +127,18 @@ test('an opponent who opens Live scoring is sent to the summary', async () => {
   const { app, server, tom, matchId, url } = await openLiveMatch();
   app.unmount();
 
-  await renderApp({ server, user: tom, url });
+  const opponentApp = await renderApp({ server, user: tom, url });
   await advanceTime(1000);
 
-  expect(screen).toHavePathname(`/matches/${matchId}`);
+  expect(opponentApp.getPathname()).toBe(`/matches/${matchId}`);
+});
+
+test('Home shows the new score after leaving Live scoring', async () => {
+  const { app } = await openLiveMatch({ sport: 'squash', log: 'A*6 B*3' });
+  await pressControl('Point to Maya');
+
+  await pressControl('Leave scoring');
+
+  expect(app.getPathname()).toBe('/');
+  expect(screen.getAllByLabelText(/7–3/)).not.toHaveLength(0);
 });
