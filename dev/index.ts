@@ -11,6 +11,7 @@ import type { Services } from '@/services/types';
 import { getDevApiUrl } from './apiUrl';
 import { browserServices } from './services/browserServices';
 import { createDevBilling } from './services/devBilling';
+import { WatchPreview } from './watch/WatchPreview';
 
 const services: Services = {
   ...phoneServices,
@@ -19,4 +20,6 @@ const services: Services = {
   billing: createDevBilling(getDevApiUrl(), Platform.OS === 'web' ? window.location.search : ''),
 };
 
-registerRootComponent(() => createElement(App, { services }));
+const isWatchPreview = Platform.OS === 'web' && window.location.pathname === '/watch';
+
+registerRootComponent(isWatchPreview ? WatchPreview : () => createElement(App, { services }));

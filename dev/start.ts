@@ -32,6 +32,7 @@ server.result.catch(() => {
 
 if (process.argv.includes('--with-app')) {
   console.log('Scan the QR code with your phone, or press w for the browser preview.');
+  console.log('The watch preview is at /watch in the browser preview.');
   console.log('Sign in as maya@example.com: the six-digit code appears in this terminal.');
   // Expo shows its QR code and reads keys only when it has the terminal itself.
   const expo = spawn('npx expo start dev', { env, shell: true, stdio: 'inherit' });

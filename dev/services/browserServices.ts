@@ -1,12 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type { Services } from '@/services/types';
 
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserSharing } from './browserSharing';
-import { browserTokenStorage } from './browserTokenStorage';
+import { createBrowserTokenStorage } from './browserTokenStorage';
 
 /** Stand-ins for the phone services that a browser lacks. */
 export const browserServices: Partial<Services> = {
-  tokenStorage: browserTokenStorage,
+  tokenStorage: createBrowserTokenStorage(AsyncStorage),
   sharing: browserSharing,
   DateTimePicker: BrowserDateTimePicker,
 };

@@ -1,11 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import type { TokenStorage } from '@/services/types';
+import type { KeyValueStorage } from '@/sync';
 
 const TOKEN_KEY = 'sessionToken';
 
-export const browserTokenStorage: TokenStorage = {
-  readToken: () => AsyncStorage.getItem(TOKEN_KEY),
-  writeToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
-  deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
-};
+export function createBrowserTokenStorage(storage: KeyValueStorage): TokenStorage {
+  return {
+    readToken: () => storage.getItem(TOKEN_KEY),
+    writeToken: (token) => storage.setItem(TOKEN_KEY, token),
+    deleteToken: () => storage.removeItem(TOKEN_KEY),
+  };
+}

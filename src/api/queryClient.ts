@@ -18,12 +18,12 @@ export const OFFLINE_CACHE = { meta: { isCachedOffline: true }, gcTime: Infinity
 export const INLINE_ERROR = { meta: { hasInlineError: true } };
 
 /** Every successful mutation invalidates every query, so no screen has to know which lists it changed. */
-export function createQueryClient(onMutationError: (error: unknown) => void): QueryClient {
+export function createQueryClient(onMutationError?: (error: unknown) => void): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     mutationCache: new MutationCache({
       onSuccess: () => void queryClient.invalidateQueries(),
       onError: (error, _variables, _result, mutation) => {
-        if (!mutation.meta?.hasInlineError) onMutationError(error);
+        if (!mutation.meta?.hasInlineError) onMutationError?.(error);
       },
     }),
     // NetInfo can report offline while the API is reachable, so it never blocks a request.

@@ -78,7 +78,7 @@ function formatPointsCall(model: LiveMatchModel): string | null {
   return isDecidingPoint ? `${call}. ${formatSituation(model)}` : call;
 }
 
-function formatStakeCall({ scoreboard: { stakes } }: LiveMatchModel): string | null {
+export function formatStakeCall({ scoreboard: { stakes } }: LiveMatchModel): string | null {
   const stake = stakes.A === 'matchPoint' ? stakes.A : (stakes.B ?? stakes.A);
   return stake && t(`scoring:stakes.${stake}`);
 }

@@ -5,16 +5,27 @@ import Constants from 'expo-constants';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { createQueryClient } from '@/api/queryClient';
+import type { KeyValueStorage } from '@/sync';
 
-type Props = { accountId: string | undefined; onMutationError(error: unknown): void; children: ReactNode };
+type Props = {
+  accountId: string | undefined;
+  storage?: KeyValueStorage;
+  onMutationError?(error: unknown): void;
+  children: ReactNode;
+};
 
 /**
  * Holds one account's server data, and keeps the queries marked OFFLINE_CACHE on the device. Mount it with
  * `key={accountId}`: the stored cache is discarded when the account or the release differs, and on sign-out.
  */
-export function QueryCacheProvider({ accountId, onMutationError, children }: Props): ReactElement {
+export function QueryCacheProvider({
+  accountId,
+  storage = AsyncStorage,
+  onMutationError,
+  children,
+}: Props): ReactElement {
   const [queryClient] = useState(() => createQueryClient(onMutationError));
-  const [persister] = useState(() => createAsyncStoragePersister({ storage: AsyncStorage, key: 'queryCache' }));
+  const [persister] = useState(() => createAsyncStoragePersister({ storage, key: 'queryCache' }));
   return (
     <PersistQueryClientProvider
       client={queryClient}

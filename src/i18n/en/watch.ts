@@ -1,0 +1,51 @@
+/** The Wear OS app. A line holds about 22 characters. */
+export const watch = {
+  sessionUnreadable: 'We couldn’t open your account. Your matches are safe.',
+  versus: '{{first}} v {{second}}',
+  whoServes: 'Who serves?',
+  holdToUndo: 'Hold to undo',
+  pairing: {
+    title: 'Pair your watch',
+    instructions: 'On your phone, enter this in Rallybook: Settings › Watch',
+    failedTitle: 'No connection',
+    failedMessage: 'Bring your phone closer or join Wi-Fi. We’ll keep trying.',
+  },
+  home: {
+    empty: 'Start a match on your phone and it will appear here.',
+    fromPhone: 'From your phone',
+    notStarted: 'No points yet',
+    quickMatch: 'Quick match',
+    issue: 'Couldn’t sync',
+  },
+  syncStates: {
+    synced: '✓ All synced',
+    syncing: 'Syncing…',
+    offline: 'Offline',
+    queued: 'Saved on watch',
+    blocked: 'Needs a look',
+    unreadable: 'Can’t open a match',
+    unsaved: 'Couldn’t save',
+  },
+  result: { won: '{{name}} won' },
+  ending: { title: 'End early?', message: 'The score is kept. Ratings won’t change.', winner: 'Winner: {{name}}' },
+  logReplaced: {
+    title: 'Score updated',
+    message: 'Your phone had a different score, which is now being used.',
+    dismiss: 'OK',
+  },
+  conflict: {
+    title: 'Which score?',
+    confirmed: 'The match was confirmed before this watch sent {{score}}.',
+    keepLocal: 'Use watch score',
+    keepServer: 'Use saved score',
+  },
+  refusal: {
+    title: 'Couldn’t sync',
+    playerUnavailable: '{{name}} is no longer available. With a guest, the match isn’t rated.',
+    keepAsGuest: 'Keep as guest',
+    detach: 'Keep as casual',
+    discard: 'Discard',
+    discardTitle: 'Discard it?',
+    discardMessage: 'Points that haven’t synced will be lost.',
+  },
+} as const;

@@ -1,0 +1,37 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { listOpenMatches, type Match } from '@/api/generated';
+import { isInProgress, type LocalMatch, type MatchStore } from '@/sync';
+
+const POLL_INTERVAL_MS = 5_000;
+
+function isUpToDate(match: LocalMatch | undefined, serverMatch: Match): boolean {
+  return match?.acknowledgedSeq === serverMatch.highestSeq && match.serverStatus === serverMatch.status;
+}
+
+async function downloadChangedMatches({ actions, getMatch, state }: MatchStore): Promise<null> {
+  const { data } = await listOpenMatches();
+  // A draft is a scheduled fixture that nobody has started.
+  const serverMatches = data.results.filter(({ canScore, status }) => canScore && status !== 'draft');
+  const changedMatches = serverMatches.filter((serverMatch) => !isUpToDate(getMatch(serverMatch.id), serverMatch));
+  const endedMatches = Object.values(state.getState().records).filter(
+    (record) => !record.isDeleted && isInProgress(record) && !serverMatches.some(({ id }) => id === record.id),
+  );
+  await Promise.allSettled([...changedMatches, ...endedMatches].map(({ id }) => actions.adoptServerMatch(id)));
+  return null;
+}
+
+/**
+ * While the app is in the foreground, copies the phone's matches in progress to the watch, so that they can be scored
+ * out of range. Returns false if the last attempt failed.
+ */
+export function usePhoneMatches(store: MatchStore): boolean {
+  const { errorUpdatedAt, dataUpdatedAt } = useQuery({
+    queryKey: ['phoneMatches'],
+    queryFn: () => downloadChangedMatches(store),
+    refetchInterval: POLL_INTERVAL_MS,
+    staleTime: 0,
+    retry: false,
+  });
+  return errorUpdatedAt <= dataUpdatedAt;
+}

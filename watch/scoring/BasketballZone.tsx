@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import type { PointValue } from '@/scoring';
+import { brandColors, palette } from '@/theme/colors';
+import { PRESSED_OPACITY, radii, spacing } from '@/theme/metrics';
+
+import { Text } from '../components/Text';
+import { formatShortSideName } from '../matchText';
+import { sideColors } from '../theme';
+import type { ZoneProps } from './RallyZone';
+
+const POINT_VALUES: PointValue[] = [1, 2, 3];
+
+/** The buttons sit beside the strip, where the circle is widest. */
+export function BasketballZone({ model, userId, side, isTop, onUndo }: ZoneProps): ReactNode {
+  const { t } = useTranslation('liveScoring');
+
+  return (
+    <View
+      style={[styles.zone, { flexDirection: isTop ? 'column-reverse' : 'column', backgroundColor: sideColors[side] }]}
+    >
+      <View style={styles.buttons}>
+        {POINT_VALUES.map((pointValue) => (
+          <Pressable
+            key={pointValue}
+            role="button"
+            aria-label={t('zone.basket', { points: pointValue, name: model.sideNames[side] })}
+            onPress={() => model.recordTap({ type: 'point', side, pointValue })}
+            onLongPress={onUndo}
+            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+          >
+            <View style={styles.button}>
+              <Text variant="subheading" color={palette.white} allowFontScaling={false}>
+                +{pointValue}
+              </Text>
+            </View>
+          </Pressable>
+        ))}
+      </View>
+      <Pressable onLongPress={onUndo} style={[styles.total, { justifyContent: isTop ? 'flex-end' : 'flex-start' }]}>
+        <View style={styles.totalRow}>
+          <Text
+            variant="captionStrong"
+            color={palette.white}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.name}
+          >
+            {formatShortSideName(model.match, side, userId)}
+          </Text>
+          <Text variant="heading" color={palette.white} allowFontScaling={false} style={styles.score}>
+            {model.scoreboard.pointLabels[side]}
+          </Text>
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: { flex: 1 },
+  buttons: { height: '58%', flexDirection: 'row', paddingHorizontal: '10%' },
+  target: { flex: 1, paddingHorizontal: 2, paddingVertical: spacing.xs },
+  pressed: { opacity: PRESSED_OPACITY },
+  button: { flex: 1, justifyContent: 'center', borderRadius: radii.lg, backgroundColor: brandColors.surface },
+  total: { flex: 1, alignItems: 'center' },
+  totalRow: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+  score: { lineHeight: 22 },
+});
