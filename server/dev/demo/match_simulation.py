@@ -74,9 +74,11 @@ def submit_demo_match(
     context_id: UUID | None = None,
     options: ScoringOptions | None = None,
     live_event_count: int | None = None,
+    scorer: User | None = None,
 ) -> Match:
     """Score a match as the first player of `side_a` and submit it, or leave it live after `live_event_count` events.
 
+    `scorer` replaces that player.
     A side holds keys of `world.users`; any other name is a guest. Skill decides the match unless `winner` is given.
     """
     formats = get_formats(sport)
@@ -101,7 +103,7 @@ def submit_demo_match(
         events=_build_log(actions, started_at),
     )
     with time_machine.travel(ended_at):
-        return sync_match(scorer=world.users[side_a[0]], request=request, now=ended_at)
+        return sync_match(scorer=scorer or world.users[side_a[0]], request=request, now=ended_at)
 
 
 def confirm_demo_match(match: Match) -> Match:

@@ -5,6 +5,7 @@ from django.utils import timezone
 from dev.demo.clubs import seed_clubs
 from dev.demo.matches import seed_matches
 from dev.demo.people import seed_people
+from dev.demo.tournaments import seed_tournaments
 from dev.demo.world import DemoWorld
 
 
@@ -17,3 +18,4 @@ def seed_demo_data() -> None:
     seed_people(world)
     seed_clubs(world)
     seed_matches(world)
+    seed_tournaments(world)

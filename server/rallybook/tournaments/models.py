@@ -1,9 +1,9 @@
 from datetime import timedelta
-from functools import cached_property
 from uuid import UUID
 
 from django.db import models
 from django.db.models import Q
+from django.utils.functional import cached_property
 
 from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
 from rallybook.clubs.models import Club
