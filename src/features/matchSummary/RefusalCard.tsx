@@ -8,20 +8,9 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { goBack } from '@/components/goBack';
 import { useDisclosure } from '@/components/useDisclosure';
 import { formatSideName } from '@/format/names';
-import { type MatchPlayer, type MatchView, type SyncIssue, useMatchActions } from '@/sync';
+import { findUnavailablePlayers, isContextRefusal, type MatchView, type Refusal, useMatchActions } from '@/sync';
 
 import { IssueCard } from './IssueCard';
-
-type Refusal = Extract<SyncIssue, { kind: 'refused' }>;
-
-const CONTEXT_ERROR_CODES = ['context_unavailable', 'context_has_result'];
-
-function findUnavailablePlayers(match: MatchView, { code, fields }: Refusal): MatchPlayer[] {
-  if (code !== 'player_unavailable') return [];
-  return (['sideA', 'sideB'] as const).flatMap((side) =>
-    match[side].filter((_player, index) => `match.${side}.${index}.userId` in fields),
-  );
-}
 
 function useRemedy(match: MatchView, refusal: Refusal): { message: string; action: ButtonAction } {
   const { t } = useTranslation(['matchSummary', 'common']);
@@ -35,7 +24,7 @@ function useRemedy(match: MatchView, refusal: Refusal): { message: string; actio
       action: { label: t('refusal.keepAsGuest'), onPress: convertPlayers },
     };
   }
-  const action = CONTEXT_ERROR_CODES.includes(refusal.code)
+  const action = isContextRefusal(refusal)
     ? { label: t('refusal.detach'), onPress: () => detachContext(match.id) }
     : { label: t('common:actions.retry'), onPress: () => dismissSyncIssue(match.id) };
   return { message: getErrorCodeMessage(refusal.code), action };
