@@ -24,7 +24,7 @@ const webServers: PlaywrightTestConfig['webServer'] = [
     },
   },
   {
-    command: `expo export dev --platform web --clear && sirv dev/dist --single --quiet --port ${new URL(APP_URL).port}`,
+    command: `cd dev && expo export --platform web --clear && sirv dist --single --quiet --port ${new URL(APP_URL).port}`,
     url: APP_URL,
     timeout: START_TIMEOUT_MS,
     env: { EXPO_PUBLIC_API_PORT: API_PORT },
