@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { isBlocked, isInProgress, type LocalMatch, type MatchSetup, type MatchStore, useLocalMatches } from '@/sync';
+import type { LocalMatch, MatchSetup, MatchStore } from '@/sync';
+import { isBlocked, isInProgress } from '@/sync/localMatch';
+import { useLocalMatches } from '@/sync/storeHooks';
 
 import { HomeScreen } from './home/HomeScreen';
 import { usePhoneMatches } from './home/usePhoneMatches';

@@ -12,7 +12,9 @@ import type { TokenStorage } from '@/services/types';
 import { QueryCacheProvider } from '@/session/QueryCacheProvider';
 import { SessionProvider, useSession } from '@/session/SessionProvider';
 import { useRefetchTriggers } from '@/session/useRefetchTriggers';
-import { createMatchStore, type KeyValueStorage, MatchStoreProvider } from '@/sync';
+import type { KeyValueStorage } from '@/sync';
+import { createMatchStore } from '@/sync/createMatchStore';
+import { MatchStoreProvider } from '@/sync/MatchStoreProvider';
 import { fontAssets } from '@/theme/fontAssets';
 
 import { Button } from './components/Button';

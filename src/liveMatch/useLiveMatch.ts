@@ -11,7 +11,8 @@ import {
   type ScoreAction,
   type Scoreboard,
 } from '@/scoring';
-import { type LocalMatch, type MatchPlayer, useMatchActions } from '@/sync';
+import type { LocalMatch, MatchPlayer } from '@/sync';
+import { useMatchActions } from '@/sync/storeHooks';
 
 export type LiveMatchModel = {
   match: LocalMatch;

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { canUndo, replayMatch } from '@/scoring';
-import { isBlocked, isInProgress, type LocalMatch, type MatchSetup, useLocalMatches } from '@/sync';
+import type { LocalMatch, MatchSetup } from '@/sync';
+import { isBlocked, isInProgress } from '@/sync/localMatch';
+import { useLocalMatches } from '@/sync/storeHooks';
 
 import { Button } from '../components/Button';
 import { RoundScreen } from '../components/RoundScreen';

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { listOpenMatches, type Match } from '@/api/generated';
-import { isInProgress, type LocalMatch, type MatchStore } from '@/sync';
+import type { LocalMatch, MatchStore } from '@/sync';
+import { isInProgress } from '@/sync/localMatch';
 
 const POLL_INTERVAL_MS = 5_000;
 

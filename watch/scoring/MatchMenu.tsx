@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatSetName } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo, getLeader, getPlayedSets, type ScoreAction, type Side } from '@/scoring';
-import { useMatchActions } from '@/sync';
+import { useMatchActions } from '@/sync/storeHooks';
 
 import { Button } from '../components/Button';
 import { RoundScreen } from '../components/RoundScreen';

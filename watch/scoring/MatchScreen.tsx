@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useLiveMatch } from '@/liveMatch/useLiveMatch';
 import { useScoreFeedback } from '@/liveMatch/useScoreFeedback';
 import { canUndo } from '@/scoring';
-import { type LocalMatch, useMatchActions } from '@/sync';
+import type { LocalMatch } from '@/sync';
+import { useMatchActions } from '@/sync/storeHooks';
 
 import { orderSides } from '../matchText';
 import { BasketballZone } from './BasketballZone';

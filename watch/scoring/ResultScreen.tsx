@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { findUserSide } from '@/components/match/matchSides';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { createTapGuard, type Side } from '@/scoring';
-import { useMatchActions } from '@/sync';
+import { useMatchActions } from '@/sync/storeHooks';
 import { spacing } from '@/theme/metrics';
 
 import { Button } from '../components/Button';

@@ -4,14 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getErrorCodeMessage } from '@/api/errors';
 import { formatSideName } from '@/format/names';
 import { getPlayedSets, replayMatch } from '@/scoring';
-import {
-  findUnavailablePlayers,
-  isContextRefusal,
-  type LocalMatch,
-  type Refusal,
-  type ServerResult,
-  useMatchActions,
-} from '@/sync';
+import type { LocalMatch, Refusal, ServerResult } from '@/sync';
+import { findUnavailablePlayers, isContextRefusal } from '@/sync/refusals';
+import { useMatchActions } from '@/sync/storeHooks';
 
 import { Button } from '../components/Button';
 import { RoundScreen } from '../components/RoundScreen';

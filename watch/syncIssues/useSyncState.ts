@@ -1,4 +1,4 @@
-import { useQueueStatus, useSyncIssueIds } from '@/sync';
+import { useQueueStatus, useSyncIssueIds } from '@/sync/storeHooks';
 
 import { colors } from '../theme';
 
