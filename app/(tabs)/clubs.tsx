@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { ClubsScreen } from '@/features/clubs/ClubsScreen';
+import { Leaderboard } from '@/features/leaderboards/Leaderboard';
 
 export default function ClubsRoute(): ReactElement {
-  return (
-    <Screen title="Clubs" isTab>
-      {null}
-    </Screen>
-  );
+  return <ClubsScreen sections={{ leaderboard: Leaderboard }} />;
 }

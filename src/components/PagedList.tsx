@@ -11,6 +11,8 @@ import { QueryFallback, type QueryState } from './QueryFallback';
 import { Stack } from './Stack';
 import { useRefreshControl } from './useRefreshControl';
 
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 60, minimumViewTime: 0 };
+
 export type InfiniteQueryState<Data> = QueryState<Data> & {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
@@ -31,6 +33,7 @@ export type PagedListProps<Item> = {
   /** Joins the rows into one card. */
   isCard?: boolean;
   itemGap?: number;
+  onVisibleItemsChange?: (items: Item[]) => void;
 };
 
 /** An endless list of `items`, which the caller derives from the pages of `query`. */
@@ -45,6 +48,7 @@ export function PagedList<Item>({
   skeleton,
   isCard,
   itemGap = spacing.md,
+  onVisibleItemsChange,
 }: PagedListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(query.refetch);
 
@@ -70,6 +74,10 @@ export function PagedList<Item>({
       keyExtractor={keyExtractor}
       getItemType={getItemType}
       onEndReached={fetchNextPageIfIdle}
+      onViewableItemsChanged={
+        onVisibleItemsChange && (({ viewableItems }) => onVisibleItemsChange(viewableItems.map(({ item }) => item)))
+      }
+      viewabilityConfig={VIEWABILITY_CONFIG}
       refreshControl={refreshControl}
       // A new first row should come into view, not be inserted above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -11,6 +11,7 @@ import { useRefreshControl } from './useRefreshControl';
 
 type ScreenProps = {
   title?: string;
+  headerLeft?: ReactNode;
   headerCenter?: ReactNode;
   headerRight?: ReactNode;
   /** A tab has no back button, and the tab bar covers the bottom inset. */
@@ -27,6 +28,7 @@ type ScreenProps = {
 
 export function Screen({
   title,
+  headerLeft,
   headerCenter,
   headerRight,
   isTab = false,
@@ -46,7 +48,14 @@ export function Screen({
   return (
     // Android is edge-to-edge, so on both platforms the window keeps its size under the keyboard.
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenHeader title={title} center={headerCenter} right={headerRight} hasBack={hasBack} onBack={onBack} />
+      <ScreenHeader
+        title={title}
+        left={headerLeft}
+        center={headerCenter}
+        right={headerRight}
+        hasBack={hasBack}
+        onBack={onBack}
+      />
       {notices}
       {isScrollable ? (
         <ScrollView

@@ -11,6 +11,7 @@ import { Text } from './Text';
 
 type ScreenHeaderProps = {
   title?: string;
+  left?: ReactNode;
   /** Replaces `title`. */
   center?: ReactNode;
   right?: ReactNode;
@@ -18,7 +19,14 @@ type ScreenHeaderProps = {
   onBack?: () => void;
 };
 
-export function ScreenHeader({ title, center, right, hasBack = true, onBack = goBack }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  left,
+  center,
+  right,
+  hasBack = true,
+  onBack = goBack,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -28,6 +36,7 @@ export function ScreenHeader({ title, center, right, hasBack = true, onBack = go
     <View style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <View style={styles.side}>
         {hasBack && <IconButton icon="chevron-left" label={t('actions.back')} onPress={onBack} />}
+        {left}
       </View>
       <View style={styles.center}>
         {center ?? (

@@ -3,6 +3,7 @@ from django.test import override_settings
 from django.utils import timezone
 
 from dev.demo.clubs import seed_clubs
+from dev.demo.friends import seed_friends
 from dev.demo.matches import seed_matches
 from dev.demo.people import seed_people
 from dev.demo.tournaments import seed_tournaments
@@ -17,5 +18,6 @@ def seed_demo_data() -> None:
     world = DemoWorld(now=timezone.now())
     seed_people(world)
     seed_clubs(world)
+    seed_friends(world)
     seed_matches(world)
     seed_tournaments(world)

@@ -19,11 +19,20 @@ export type TypedScoreFieldsProps = {
   sport: Sport;
   sideNames: BySide<string>;
   hasDate?: boolean;
+  /** False where the result needs a winner. */
+  canAbandon?: boolean;
 };
 
-export function TypedScoreFields({ form, sport, sideNames, hasDate = true }: TypedScoreFieldsProps): ReactNode {
+export function TypedScoreFields({
+  form,
+  sport,
+  sideNames,
+  hasDate = true,
+  canAbandon = true,
+}: TypedScoreFieldsProps): ReactNode {
   const { t } = useTranslation(['matchSetup', 'scoring']);
   const isWinnerChosen = form.endReason === 'retired' || form.endReason === 'walkover';
+  const earlyEndReasons = EARLY_END_REASONS.filter((reason) => canAbandon || reason !== 'abandoned');
   const now = new Date();
 
   return (
@@ -33,7 +42,7 @@ export function TypedScoreFields({ form, sport, sideNames, hasDate = true }: Typ
         label={t('typedScore.ending')}
         options={[
           { value: 'completed', label: t('typedScore.completed') },
-          ...EARLY_END_REASONS.map((value) => ({ value, label: t(`scoring:endReasons.${value}`) })),
+          ...earlyEndReasons.map((value) => ({ value, label: t(`scoring:endReasons.${value}`) })),
         ]}
         value={form.endReason}
         onChange={(endReason) => form.change({ endReason })}

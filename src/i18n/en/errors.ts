@@ -31,4 +31,12 @@ export const errors = {
   invalid_score: 'This score isn’t possible with the match’s scoring. Edit it and try again.',
   not_match_scorer: 'Only the person who scored this match can change it.',
   not_match_opponent: 'Only an opponent can confirm or dispute this result.',
+  invite_not_found: 'No club or group has that code. Check it, or ask for a new one.',
+  club_full: 'This club is full.',
+  organiser_required: 'Only an organiser can do that.',
+  owner_required: 'Only the owner can do that.',
+  friend_code_not_found: 'No one has that code. Check it, or ask for a new one.',
+  own_friend_code: 'That’s your own code. Share it with a friend instead.',
+  own_match: 'You played in this match, so another organiser has to do that.',
+  organiser_action_unavailable: 'This result has changed, so that’s no longer possible.',
 } as const;

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { JoinClubScreen } from '@/features/clubs/JoinClubScreen';
+
+export default function JoinClubRoute(): ReactElement {
+  return <JoinClubScreen />;
+}

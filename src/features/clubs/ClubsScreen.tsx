@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Club } from '@/api/generated';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { ClubSwitcher } from '@/components/ClubSwitcher';
+import { IconButton } from '@/components/IconButton';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useClubs, useCurrentClub } from '@/session/currentClub';
+import { spacing } from '@/theme';
+
+import { canManageClub } from './clubRoles';
+import { MembersSection } from './MembersSection';
+import { NoClubs } from './NoClubs';
+import { ResultsSection } from './ResultsSection';
+
+const SECTION_NAMES = ['leaderboard', 'ladders', 'tournaments', 'fixtures', 'members', 'results'] as const;
+
+type SectionName = (typeof SECTION_NAMES)[number];
+
+/** Other features' sections. Each fills the area below the chips and scrolls itself. */
+type Sections = Partial<Record<SectionName, ComponentType<{ clubId: string; canManage: boolean }>>>;
+
+function ClubSections({ club, sections }: { club: Club; sections: Sections }): ReactNode {
+  const { t } = useTranslation('clubs');
+  const params = useLocalSearchParams<{ section?: string }>();
+  const selectedName = SECTION_NAMES.find((name) => name === params.section) ?? 'leaderboard';
+  const Section = sections[selectedName];
+
+  return (
+    <>
+      <View style={styles.chips}>
+        <ChipRow>
+          {SECTION_NAMES.map((name) => (
+            <Chip
+              key={name}
+              label={t(`sections.${name}`)}
+              isSelected={name === selectedName}
+              onPress={() => router.setParams({ section: name })}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {selectedName === 'members' && <MembersSection club={club} />}
+      {selectedName === 'results' && <ResultsSection clubId={club.id} />}
+      {Section && <Section clubId={club.id} canManage={canManageClub(club)} />}
+    </>
+  );
+}
+
+export function ClubsScreen({ sections, headerRight }: { sections: Sections; headerRight?: ReactNode }): ReactNode {
+  const { t } = useTranslation(['clubs', 'common']);
+  const query = useClubs();
+  const { club } = useCurrentClub();
+
+  return (
+    <Screen
+      isTab
+      title={t('common:tabs.clubs')}
+      headerLeft={
+        <IconButton icon="account-multiple-outline" label={t('friends')} onPress={() => router.push('/friends')} />
+      }
+      headerCenter={club && <ClubSwitcher />}
+      headerRight={headerRight}
+      isScrollable={!club}
+      onRefresh={query.refetch}
+    >
+      {club ? (
+        <ClubSections key={club.id} club={club} sections={sections} />
+      ) : (
+        <QueryView query={query}>{() => <NoClubs />}</QueryView>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfYear } from 'date-fns/startOfYear';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Club } from '@/api/generated';
+import { updateClubMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { Button } from '@/components/Button';
+import { DateTimeRow } from '@/components/DateTimeRow';
+import { goBack } from '@/components/goBack';
+import { ListCard } from '@/components/ListCard';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+
+import { ClubFields, useClubForm } from './ClubFields';
+
+export function EditClubScreen({ club }: { club: Club }): ReactNode {
+  const { t } = useTranslation(['clubs', 'common']);
+  const { control, handleSubmit } = useClubForm({ name: club.name, sports: club.sports });
+  const [seasonStart, setSeasonStart] = useState(() =>
+    club.seasonStart ? parseISO(club.seasonStart) : startOfYear(new Date()),
+  );
+  const update = useMutation({ ...updateClubMutation(), onSuccess: goBack });
+  const submitForm = handleSubmit((details) =>
+    update.mutate({
+      path: { id: club.id },
+      body: { ...details, seasonStart: formatISO(seasonStart, { representation: 'date' }) },
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('form.editTitle')}
+      footer={<Button label={t('common:actions.save')} isLoading={update.isPending} onPress={submitForm} />}
+    >
+      <ClubFields control={control} kind={club.kind} />
+      <ListCard>
+        <DateTimeRow mode="date" label={t('form.seasonStart')} value={seasonStart} onChange={setSeasonStart} />
+      </ListCard>
+      <Text variant="caption" tone="muted">
+        {t('form.seasonHint')}
+      </Text>
+    </Screen>
+  );
+}
