@@ -20,6 +20,14 @@ const config: ExpoConfig = {
     ['expo-router', { root: './app', sitemap: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', backgroundColor: BRAND_BACKGROUND_COLOR }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_BACKGROUND_COLOR }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Rallybook uses the picture that you choose as your profile photo or club logo.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
     'expo-secure-store',
     'expo-localization',
     '@react-native-community/datetimepicker',

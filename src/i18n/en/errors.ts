@@ -9,6 +9,8 @@ export const errors = {
   not_authenticated: 'Please sign in again.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
   payload_too_large: 'That’s too large to send.',
+  invalid_image: 'We can’t read that picture. Try a JPEG or PNG.',
+  image_too_large: 'That picture is too large. Choose one under 10 MB and 50 megapixels.',
   membership_required: 'That’s an extra for members.',
   invalid_code: 'That code isn’t right. Check the email and try again.',
   code_expired: 'That code no longer works. Send yourself a new one.',

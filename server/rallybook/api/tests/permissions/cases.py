@@ -59,4 +59,3 @@ class Case:
     url: str
     access: Access
     body: Callable | None = None
-    body_format: str = "json"

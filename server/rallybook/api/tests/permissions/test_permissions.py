@@ -48,8 +48,9 @@ def test_status_matches_the_table(scene_class, case, role, create_client, anonym
     url, body = format_url(case.url, scene), case.body and case.body(scene)
     remove_member(organiser=scene.owner, club_id=scene.club.id, user_id=scene.removed_member.id)
     client = anonymous_client if role == "signed_out" else create_client(scene.caller)
+    content_type = "application/octet-stream" if isinstance(body, bytes) else None
 
-    response = getattr(client, case.method.lower())(url, body, format=case.body_format)
+    response = getattr(client, case.method.lower())(url, body, content_type=content_type)
 
     status = OK if response.status_code < 300 else response.status_code
     assert status == getattr(case.access, role), response.content
