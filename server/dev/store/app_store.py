@@ -11,6 +11,7 @@ from dev.store.keys import APP_STORE_KEY
 from dev.store.state import FakePurchase, fake_store
 
 _STATUSES = {"active": 1, "cancelled": 1, "expired": 2, "onHold": 3, "gracePeriod": 4, "refunded": 5}
+_SIGNING_KEY = jwt.Key.load(APP_STORE_KEY, "ES256")
 _GRACE_PERIOD = timedelta(days=16)
 
 
@@ -32,7 +33,7 @@ def _has_valid_token(request: HttpRequest) -> bool:
     try:
         token = jwt.decode_complete(
             request.headers.get("Authorization", "").removeprefix("Bearer "),
-            APP_STORE_KEY.public_key(),
+            jwt.Key.load(APP_STORE_KEY.public_key(), "ES256"),
             algorithms=["ES256"],
             audience="appstoreconnect-v1",
             issuer=settings.APP_STORE_ISSUER_ID,
@@ -60,6 +61,6 @@ def _build_item(purchase: FakePurchase) -> dict[str, object]:
     return {
         "originalTransactionId": purchase.id,
         "status": _STATUSES[purchase.state],
-        "signedTransactionInfo": jwt.encode(transaction, APP_STORE_KEY, "ES256"),
-        "signedRenewalInfo": jwt.encode(renewal, APP_STORE_KEY, "ES256"),
+        "signedTransactionInfo": jwt.encode(transaction, _SIGNING_KEY, "ES256"),
+        "signedRenewalInfo": jwt.encode(renewal, _SIGNING_KEY, "ES256"),
     }

@@ -15,9 +15,13 @@ from rallybook.matches.models import Match, MatchLog, Participant
 _PLAYERS_PROPERTY = "players"
 
 
+def is_own_match(match: Match, user: User) -> bool:
+    return user.id == match.created_by_id or user.id in match.user_ids
+
+
 def is_match_visible(match: Match, user: User) -> bool:
     """A match is visible to its scorer, its players and the members of its club."""
-    if user.id == match.created_by_id or user.id in match.user_ids:
+    if is_own_match(match, user):
         return True
     return match.club_id is not None and ClubMembership.objects.filter(club_id=match.club_id, user=user).exists()
 
@@ -26,6 +30,14 @@ def get_match(user: User, match_id: UUID) -> Match:
     """Return the match, or raise NotFoundError unless `user` may see it."""
     match = Match.objects.select_related("log").filter(id=match_id).first()
     if match is None or not is_match_visible(match, user):
+        raise NotFoundError
+    return match
+
+
+def get_own_match(user: User, match_id: UUID) -> Match:
+    """Return the match, or raise NotFoundError unless `user` scores it or plays in it."""
+    match = get_match(user, match_id)
+    if not is_own_match(match, user):
         raise NotFoundError
     return match
 

@@ -5,6 +5,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.response import Response
 
+from rallybook.accounts.models import DeviceKind
 from rallybook.api.matches.request_serializers import (
     ConfirmMatchRequestSerializer,
     DisputeMatchRequestSerializer,
@@ -13,7 +14,7 @@ from rallybook.api.matches.request_serializers import (
 )
 from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
-from rallybook.matches.selectors import get_match, get_open_matches
+from rallybook.matches.selectors import get_match, get_open_matches, get_own_match
 from rallybook.workflows.confirm_match import confirm_match
 from rallybook.workflows.delete_match import delete_match
 from rallybook.workflows.dispute_result import dispute_result
@@ -46,7 +47,8 @@ class MatchView(AuthenticatedView):
     @extend_schema(operation_id="getMatch", responses=MatchDetailSerializer)
     def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
         """The match with its whole event log."""
-        return self.build_response(MatchDetailSerializer, get_match(request.user, pk))
+        select_match = get_own_match if request.auth.device_kind == DeviceKind.WATCH else get_match
+        return self.build_response(MatchDetailSerializer, select_match(request.user, pk))
 
     @extend_schema(operation_id="deleteMatch", responses={HTTPStatus.NO_CONTENT.value: None})
     def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:

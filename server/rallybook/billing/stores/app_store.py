@@ -56,7 +56,8 @@ def _create_token() -> str:
         "aud": "appstoreconnect-v1",
         "bid": settings.STORE_APP_ID,
     }
-    return jwt.encode(claims, settings.APP_STORE_PRIVATE_KEY, "ES256", headers={"kid": settings.APP_STORE_KEY_ID})
+    key = jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256")
+    return jwt.encode(claims, key, "ES256", headers={"kid": settings.APP_STORE_KEY_ID})
 
 
 def _get_error_code(response: requests.Response) -> int | None:
