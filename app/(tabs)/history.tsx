@@ -1,11 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { Screen } from '@/components/Screen';
-
-export default function HistoryRoute(): ReactElement {
-  return (
-    <Screen title="History" isTab>
-      {null}
-    </Screen>
-  );
-}
+export { HistoryScreen as default } from '@/features/history/HistoryScreen';

@@ -4,12 +4,15 @@ import { HomeScreen } from '@/features/home/HomeScreen';
 import { MatchesInProgress } from '@/features/home/MatchesInProgress';
 import { RecentResults } from '@/features/home/RecentResults';
 import { ResultsToConfirm } from '@/features/matchSummary/ResultsToConfirm';
+import { RatingCards } from '@/features/profile/RatingCards';
+import { StreakPill } from '@/features/streaks/StreakPill';
 
 export default function HomeRoute(): ReactNode {
   return (
-    <HomeScreen>
+    <HomeScreen heroTrailing={<StreakPill />}>
       <MatchesInProgress />
       <ResultsToConfirm />
+      <RatingCards />
       <RecentResults />
     </HomeScreen>
   );

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { AchievementsSection } from '@/features/achievements/AchievementsSection';
+import { ProfileScreen } from '@/features/profile/ProfileScreen';
 
 export default function ProfileRoute(): ReactElement {
   return (
-    <Screen title="Profile" isTab>
-      {null}
-    </Screen>
+    <ProfileScreen renderSections={({ achievements }) => <AchievementsSection achievements={achievements} isOwn />} />
   );
 }

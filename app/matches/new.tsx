@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { NewMatchScreen } from '@/features/newMatch/NewMatchScreen';
+import { NewMatchScreen, type NewMatchScreenProps } from '@/features/newMatch/NewMatchScreen';
 import { RematchScreen } from '@/features/newMatch/RematchScreen';
 import type { NewMatchParams } from '@/features/newMatch/useInitialDraft';
+import { WinProbability } from '@/features/profile/WinProbability';
 
 export default function NewMatchRoute(): ReactNode {
   const { rematchOf, ...params } = useLocalSearchParams<NewMatchParams & { rematchOf?: string }>();
-  return rematchOf ? <RematchScreen matchId={rematchOf} params={params} /> : <NewMatchScreen params={params} />;
+  const props: NewMatchScreenProps = { params, renderPreview: (setup) => <WinProbability {...setup} /> };
+  return rematchOf ? <RematchScreen matchId={rematchOf} {...props} /> : <NewMatchScreen {...props} />;
 }

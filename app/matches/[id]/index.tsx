@@ -1,10 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { UnlockedAchievements } from '@/features/achievements/UnlockedAchievements';
+import { useVisibilityAction } from '@/features/history/useVisibilityAction';
 import { MatchSummaryScreen } from '@/features/matchSummary/MatchSummaryScreen';
 import { OrganiserPanel } from '@/features/organiserTools/OrganiserPanel';
+import { useMatchView } from '@/sync';
 
 export default function MatchSummaryRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <MatchSummaryScreen matchId={id} renderSections={(match) => <OrganiserPanel match={match} />} />;
+  const visibilityAction = useVisibilityAction(useMatchView(id).match);
+  return (
+    <MatchSummaryScreen
+      matchId={id}
+      menuActions={[visibilityAction]}
+      renderSections={(match) => (
+        <>
+          <UnlockedAchievements match={match} />
+          <OrganiserPanel match={match} />
+        </>
+      )}
+    />
+  );
 }

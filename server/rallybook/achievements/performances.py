@@ -80,7 +80,7 @@ def measure_performance(
         )
         conditions[MatchTag.UPSET_WIN] = opponent_rating - own_rating >= UPSET_RATING_GAP
         values[BestKind.OPPONENT_RATING] = round(opponent_rating)
-        values |= {BestKind.PEAK_RATING: row.rating_after for row in own_changes if row.user_id == user.id}
+        values[BestKind.PEAK_RATING] = next(row.rating_after for row in own_changes if row.user_id == user.id)
 
     tags = [tag for tag, is_met in conditions.items() if is_met]
     return Performance(match.id, is_win, _find_partner_id(match, player), values, tags)

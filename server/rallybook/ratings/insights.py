@@ -42,11 +42,13 @@ def get_standings(viewer: User, player: User, club_id: UUID) -> QuerySet[SportRa
     club = get_membership(viewer.id, club_id).club
     club_ratings = SportRating.objects.filter(user_id__in=club.memberships.values("user_id"), matches_played__gt=0)
     sport_ratings = club_ratings.filter(sport=OuterRef("sport"))
-    higher_ratings = sport_ratings.filter(
-        Q(rating__gt=OuterRef("rating")) | Q(rating=OuterRef("rating"), matches_played__gt=OuterRef("matches_played"))
-    )
+    # The order of the leaderboard: rating, matches played, name, id.
+    precedes = Q(user_id__lt=player.id, user__display_name=player.display_name)
+    precedes |= Q(user__display_name__lt=player.display_name)
+    for field in ("matches_played", "rating"):
+        precedes = Q(**{f"{field}__gt": OuterRef(field)}) | Q(precedes, **{field: OuterRef(field)})
     return club_ratings.filter(user=player).annotate(
-        rank=_count_rows(higher_ratings) + 1, player_count=_count_rows(sport_ratings)
+        rank=_count_rows(sport_ratings.filter(precedes)) + 1, player_count=_count_rows(sport_ratings)
     )
 
 

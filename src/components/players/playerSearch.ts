@@ -1,7 +1,7 @@
 import type { MatchPlayer } from '@/sync';
 
 /** Lower-cases a name and strips its accents and spare spaces, so that "zoe " finds "Zoë". */
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -9,12 +9,11 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { goBack } from '@/components/goBack';
 import { IconButton } from '@/components/IconButton';
-import { showToast } from '@/components/Toast';
+import { DeleteMatchDialog } from '@/components/match/DeleteMatchDialog';
+import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
 import { useDisclosure } from '@/components/useDisclosure';
 import { useCurrentUser } from '@/session/currentUser';
 import { type MatchView, useLocalMatch, useMatchActions } from '@/sync';
-
-import { canRematch, getMatchPermissions } from './matchPermissions';
 
 type DialogProps = { match: MatchView; isOpen: boolean; onClose: () => void };
 
@@ -42,29 +41,6 @@ function ReopenDialog({ match, isOpen, onClose }: DialogProps): ReactElement {
       onConfirm={() => reopening.mutate()}
       isLoading={reopening.isPending}
       error={reopening.error ? getErrorMessage(reopening.error) : undefined}
-    />
-  );
-}
-
-function DeleteDialog({ match, isOpen, onClose }: DialogProps): ReactElement {
-  const { t } = useTranslation(['matchSummary', 'common']);
-  const { deleteMatch } = useMatchActions();
-
-  function deleteAndLeave(): void {
-    deleteMatch(match.id);
-    showToast(t('deleteDialog.done'));
-    goBack();
-  }
-
-  return (
-    <ConfirmDialog
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('deleteDialog.title')}
-      message={t('deleteDialog.message')}
-      confirmLabel={t('common:actions.delete')}
-      onConfirm={deleteAndLeave}
-      isDestructive
     />
   );
 }
@@ -112,7 +88,12 @@ export function MatchMenu({ match, extraActions }: Props): ReactElement | null {
       <IconButton icon="dots-horizontal" label={t('actions.menuTitle')} onPress={menu.open} />
       <ActionSheet isOpen={menu.isOpen} onClose={menu.close} title={t('actions.menuTitle')} actions={actions} />
       <ReopenDialog match={match} isOpen={reopenDialog.isOpen} onClose={reopenDialog.close} />
-      <DeleteDialog match={match} isOpen={deleteDialog.isOpen} onClose={deleteDialog.close} />
+      <DeleteMatchDialog
+        matchId={match.id}
+        isOpen={deleteDialog.isOpen}
+        onClose={deleteDialog.close}
+        onDeleted={goBack}
+      />
     </>
   );
 }

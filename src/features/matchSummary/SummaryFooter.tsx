@@ -6,8 +6,8 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { type MatchView, useMatchActions } from '@/sync';
 
+import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
 import { ConfirmationButtons } from './ConfirmationButtons';
-import { canRematch, getMatchPermissions } from './matchPermissions';
 
 function RematchButtons({ match }: { match: MatchView }): ReactElement {
   const { t } = useTranslation('matchSummary');

@@ -24,6 +24,7 @@ export const errors = {
     'This membership belongs to another Rallybook account. Sign in to that one to use it.',
   invalid_pairing_code: 'That code isn’t right or has expired. Check your watch and try again.',
   stale_revision: 'The score has just been changed. Check it and try again.',
+  match_not_final: 'You can hide a match once its result is confirmed.',
   match_confirmed: 'This match has been confirmed, so it can’t be changed or deleted.',
   result_not_pending: 'This result is no longer waiting for confirmation.',
   match_deleted: 'This match was deleted on another device.',

@@ -1,6 +1,7 @@
 import type { Match } from '@/api/generated';
-import { findUserSide } from '@/components/match/matchSides';
 import { isBlocked, isInProgress, type MatchView } from '@/sync';
+
+import { findUserSide } from './matchSides';
 
 type MatchPermissions = Pick<Match, 'canScore' | 'canEdit' | 'canReopen' | 'canDelete'>;
 

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AchievementsSection } from '@/features/achievements/AchievementsSection';
+import { PlayerScreen } from '@/features/profile/PlayerScreen';
+
+export default function PlayerRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <PlayerScreen
+      playerId={id}
+      renderSections={({ achievements }) => <AchievementsSection achievements={achievements} isOwn={false} />}
+    />
+  );
+}

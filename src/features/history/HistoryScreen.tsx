@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { ListCardItem } from '@/components/ListCardItem';
+import { MessageCard } from '@/components/MessageCard';
+import { Notice } from '@/components/Notice';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme';
+
+import { FilterBar } from './FilterBar';
+import { hasSearchFilter, type HistoryFilters, NO_FILTERS } from './historyFilters';
+import { HistoryRow } from './HistoryRow';
+import { type HistoryItem, useHistory } from './useHistory';
+
+function renderItem(item: HistoryItem, index: number): ReactNode {
+  if (item.type === 'month') {
+    return (
+      <Text role="heading" variant="overline" tone="muted" style={[styles.month, index > 0 && styles.laterMonth]}>
+        {item.key}
+      </Text>
+    );
+  }
+  return (
+    <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+      <HistoryRow match={item.match} />
+    </ListCardItem>
+  );
+}
+
+function EmptyHistory({ filters, onClear }: { filters: HistoryFilters; onClear: () => void }): ReactNode {
+  const { t } = useTranslation('history');
+  if (hasSearchFilter(filters)) {
+    const action = { label: t('filters.clear'), onPress: onClear };
+    return <MessageCard icon="magnify" title={t('noResults.title')} message={t('noResults.message')} action={action} />;
+  }
+  if (filters.isHidden) {
+    return <MessageCard icon="eye-off-outline" title={t('noHidden.title')} message={t('noHidden.message')} />;
+  }
+  const action = { label: t('empty.action'), onPress: () => router.push('/matches/new') };
+  return <MessageCard icon="history" title={t('empty.title')} message={t('empty.message')} action={action} />;
+}
+
+export function HistoryScreen(): ReactNode {
+  const { t } = useTranslation(['history', 'common']);
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { items, query } = useHistory(filters);
+  const { isHidden } = filters;
+  const toggleHidden = (): void => setFilters({ ...NO_FILTERS, isHidden: !isHidden });
+
+  return (
+    <Screen
+      title={t(isHidden ? 'hiddenTitle' : 'title')}
+      isTab
+      isScrollable={false}
+      hasBack={isHidden}
+      onBack={toggleHidden}
+      headerRight={!isHidden && <IconButton icon="eye-off-outline" label={t('hiddenTitle')} onPress={toggleHidden} />}
+    >
+      <PagedList
+        key={String(isHidden)}
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        itemGap={0}
+        header={
+          <>
+            <FilterBar filters={filters} onChange={setFilters} />
+            {isHidden && items.length > 0 && <Notice tone="neutral" message={t('hiddenNotice')} />}
+          </>
+        }
+        empty={<EmptyHistory filters={filters} onClear={() => setFilters({ ...NO_FILTERS, isHidden })} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
+  laterMonth: { paddingTop: spacing.xl },
+});

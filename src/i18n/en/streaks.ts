@@ -1,0 +1,36 @@
+export const streaks = {
+  title: 'Streak',
+  length: '{{count}}-week streak',
+  none: 'No streak yet',
+  ended: 'Start a new streak',
+  overline: 'One match a week',
+  status: {
+    played: 'This week is in the bag. See you next week.',
+    pending: 'Play by Sunday to make it {{count}}.',
+    none: 'Play a match by Sunday to start one.',
+  },
+  scoreMatch: 'Score a match',
+  stats: { longest: 'Longest streak', played: 'Weeks played', freezes: 'Freezes left' },
+  calendar: {
+    title: 'Your weeks',
+    week: 'Week of {{date}}: {{state}}',
+    earlier: 'Show earlier months',
+    hint: 'Weeks run from Monday to Sunday. A match counts once it’s confirmed.',
+  },
+  weekStates: {
+    active: 'Played',
+    frozen: 'Frozen',
+    missed: 'Missed',
+    current: 'This week',
+    untracked: 'Not counted',
+  },
+  freezes: {
+    title: 'Streak freezes',
+    setting: 'Use streak freezes',
+    count_zero: 'None left. You get 2 more next month.',
+    count_one: '{{count}} left. A freeze covers a missed week.',
+    count_other: '{{count}} left. A freeze covers a missed week.',
+    locked: 'Members get 2 freezes a month. Each covers a missed week, so a holiday doesn’t end your streak.',
+    lockedHint: 'Members get 2 a month to cover missed weeks',
+  },
+} as const;
