@@ -146,6 +146,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "rallybook.workflows.tasks.auto_confirm_matches",
         "schedule": timedelta(minutes=5),
     },
+    "expire-challenges": {
+        "task": "rallybook.challenges.tasks.expire_challenges",
+        "schedule": timedelta(minutes=5),
+    },
+    "prepare-fixtures": {
+        "task": "rallybook.fixtures.tasks.prepare_fixtures",
+        "schedule": timedelta(minutes=5),
+    },
     "delete-expired-sign-in-data": {
         "task": "rallybook.accounts.tasks.delete_expired_sign_in_data",
         "schedule": timedelta(hours=1),
@@ -190,13 +198,17 @@ SPECTACULAR_SETTINGS = {
     "GET_LIB_DOC_EXCLUDES": "rallybook.api.schema.get_undocumented_classes",
     "ENUM_SUFFIX": "",
     "ENUM_NAME_OVERRIDES": {
+        "Cadence": "rallybook.fixtures.models.Cadence",
+        "ChallengeStatus": "rallybook.challenges.models.ChallengeStatus",
         "ClubKind": "rallybook.clubs.models.ClubKind",
         "ClubRole": "rallybook.clubs.models.ClubRole",
         "DeviceKind": "rallybook.accounts.models.DeviceKind",
+        "LadderMoveReason": "rallybook.ladders.models.MoveReason",
         "MatchFormat": "rallybook.matches.choices.MatchFormat",
         "MatchStatus": "rallybook.matches.choices.MatchStatus",
         "OneOrTwo": [(1, 1), (2, 2)],
         "OrganiserAction": "rallybook.matches.choices.OrganiserAction",
+        "RecurringFixtureStatus": "rallybook.fixtures.models.FixtureStatus",
         "RelationshipStatus": "rallybook.clubs.friend_selectors.RelationshipStatus",
         "ReportReason": "rallybook.clubs.models.ReportReason",
         "Outcome": "rallybook.matches.choices.Outcome",

@@ -15,6 +15,7 @@ from rallybook.matches.services.confirmation import check_confirmation, mark_con
 from rallybook.matches.services.locks import lock_match, lock_players, lock_visible_match
 from rallybook.ratings.services import apply_rating_changes
 from rallybook.tournaments.services.results import update_tournament_fixture
+from rallybook.workflows.arranged_matches import update_arrangement
 from rallybook.workflows.player_records import update_player_records
 
 logger = logging.getLogger(__name__)
@@ -27,6 +28,7 @@ def apply_result(*, match: Match, confirmer: User | None, now: datetime) -> None
     rating_changes = apply_rating_changes(match=match, now=now)
     update_player_records(match=match, users=users, rating_changes=rating_changes, now=now)
     update_tournament_fixture(match)
+    update_arrangement(match, now)
     notify_result_confirmed(match, confirmer)
 
 

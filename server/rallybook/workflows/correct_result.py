@@ -21,6 +21,7 @@ from rallybook.matches.services.organiser_results import (
 )
 from rallybook.ratings.corrections import revise_rating_changes
 from rallybook.tournaments.services.results import is_knockout_match, update_tournament_fixture
+from rallybook.workflows.arranged_matches import update_arrangement
 from rallybook.workflows.confirm_match import apply_result
 from rallybook.workflows.player_records import rebuild_player_records
 
@@ -78,5 +79,6 @@ def _lock_confirmed_match(organiser: User, match_id: UUID, action: OrganiserActi
 def _apply_correction(match: Match, previous_winner: str, now: datetime) -> None:
     """Let each app follow a corrected or voided result. An app refuses it by raising. No ladder moves."""
     update_tournament_fixture(match)
+    update_arrangement(match, now)
     revise_rating_changes(match=match, previous_winner=previous_winner, now=now)
     rebuild_player_records(match=match, now=now)

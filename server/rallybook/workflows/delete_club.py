@@ -7,6 +7,7 @@ from rallybook.clubs.notifications import publish_club_change
 from rallybook.clubs.roles import lock_club
 from rallybook.clubs.selectors import get_owned_club
 from rallybook.matches.choices import ContextType
+from rallybook.workflows.leave_competitions import end_club_fixtures
 
 
 @transaction.atomic
@@ -15,5 +16,6 @@ def delete_club(*, owner: User, club_id: UUID) -> None:
     lock_club(club_id)
     club = get_owned_club(owner, club_id)
     club.matches.update(club=None, context_type=ContextType.NONE, context_id=None)
+    end_club_fixtures(club)
     publish_club_change(club.id, "deleted")
     club.delete()

@@ -1,7 +1,9 @@
 """Connects a match to what it is played in. Each function runs while the match is locked."""
 
 from rallybook.accounts.models import User
+from rallybook.challenges.services.results import resolve_challenge_context
 from rallybook.clubs.models import ClubMembership
+from rallybook.fixtures.services.results import resolve_fixture_context
 from rallybook.matches.choices import ContextType
 from rallybook.matches.errors import ContextUnavailableError
 from rallybook.matches.services.setup import MatchContext
@@ -19,4 +21,8 @@ def resolve_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
                 return MatchContext(club_id=setup.context_id)
         case ContextType.TOURNAMENT:
             return resolve_tournament_context(scorer=scorer, setup=setup)
+        case ContextType.CHALLENGE:
+            return resolve_challenge_context(scorer=scorer, setup=setup)
+        case ContextType.FIXTURE:
+            return resolve_fixture_context(scorer=scorer, setup=setup)
     raise ContextUnavailableError

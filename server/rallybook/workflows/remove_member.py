@@ -12,6 +12,7 @@ from rallybook.common.errors import InvalidInputError
 from rallybook.notifications.services import Subject, notify_user
 from rallybook.tournaments.services.entrants import remove_player_from_tournaments
 from rallybook.workflows.delete_club import delete_club
+from rallybook.workflows.leave_competitions import leave_ladders_and_fixtures
 
 
 @transaction.atomic
@@ -48,4 +49,5 @@ def leave_all_clubs(*, user: User) -> None:
 def _end_membership(membership: ClubMembership) -> None:
     """Take the player out of everything that the club runs, then out of the club."""
     remove_player_from_tournaments(user_id=membership.user_id, club_id=membership.club_id)
+    leave_ladders_and_fixtures(membership)
     delete_membership(membership)

@@ -13,6 +13,7 @@ from rallybook.matches.services.setup import create_match, update_setup
 from rallybook.matches.services.sync import SyncPlan, apply_sync, plan_first_sync, plan_sync
 from rallybook.matches.sync_request import SyncRequest
 from rallybook.tournaments.services.results import release_tournament_fixture, update_tournament_fixture
+from rallybook.workflows.arranged_matches import release_arrangement, update_arrangement
 from rallybook.workflows.confirm_match import apply_result
 from rallybook.workflows.match_contexts import resolve_context
 from rallybook.workflows.player_records import rebuild_player_records
@@ -37,6 +38,7 @@ def sync_match(*, scorer: User, request: SyncRequest, now: datetime) -> Match:
         if plan.is_setup_changed:
             context = resolve_context(scorer=scorer, setup=request.setup)
             release_tournament_fixture(match)
+            release_arrangement(match)
             update_setup(match=match, scorer=scorer, setup=request.setup, context=context)
         _apply_plan(scorer, match, request, plan, now)
     return match
@@ -45,6 +47,7 @@ def sync_match(*, scorer: User, request: SyncRequest, now: datetime) -> Match:
 def _apply_plan(scorer: User, match: Match, request: SyncRequest, plan: SyncPlan, now: datetime) -> None:
     apply_sync(match=match, request=request, plan=plan, now=now)
     update_tournament_fixture(match)
+    update_arrangement(match, now)
     if match.status == MatchStatus.AWAITING_CONFIRM:
         _request_confirmation(scorer, match, now)
     elif match.status == MatchStatus.CONFIRMED:

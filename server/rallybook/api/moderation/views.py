@@ -9,7 +9,8 @@ from rallybook.api.friends.serializers import PlayerIdSerializer
 from rallybook.api.moderation.serializers import CreateReportSerializer
 from rallybook.api.serializers import PersonSerializer
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
-from rallybook.clubs.moderation import block_player, create_report, get_blocked_players, unblock_player
+from rallybook.clubs.moderation import create_report, get_blocked_players, unblock_player
+from rallybook.workflows.leave_competitions import block_player
 
 
 class BlockListView(PaginatedView):

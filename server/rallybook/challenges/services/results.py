@@ -1,0 +1,67 @@
+"""Keeps a challenge in step with its match. Workflows call these with the match and its players locked."""
+
+from datetime import datetime
+
+from rallybook.accounts.models import User
+from rallybook.challenges.models import Challenge, ChallengeStatus
+from rallybook.challenges.services.storage import lock_challenge, save_challenge
+from rallybook.clubs.selectors import get_member_ids
+from rallybook.ladders.positions import promote_challenger
+from rallybook.matches.choices import MatchStatus
+from rallybook.matches.errors import ContextHasResultError, ContextUnavailableError
+from rallybook.matches.models import Match
+from rallybook.matches.services.setup import MatchContext
+from rallybook.matches.sync_request import MatchSetup, PlayerRef
+
+
+def resolve_challenge_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
+    """Either player may score an accepted challenge, and so may any club mate if it is on a ladder."""
+    challenge = Challenge.objects.filter(
+        id=setup.context_id, sport=setup.sport, status__in=[ChallengeStatus.ACCEPTED, ChallengeStatus.PLAYED]
+    ).first()
+    if challenge is None:
+        raise ContextUnavailableError
+    club_id = challenge.ladder.club_id if challenge.ladder else None
+    if scorer.id not in challenge.user_ids and not (club_id and get_member_ids(club_id, [scorer.id])):
+        raise ContextUnavailableError
+    if {tuple(setup.side_a), tuple(setup.side_b)} != {(PlayerRef(user_id),) for user_id in challenge.user_ids}:
+        raise ContextUnavailableError("sideA and sideB must be the two players of the challenge.")
+    # A played challenge must not stay a way around a later block.
+    return MatchContext(club_id=club_id, entrant_ids=frozenset(challenge.user_ids if challenge.is_open else ()))
+
+
+def record_challenge_result(match: Match, now: datetime) -> None:
+    """Make `match` the challenge's one result. Its confirmation completes the challenge and moves the ladder."""
+    challenge = lock_challenge(match.context_id) if match.context_id else None
+    if challenge is None:
+        return
+    if challenge.match_id not in (None, match.id):
+        raise ContextHasResultError
+    if challenge.match_id is None and challenge.status != ChallengeStatus.ACCEPTED:
+        raise ContextUnavailableError
+    challenge.match = match
+    # A correction finds the challenge already played, so it never moves the ladder.
+    if match.status == MatchStatus.CONFIRMED and challenge.status == ChallengeStatus.ACCEPTED:
+        challenge.status = ChallengeStatus.PLAYED
+        _move_ladder(challenge, match, now)
+    save_challenge(challenge)
+
+
+def release_challenge_result(match: Match) -> None:
+    """Let the challenge take another result, because `match` was reopened, abandoned, detached or deleted."""
+    challenge = lock_challenge(match.context_id) if match.context_id else None
+    if challenge and challenge.match_id == match.id and challenge.is_open:
+        challenge.match = None
+        save_challenge(challenge)
+
+
+def _move_ladder(challenge: Challenge, match: Match, now: datetime) -> None:
+    winner_ids = {player.user_id for player in match.players if player.side == match.winner}
+    if challenge.ladder and challenge.sender_id in winner_ids:
+        promote_challenger(
+            challenge.ladder,
+            challenger_id=challenge.sender_id,
+            defender_id=challenge.recipient_id,
+            match=match,
+            now=now,
+        )

@@ -1,0 +1,6 @@
+from rallybook.common.errors import ConflictError
+
+
+class LadderClosedError(ConflictError):
+    code = "ladder_closed"
+    message = "The ladder is closed."
