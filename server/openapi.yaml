@@ -141,6 +141,191 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /challenges:
+    get:
+      operationId: listChallenges
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isOpen
+        schema:
+          type: boolean
+          default: true
+        description: False lists the ended challenges.
+      tags:
+      - challenges
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedChallengeList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: sendChallenge
+      tags:
+      - challenges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendChallenge'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /challenges/{id}:
+    get:
+      operationId: getChallenge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - challenges
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /challenges/{id}/accept:
+    post:
+      operationId: acceptChallenge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - challenges
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /challenges/{id}/decline:
+    post:
+      operationId: declineChallenge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - challenges
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /challenges/{id}/reschedule:
+    post:
+      operationId: rescheduleChallenge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - challenges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RescheduleChallenge'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /challenges/{id}/withdraw:
+    post:
+      operationId: withdrawChallenge
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - challenges
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Challenge'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /clubs:
     get:
       operationId: listClubs
@@ -465,6 +650,232 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /fixtures:
+    get:
+      operationId: listFixtures
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        description: Omit for the caller's own fixtures.
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRecurringFixtureList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: createFixture
+      tags:
+      - fixtures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateFixture'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringFixture'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}:
+    get:
+      operationId: getFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecurringFixture'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    put:
+      operationId: updateFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateFixture'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}/end:
+    post:
+      operationId: endFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}/pause:
+    post:
+      operationId: pauseFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}/results:
+    get:
+      operationId: listFixtureResults
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}/resume:
+    post:
+      operationId: resumeFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /fixtures/{id}/skip:
+    post:
+      operationId: skipFixture
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fixtures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SkipFixture'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /forecast:
     get:
       operationId: getForecast
@@ -743,6 +1154,340 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders:
+    get:
+      operationId: listLadders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: groupId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLadderList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: createLadder
+      tags:
+      - ladders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateLadder'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ladder'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}:
+    get:
+      operationId: getLadder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LadderDetail'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    patch:
+      operationId: updateLadder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UpdateLadder'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ladder'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/challenges:
+    get:
+      operationId: listLadderChallenges
+      description: The open challenges, soonest first and without their messages,
+        so that a club mate can score one.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLadderChallengeList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/entries:
+    get:
+      operationId: listLadderEntries
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLadderEntryList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: addLadderPlayers
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddLadderPlayers'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/entries/{user_id}:
+    put:
+      operationId: moveLadderPlayer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MoveLadderPlayer'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: removeLadderPlayer
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: user_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/join:
+    post:
+      operationId: joinLadder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ladder'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/leave:
+    post:
+      operationId: leaveLadder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /ladders/{id}/moves:
+    get:
+      operationId: listLadderMoves
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ladders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLadderMoveList'
           description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
@@ -1508,6 +2253,95 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /rivals:
+    get:
+      operationId: listRivals
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - rivals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedRivalList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: addRival
+      tags:
+      - rivals
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlayerId'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /rivals/{id}:
+    get:
+      operationId: getHeadToHead
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rivals
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HeadToHead'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: removeRival
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - rivals
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /streak:
     get:
       operationId: getStreak
@@ -2190,6 +3024,18 @@ components:
           maxLength: 32
       required:
       - friendCode
+    AddLadderPlayers:
+      type: object
+      properties:
+        userIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 500
+          minItems: 1
+      required:
+      - userIds
     Bracket:
       type: object
       description: The fixtures with their sides spelled out. A side is null for a
@@ -2236,6 +3082,83 @@ components:
       - scheduledAt
       - sideA
       - sideB
+    Cadence:
+      enum:
+      - weekly
+      - fortnightly
+      type: string
+    Challenge:
+      type: object
+      description: What a club mate may see of a challenge on a ladder.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ChallengeStatus'
+        sender:
+          $ref: '#/components/schemas/Person'
+        recipient:
+          $ref: '#/components/schemas/Person'
+        sport:
+          $ref: '#/components/schemas/Sport'
+        ladder:
+          allOf:
+          - $ref: '#/components/schemas/LadderRules'
+          nullable: true
+        proposedAt:
+          type: string
+          format: date-time
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The submitted result.
+        message:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+          description: Applies while it is open and has no result.
+      required:
+      - expiresAt
+      - id
+      - ladder
+      - matchId
+      - message
+      - proposedAt
+      - recipient
+      - sender
+      - sport
+      - status
+    ChallengeRestriction:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        openChallengeId:
+          type: string
+          format: uuid
+          nullable: true
+        availableAt:
+          type: string
+          format: date-time
+          description: When the cooldown ends.
+      required:
+      - availableAt
+      - openChallengeId
+      - userId
+    ChallengeStatus:
+      enum:
+      - pending
+      - accepted
+      - played
+      - declined
+      - withdrawn
+      - expired
+      - cancelled
+      type: string
     ChangeRole:
       type: object
       properties:
@@ -2360,6 +3283,69 @@ components:
       - kind
       - name
       - sports
+    CreateFixture:
+      type: object
+      description: Adds two sides of the format's size, in which no registered player
+        appears twice.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        rated:
+          type: boolean
+        cadence:
+          $ref: '#/components/schemas/Cadence'
+        nextAt:
+          type: string
+          format: date-time
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - cadence
+      - format
+      - nextAt
+      - options
+      - sideA
+      - sideB
+      - sport
+    CreateLadder:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        challengeRange:
+          type: integer
+          maximum: 10
+          minimum: 1
+        hasForfeits:
+          type: boolean
+        groupId:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+      required:
+      - groupId
+      - name
+      - options
+      - sport
     CreateReport:
       type: object
       description: Names exactly one of a player and a club.
@@ -2592,6 +3578,30 @@ components:
       required:
       - isIncoming
       - user
+    HeadToHead:
+      type: object
+      properties:
+        opponent:
+          $ref: '#/components/schemas/Person'
+        isRival:
+          type: boolean
+        overall:
+          $ref: '#/components/schemas/RivalRecord'
+        sports:
+          type: array
+          items:
+            $ref: '#/components/schemas/RivalSportRecord'
+        recentMatches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+          readOnly: true
+      required:
+      - isRival
+      - opponent
+      - overall
+      - recentMatches
+      - sports
     Health:
       type: object
       properties:
@@ -2638,6 +3648,213 @@ components:
           maxLength: 32
       required:
       - inviteCode
+    Ladder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        hasForfeits:
+          type: boolean
+        groupId:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+        challengeRange:
+          type: integer
+        isClosed:
+          type: boolean
+        playerCount:
+          type: integer
+        leaderName:
+          type: string
+          nullable: true
+        ownPosition:
+          type: integer
+          nullable: true
+        canManage:
+          type: boolean
+      required:
+      - canManage
+      - challengeRange
+      - groupId
+      - hasForfeits
+      - id
+      - isClosed
+      - leaderName
+      - name
+      - options
+      - ownPosition
+      - playerCount
+      - sport
+    LadderChallenge:
+      type: object
+      description: What a club mate may see of a challenge on a ladder.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/ChallengeStatus'
+        sender:
+          $ref: '#/components/schemas/Person'
+        recipient:
+          $ref: '#/components/schemas/Person'
+        sport:
+          $ref: '#/components/schemas/Sport'
+        ladder:
+          allOf:
+          - $ref: '#/components/schemas/LadderRules'
+          nullable: true
+        proposedAt:
+          type: string
+          format: date-time
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The submitted result.
+      required:
+      - id
+      - ladder
+      - matchId
+      - proposedAt
+      - recipient
+      - sender
+      - sport
+      - status
+    LadderDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        hasForfeits:
+          type: boolean
+        groupId:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+        challengeRange:
+          type: integer
+        isClosed:
+          type: boolean
+        playerCount:
+          type: integer
+        leaderName:
+          type: string
+          nullable: true
+        ownPosition:
+          type: integer
+          nullable: true
+        canManage:
+          type: boolean
+        restrictions:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChallengeRestriction'
+          readOnly: true
+          description: The players whom the caller may not challenge yet.
+      required:
+      - canManage
+      - challengeRange
+      - groupId
+      - hasForfeits
+      - id
+      - isClosed
+      - leaderName
+      - name
+      - options
+      - ownPosition
+      - playerCount
+      - restrictions
+      - sport
+    LadderEntry:
+      type: object
+      properties:
+        position:
+          type: integer
+        player:
+          $ref: '#/components/schemas/Person'
+        form:
+          type: array
+          items:
+            $ref: '#/components/schemas/Outcome'
+          description: Newest first.
+        recentChange:
+          type: integer
+          description: Positions gained in a recent move.
+      required:
+      - form
+      - player
+      - position
+      - recentChange
+    LadderMove:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/LadderMoveReason'
+        player:
+          $ref: '#/components/schemas/Person'
+        opponentName:
+          type: string
+          nullable: true
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+        fromPosition:
+          type: integer
+        toPosition:
+          type: integer
+        movedAt:
+          type: string
+          format: date-time
+      required:
+      - fromPosition
+      - id
+      - matchId
+      - movedAt
+      - opponentName
+      - player
+      - reason
+      - toPosition
+    LadderMoveReason:
+      enum:
+      - win
+      - forfeit
+      - reorder
+      type: string
+    LadderRules:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        hasForfeits:
+          type: boolean
+      required:
+      - hasForfeits
+      - id
+      - name
+      - options
     Leaderboard:
       type: object
       properties:
@@ -3085,6 +4302,33 @@ components:
       - memberUntil
       - store
       - willRenew
+    MoveLadderPlayer:
+      type: object
+      properties:
+        position:
+          type: integer
+          minimum: 1
+      required:
+      - position
+    Occurrence:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The contextId of a match that is played for this date.
+        scheduledAt:
+          type: string
+          format: date-time
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The submitted result.
+      required:
+      - id
+      - matchId
+      - scheduledAt
     OneOrTwo:
       enum:
       - 1
@@ -3157,6 +4401,19 @@ components:
       - win
       - loss
       type: string
+    PaginatedChallengeList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Challenge'
+        nextCursor:
+          type: string
+          nullable: true
     PaginatedClubList:
       type: object
       required:
@@ -3193,6 +4450,58 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/FriendRequest'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLadderChallengeList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LadderChallenge'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLadderEntryList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LadderEntry'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLadderList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ladder'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedLadderMoveList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LadderMove'
         nextCursor:
           type: string
           nullable: true
@@ -3245,6 +4554,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/RatedPerson'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedRecurringFixtureList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecurringFixture'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedRivalList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rival'
         nextCursor:
           type: string
           nullable: true
@@ -3652,6 +4987,66 @@ components:
       required:
       - purchaseId
       - store
+    RecurringFixture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupId:
+          type: string
+          format: uuid
+          nullable: true
+        groupName:
+          type: string
+          nullable: true
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/MatchPlayer'
+        rated:
+          type: boolean
+        status:
+          $ref: '#/components/schemas/RecurringFixtureStatus'
+        cadence:
+          $ref: '#/components/schemas/Cadence'
+        timeZone:
+          type: string
+        next:
+          $ref: '#/components/schemas/Occurrence'
+        canManage:
+          type: boolean
+      required:
+      - cadence
+      - canManage
+      - format
+      - groupId
+      - groupName
+      - id
+      - next
+      - options
+      - rated
+      - sideA
+      - sideB
+      - sport
+      - status
+      - timeZone
+    RecurringFixtureStatus:
+      enum:
+      - active
+      - paused
+      - ended
+      type: string
     Relationship:
       type: object
       properties:
@@ -3687,6 +5082,61 @@ components:
           maxLength: 254
       required:
       - email
+    RescheduleChallenge:
+      type: object
+      properties:
+        proposedAt:
+          type: string
+          format: date-time
+      required:
+      - proposedAt
+    Rival:
+      type: object
+      description: What any user may see of another.
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type: string
+          format: uri
+          nullable: true
+        record:
+          $ref: '#/components/schemas/RivalRecord'
+      required:
+      - displayName
+      - id
+      - photoUrl
+      - record
+    RivalRecord:
+      type: object
+      description: The caller's results against one opponent.
+      properties:
+        wins:
+          type: integer
+        losses:
+          type: integer
+        form:
+          type: array
+          items:
+            $ref: '#/components/schemas/Outcome'
+          description: Newest first.
+      required:
+      - form
+      - losses
+      - wins
+    RivalSportRecord:
+      type: object
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        record:
+          $ref: '#/components/schemas/RivalRecord'
+      required:
+      - record
+      - sport
     ScoreEvent:
       oneOf:
       - $ref: '#/components/schemas/PointEvent'
@@ -3717,6 +5167,28 @@ components:
           maxItems: 64
       required:
       - entrantIds
+    SendChallenge:
+      type: object
+      properties:
+        proposedAt:
+          type: string
+          format: date-time
+        toId:
+          type: string
+          format: uuid
+        sport:
+          $ref: '#/components/schemas/Sport'
+        message:
+          type: string
+          maxLength: 140
+        ladderId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - proposedAt
+      - sport
+      - toId
     ServeEvent:
       type: object
       properties:
@@ -3844,6 +5316,15 @@ components:
       required:
       - token
       - user
+    SkipFixture:
+      type: object
+      properties:
+        occurrenceId:
+          type: string
+          format: uuid
+          description: The id of the fixture's `next`.
+      required:
+      - occurrenceId
     Sport:
       enum:
       - tennis
@@ -4413,6 +5894,57 @@ components:
           type: string
           format: date
           nullable: true
+    UpdateFixture:
+      type: object
+      description: Adds two sides of the format's size, in which no registered player
+        appears twice.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        format:
+          $ref: '#/components/schemas/MatchFormat'
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        sideA:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        sideB:
+          type: array
+          items:
+            $ref: '#/components/schemas/PlayerRef'
+        rated:
+          type: boolean
+        cadence:
+          $ref: '#/components/schemas/Cadence'
+        nextAt:
+          type: string
+          format: date-time
+      required:
+      - cadence
+      - format
+      - nextAt
+      - options
+      - sideA
+      - sideB
+      - sport
+    UpdateLadder:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+          minLength: 2
+        options:
+          $ref: '#/components/schemas/ScoringOptions'
+        challengeRange:
+          type: integer
+          maximum: 10
+          minimum: 1
+        hasForfeits:
+          type: boolean
+        isClosed:
+          type: boolean
     UpdateMe:
       type: object
       properties:
