@@ -1,6 +1,6 @@
 export type { EndReason } from '@/api/generated';
 
-export { createMatchStore, type MatchActions, type MatchStore } from './createMatchStore';
+export { createMatchStore, type MatchStore } from './createMatchStore';
 export { isBlocked, isInProgress } from './localMatch';
 export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';

@@ -27,9 +27,9 @@ export function recordAttempt(match: LocalMatch): LocalMatch {
   return { ...match, sentFingerprints: [...match.sentFingerprints, fingerprint] };
 }
 
-/** False for a 200 reply that changed nothing because the other device is ahead or has submitted. */
+/** False for a 200 reply to a batch that changed nothing because the other device is ahead or has submitted. */
 export function isAccepted(sent: LocalMatch, reply: Match): boolean {
-  return reply.highestSeq === getHighestSeq(sent) && isInProgress(reply) === isInProgress(sent);
+  return !isInProgress(sent) || (isInProgress(reply) && reply.highestSeq === getHighestSeq(sent));
 }
 
 export function applyAcknowledgement(current: LocalMatch, sent: LocalMatch, reply: Match): LocalMatch {

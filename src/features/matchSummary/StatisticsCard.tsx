@@ -7,7 +7,6 @@ import { LineChart } from '@/components/LineChart';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { getFirstName } from '@/format/names';
 import { formatPercent } from '@/format/numbers';
 import { type BySide, mapSides, type MatchStatistics, SIDES, type WinRatio } from '@/scoring';
 import { createStyles, radii } from '@/theme';
@@ -83,7 +82,7 @@ export function StatisticsCard({
           {t('statistics.momentum')}
         </Text>
         <Text variant="caption" tone="muted">
-          {t('statistics.lead', { name: getFirstName(names.A) })}
+          {t('statistics.lead', { name: names.A })}
         </Text>
       </Row>
       <LineChart values={momentum} label={chartLabel} height={96} />

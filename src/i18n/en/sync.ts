@@ -1,7 +1,7 @@
 export const sync = {
   offline: 'You’re offline. Scoring still works.',
-  offlineWithQueue: 'Offline. Your scores are saved on this phone.',
-  serverTrouble: 'We can’t sync right now. Your scores are saved on this phone.',
+  offlineWithQueue: 'Offline. Scores are saved here.',
+  serverTrouble: 'We can’t sync right now. Scores are saved here.',
   writeFailed: 'This phone couldn’t save your latest score. Free up some storage.',
   unreadable: 'A saved match can’t be opened. It’s still on this phone, so try updating the app.',
   blocked: 'A match couldn’t be synced.',

@@ -59,25 +59,25 @@ describe('an unconfirmed result', () => {
   test('is deleted after a warning', async () => {
     const { server, maya, result } = createOpponents();
     const id = server.addMatch(result);
-    await renderApp({ server, user: maya, url: `/matches/${id}` });
+    const app = await renderApp({ server, user: maya, url: `/matches/${id}` });
 
     await chooseMenuAction('Delete match');
     expect(server.getMatch(id)).toBeDefined();
     await pressButton('Delete');
 
     expect(server.getMatch(id)).toBeUndefined();
-    expect(screen).toHavePathname('/');
+    expect(app.getPathname()).toBe('/');
   });
 
   test('scored on another device reopens in Live scoring with its log', async () => {
     const { server, maya, result } = createOpponents();
     const id = server.addMatch({ ...result, events: STRAIGHT_SETS });
-    await renderApp({ server, user: maya, url: `/matches/${id}` });
+    const app = await renderApp({ server, user: maya, url: `/matches/${id}` });
 
     await chooseMenuAction(/^Reopen match/);
     await pressButton('Reopen');
 
-    expect(screen).toHavePathname(`/matches/${id}/score`);
+    expect(app.getPathname()).toBe(`/matches/${id}/score`);
     expect(server.getMatch(id)).toMatchObject({ status: 'live', revision: 2, highestSeq: 49 });
   });
 });

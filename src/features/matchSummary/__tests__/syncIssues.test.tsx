@@ -21,23 +21,23 @@ test('a result that is only on the phone reopens while offline', async () => {
   const { server, maya, tom } = createOpponents();
   const id = await storeUnsyncedResult(maya, tom);
   server.network.queueFault('dropRequest', '/matches/sync');
-  await renderApp({ server, user: maya, url: `/matches/${id}` });
+  const app = await renderApp({ server, user: maya, url: `/matches/${id}` });
   await screen.findByText('You won');
   server.network.isOffline = true;
 
   await chooseMenuAction(/^Reopen match/);
   await pressButton('Reopen');
 
-  expect(screen).toHavePathname(`/matches/${id}/score`);
+  expect(app.getPathname()).toBe(`/matches/${id}/score`);
 });
 
 describe('a match refused for an unavailable player', () => {
   async function renderRefusedMatch() {
     const { server, maya } = createOpponents();
     const id = await storeUnsyncedResult(maya, server.addUser({ displayName: 'Priya Nair' }));
-    await renderApp({ server, user: maya, url: `/matches/${id}` });
+    const app = await renderApp({ server, user: maya, url: `/matches/${id}` });
     await screen.findByText(/^Priya Nair can’t be added/);
-    return { server, id };
+    return { app, server, id };
   }
 
   test('syncs with that player as a guest', async () => {
@@ -50,12 +50,12 @@ describe('a match refused for an unavailable player', () => {
   });
 
   test('is discarded after a warning', async () => {
-    await renderRefusedMatch();
+    const { app } = await renderRefusedMatch();
 
     await pressButton('Discard');
     await pressButton('Yes, discard');
 
-    expect(screen).toHavePathname('/');
+    expect(app.getPathname()).toBe('/');
     expect(screen.queryByText('A match couldn’t be synced.')).toBeNull();
   });
 });

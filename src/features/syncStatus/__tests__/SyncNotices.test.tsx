@@ -67,10 +67,10 @@ test('an unreadable record is reported', async () => {
 test('the strip for a refused match opens that match', async () => {
   const { server, user, id } = await createQueuedResult();
   server.addRoute('POST', '/matches/sync', () => buildErrorReply(400, 'invalid_score'));
-  await renderApp({ server, user });
+  const app = await renderApp({ server, user });
 
   await pressButton('Review');
 
-  expect(screen).toHavePathname(`/matches/${id}`);
+  expect(app.getPathname()).toBe(`/matches/${id}`);
   expect(await screen.findByText(/^This score isn’t possible/)).toBeOnTheScreen();
 });
