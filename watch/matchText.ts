@@ -6,6 +6,8 @@ import { formatScoreLine } from '@/format/scores';
 import { getOpponent, type SetScore, type Side } from '@/scoring';
 import type { MatchSetup } from '@/sync';
 
+const EN_SPACE = '\u2002';
+
 const t = i18next.getFixedT(null, ['watch', 'common']);
 
 /** The user's side first, or side A if the user is scoring for others. */
@@ -35,5 +37,5 @@ export function formatMatchTitle(match: MatchSetup, userId: string): string {
 
 /** "6–4  5–3", with the user's scores first. */
 export function formatShortScore(match: MatchSetup, sets: SetScore[], userId: string): string {
-  return formatScoreLine(match.sport, sets, orderSides(match, userId)[0]).replaceAll(',', ' ');
+  return formatScoreLine(match.sport, sets, orderSides(match, userId)[0]).replaceAll(', ', EN_SPACE);
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, PRESSED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { colors } from '../theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const VARIANT_COLORS = {
   default: [colors.surfaceMuted, colors.text],
@@ -29,12 +30,7 @@ export function Button({ label, detail, variant = 'default', onPress, onLongPres
   const [backgroundColor, color] = VARIANT_COLORS[variant];
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      style={({ pressed }) => [styles.button, { backgroundColor, opacity: pressed ? PRESSED_OPACITY : 1 }]}
-    >
+    <Touchable onPress={onPress} onLongPress={onLongPress} style={[styles.button, { backgroundColor }]}>
       <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
@@ -43,7 +39,7 @@ export function Button({ label, detail, variant = 'default', onPress, onLongPres
           {detail}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }
 

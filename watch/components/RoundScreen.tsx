@@ -25,7 +25,8 @@ export function RoundScreen({ title, message, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: '10%' },
+  // The bottom padding lets the last button scroll clear of the circle's edge.
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: '10%', paddingBottom: '14%' },
   title: { marginHorizontal: '10%' },
   message: { marginBottom: spacing.xs },
 });

@@ -4,9 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { PointValue } from '@/scoring';
 import { brandColors, palette } from '@/theme/colors';
-import { PRESSED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { formatShortSideName } from '../matchText';
 import { sideColors } from '../theme';
 import type { ZoneProps } from './RallyZone';
@@ -23,20 +24,19 @@ export function BasketballZone({ model, userId, side, isTop, onUndo }: ZoneProps
     >
       <View style={styles.buttons}>
         {POINT_VALUES.map((pointValue) => (
-          <Pressable
+          <Touchable
             key={pointValue}
-            role="button"
             aria-label={t('zone.basket', { points: pointValue, name: model.sideNames[side] })}
             onPress={() => model.recordTap({ type: 'point', side, pointValue })}
             onLongPress={onUndo}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+            style={styles.target}
           >
             <View style={styles.button}>
               <Text variant="subheading" color={palette.white} allowFontScaling={false}>
                 +{pointValue}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       <Pressable onLongPress={onUndo} style={[styles.total, { justifyContent: isTop ? 'flex-end' : 'flex-start' }]}>
@@ -63,7 +63,6 @@ const styles = StyleSheet.create({
   zone: { flex: 1 },
   buttons: { height: '58%', flexDirection: 'row', paddingHorizontal: '10%' },
   target: { flex: 1, paddingHorizontal: 2, paddingVertical: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
   button: { flex: 1, justifyContent: 'center', borderRadius: radii.lg, backgroundColor: brandColors.surface },
   total: { flex: 1, alignItems: 'center' },
   totalRow: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

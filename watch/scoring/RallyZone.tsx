@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatServe } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import type { Side } from '@/scoring';
 import { palette } from '@/theme/colors';
-import { PRESSED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { formatShortSideName } from '../matchText';
 import { colors, sideColors } from '../theme';
 
@@ -26,17 +27,12 @@ export function RallyZone({ model, userId, side, isTop, onUndo }: ZoneProps): Re
   const serve = formatServe(model, side);
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={[t('zone.point', { name: model.sideNames[side] }), score, serve].filter(Boolean).join(', ')}
       onPress={() => model.recordTap({ type: 'point', side, pointValue: 1 })}
       onLongPress={onUndo}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-      style={({ pressed }) => [
-        styles.zone,
-        { flexDirection: isTop ? 'column-reverse' : 'column', backgroundColor: sideColors[side] },
-        pressed && styles.pressed,
-      ]}
+      style={[styles.zone, { flexDirection: isTop ? 'column-reverse' : 'column', backgroundColor: sideColors[side] }]}
     >
       <Text
         variant="displayLarge"
@@ -58,13 +54,12 @@ export function RallyZone({ model, userId, side, isTop, onUndo }: ZoneProps): Re
           {formatShortSideName(model.match, side, userId)}
         </Text>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   zone: { flex: 1, alignItems: 'center', overflow: 'hidden' },
-  pressed: { opacity: PRESSED_OPACITY },
   // The circle is about half as wide as the screen at the height of the name.
   name: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   nameText: { flexShrink: 1, lineHeight: 14 },

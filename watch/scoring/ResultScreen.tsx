@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { findUserSide } from '@/components/match/matchSides';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
-import { createTapGuard, type Side } from '@/scoring';
+import type { Side } from '@/scoring';
 import { useMatchActions } from '@/sync/storeHooks';
 import { spacing } from '@/theme/metrics';
 
@@ -14,24 +14,16 @@ import { formatShortScore, formatShortSideName } from '../matchText';
 import { colors } from '../theme';
 
 /** A longer score does not fit one line of large digits. */
-const MAX_LARGE_SCORE_LENGTH = 11;
+const MAX_LARGE_SCORE_LENGTH = 10;
 
 type Props = { model: LiveMatchModel; userId: string; winner: Side; onUndo(): void };
 
 export function ResultScreen({ model: { match, state }, userId, winner, onUndo }: Props): ReactNode {
   const { t } = useTranslation(['watch', 'liveScoring', 'common']);
   const { submitMatch } = useMatchActions();
-  const [acceptTap] = useState(createTapGuard);
   const score = formatShortScore(match, state.sets, userId);
   const winnerName =
     findUserSide(match, userId) === winner ? t('common:you') : formatShortSideName(match, winner, userId);
-
-  // Counts the winning tap, so that its accidental repeat does not land on Confirm result.
-  useEffect(() => void acceptTap(Date.now()), [acceptTap]);
-
-  function confirmResult(): void {
-    if (acceptTap(Date.now())) submitMatch(match.id, { endReason: 'completed', winner });
-  }
 
   return (
     <Pressable accessible={false} onLongPress={onUndo} style={styles.screen}>
@@ -41,7 +33,12 @@ export function ResultScreen({ model: { match, state }, userId, winner, onUndo }
       <Text variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'label' : 'title'} allowFontScaling={false}>
         {score}
       </Text>
-      <Button variant="accent" label={t('liveScoring:result.confirm')} onPress={confirmResult} onLongPress={onUndo} />
+      <Button
+        variant="accent"
+        label={t('liveScoring:result.confirm')}
+        onPress={() => submitMatch(match.id, { endReason: 'completed', winner })}
+        onLongPress={onUndo}
+      />
       <Text color={colors.textMuted}>{t('holdToUndo')}</Text>
     </Pressable>
   );

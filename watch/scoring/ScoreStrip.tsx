@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatServe, formatServeCall, formatSetName, formatSituation, formatStakeCall } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo } from '@/scoring';
-import { PRESSED_OPACITY, radii, spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { formatShortScore } from '../matchText';
 import { SYNC_STATE_COLORS, useSyncState } from '../syncIssues/useSyncState';
 import { colors } from '../theme';
@@ -42,11 +43,10 @@ export function ScoreStrip({ model, userId, onPress }: Props): ReactNode {
   const syncText = t(`syncStates.${syncState}`);
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={[t('liveScoring:menu.title'), headline, cue, syncText].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
+      style={styles.strip}
     >
       <View style={styles.edge}>
         <View
@@ -79,13 +79,12 @@ export function ScoreStrip({ model, userId, onPress }: Props): ReactNode {
       <Text variant="label" color={colors.textMuted} allowFontScaling={false} style={styles.edge}>
         ···
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { height: 40, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  pressed: { opacity: PRESSED_OPACITY },
   edge: { width: spacing.xl, alignItems: 'center' },
   text: { flex: 1 },
   headline: { lineHeight: 17 },

@@ -105,7 +105,9 @@ def _save_store_state(subscription: Subscription, purchase: StorePurchase | None
     else:
         subscription.expires_at = min(subscription.expires_at, now)
         subscription.will_renew = False
-    subscription.next_check_at = None if subscription.is_replaced else _get_next_check_time(subscription.expires_at, now)
+    subscription.next_check_at = (
+        None if subscription.is_replaced else _get_next_check_time(subscription.expires_at, now)
+    )
     subscription.save()
 
 

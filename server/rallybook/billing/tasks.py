@@ -15,7 +15,7 @@ SWEEP_INTERVAL_SECONDS = 10 * 60
 def check_due_subscriptions() -> None:
     for subscription_id in get_due_subscription_ids(timezone.now()):
         # An unprocessed check expires before the next sweep, so a store outage builds no backlog.
-        check_subscription.apply_async([str(subscription_id)], expires=SWEEP_INTERVAL_SECONDS)
+        check_subscription.apply_async((str(subscription_id),), expires=SWEEP_INTERVAL_SECONDS)
 
 
 @shared_task

@@ -6,7 +6,7 @@ export const watch = {
   holdToUndo: 'Hold to undo',
   pairing: {
     title: 'Pair your watch',
-    instructions: 'On your phone, enter this in Rallybook: Settings › Watch',
+    instructions: 'Enter it in the phone app:\nSettings › Watch',
     failedTitle: 'No connection',
     failedMessage: 'Bring your phone closer or join Wi-Fi. We’ll keep trying.',
   },
