@@ -13,10 +13,14 @@ class PushMessage:
 
 
 sent_messages: deque[PushMessage] = deque(maxlen=1000)
+registered_devices: deque[tuple[UUID, str]] = deque(maxlen=1000)
 
 
 class RecordingPushGateway:
-    """Appends each message to `sent_messages` instead of delivering it."""
+    """Records each call instead of reaching a vendor."""
+
+    def register_device(self, user_id: UUID, token: str) -> None:
+        registered_devices.append((user_id, token))
 
     def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
         sent_messages.append(PushMessage(user_id, title, body, data))

@@ -17,6 +17,12 @@ SECRET_KEY: str = env.str("SECRET_KEY")
 # Keys the hash of sign-in addresses. Changing or losing it orphans every account.
 EMAIL_HASH_KEY: str = env.str("EMAIL_HASH_KEY")
 
+# The address of this server, for links in mail.
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+# Named on the privacy, terms and support pages.
+OPERATOR_NAME: str = env.str("OPERATOR_NAME")
+SUPPORT_EMAIL: str = env.str("SUPPORT_EMAIL")
+
 INSTALLED_APPS = [
     "django.contrib.admin",
     "django.contrib.auth",
@@ -154,6 +160,14 @@ CELERY_BEAT_SCHEDULE = {
         "task": "rallybook.fixtures.tasks.prepare_fixtures",
         "schedule": timedelta(minutes=5),
     },
+    "send-notification-mail": {
+        "task": "rallybook.notifications.tasks.send_notification_mail",
+        "schedule": timedelta(minutes=1),
+    },
+    "prune-inboxes": {
+        "task": "rallybook.notifications.tasks.prune_inboxes",
+        "schedule": timedelta(days=1),
+    },
     "delete-expired-sign-in-data": {
         "task": "rallybook.accounts.tasks.delete_expired_sign_in_data",
         "schedule": timedelta(hours=1),
@@ -206,6 +220,7 @@ SPECTACULAR_SETTINGS = {
         "LadderMoveReason": "rallybook.ladders.models.MoveReason",
         "MatchFormat": "rallybook.matches.choices.MatchFormat",
         "MatchStatus": "rallybook.matches.choices.MatchStatus",
+        "NotificationCategory": "rallybook.notifications.categories.NotificationCategory",
         "OneOrTwo": [(1, 1), (2, 2)],
         "OrganiserAction": "rallybook.matches.choices.OrganiserAction",
         "RecurringFixtureStatus": "rallybook.fixtures.models.FixtureStatus",

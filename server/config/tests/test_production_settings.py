@@ -13,6 +13,9 @@ REQUIRED_VARIABLES = {
     "REDIS_URL": "redis://localhost",
     "EMAIL_URL": "smtp+tls://localhost:587",
     "DEFAULT_FROM_EMAIL": "rallybook@example.com",
+    "PUBLIC_URL": "https://api.example.com",
+    "OPERATOR_NAME": "Example Operator Ltd",
+    "SUPPORT_EMAIL": "support@example.com",
     "ALLOWED_HOSTS": "api.example.com",
     "MEDIA_BUCKET": "rallybook-media",
 }

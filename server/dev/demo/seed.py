@@ -4,6 +4,7 @@ from django.utils import timezone
 
 from dev.demo.clubs import seed_clubs
 from dev.demo.friends import seed_friends
+from dev.demo.inboxes import seed_inboxes
 from dev.demo.matches import seed_matches
 from dev.demo.people import seed_people
 from dev.demo.tournaments import seed_tournaments
@@ -21,3 +22,4 @@ def seed_demo_data() -> None:
     seed_friends(world)
     seed_matches(world)
     seed_tournaments(world)
+    seed_inboxes(world)

@@ -30,8 +30,20 @@ class SignIn:
     user: User
 
 
+@dataclass(frozen=True)
+class CodeMail:
+    """The mail that carries a code. `subject` is a `str.format` template over `code`."""
+
+    subject: str
+    template_name: str
+
+
+SIGN_IN_MAIL = CodeMail("{code} is your Rallybook code", "accounts/sign_in_code")
+DELETION_MAIL = CodeMail("{code} is the code to delete your Rallybook account", "accounts/deletion_code")
+
+
 @transaction.atomic
-def request_code(*, email: str, now: datetime) -> None:
+def request_code(*, email: str, now: datetime, mail: CodeMail = SIGN_IN_MAIL) -> None:
     """Mail a new code, which replaces the previous one. If the mail fails, the previous code stays valid."""
     state, _ = SignInState.objects.select_for_update().get_or_create(email_hash=hash_email(email))
     _check_failure_limit(state, now)
@@ -47,17 +59,23 @@ def request_code(*, email: str, now: datetime) -> None:
     state.save()
     send_templated_mail(
         email=normalize_email(email),
-        subject=f"{code} is your Rallybook code",
-        template_name="accounts/sign_in_code",
+        subject=mail.subject.format(code=code),
+        template_name=mail.template_name,
         context={"code": code, "lifetime_minutes": CODE_LIFETIME // timedelta(minutes=1)},
     )
 
 
 def verify_code(*, email: str, code: str, now: datetime) -> SignIn:
     """Exchange a code for a phone session, creating the account on the first sign-in."""
+    redeem_code(email=email, code=code, now=now)
+    return _sign_in_player(email)
+
+
+def redeem_code(*, email: str, code: str, now: datetime) -> None:
+    """Use up the address's code, or raise. The caller must not be in a transaction."""
     with transaction.atomic():
         if _consume_code(email, code, now):
-            return _sign_in_player(email)
+            return
     # Raised outside the transaction, which would otherwise roll the attempt counter back.
     raise InvalidCodeError(fields={"code": [InvalidCodeError.message]})
 

@@ -44,7 +44,7 @@ def send_friend_request(*, sender: User, user_id: UUID) -> None:
         _create_friendship(sender, user_id)
     elif relationship.can_request:
         FriendRequest.objects.create(sender=sender, recipient_id=user_id)
-        notify_user(user_id, FRIEND_REQUESTED, {"name": sender.display_name}, Subject("friend", sender.id))
+        notify_user(user_id, FRIEND_REQUESTED, {"name": sender}, Subject("friend", sender.id))
     elif relationship.status not in (RelationshipStatus.REQUEST_SENT, RelationshipStatus.FRIENDS):
         raise PersonUnavailableError
 
@@ -86,4 +86,4 @@ def _create_friendship(user: User, friend_id: UUID) -> None:
     Friendship.objects.bulk_create(
         [Friendship(user=user, friend_id=friend_id), Friendship(user_id=friend_id, friend=user)]
     )
-    notify_user(friend_id, FRIEND_ADDED, {"name": user.display_name}, Subject("friend", user.id))
+    notify_user(friend_id, FRIEND_ADDED, {"name": user}, Subject("friend", user.id))

@@ -8,7 +8,9 @@ MADE_ORGANISER = NotificationKind("madeOrganiser", "You’re an organiser", "You
 REMOVED_FROM_CLUB = NotificationKind(
     "removedFromClub", "No longer a member", "An organiser removed you from {club}. You keep your matches and ratings."
 )
-FRIEND_REQUESTED = NotificationKind("friendRequested", "Friend request", "{name} wants to add you as a friend.")
+FRIEND_REQUESTED = NotificationKind(
+    "friendRequested", "Friend request", "{name} wants to add you as a friend.", needs_reply=True
+)
 FRIEND_ADDED = NotificationKind("friendAdded", "New friend", "You and {name} are now friends.")
 
 

@@ -9,13 +9,16 @@ from rallybook.matches.choices import OrganiserAction
 from rallybook.matches.models import Match
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.notifications.models import Notification
-from rallybook.notifications.services import NotificationKind, Subject, notify_user
+from rallybook.notifications.services import NotificationKind, Param, Subject, notify_user
 
 RESULT_TO_CONFIRM = NotificationKind(
-    "resultToConfirm", "Confirm your result", "{name} entered the result of your {sport} match."
+    "resultToConfirm", "Confirm your result", "{name} entered the result of your {sport} match.", needs_reply=True
 )
 RESULT_DISPUTED = NotificationKind(
-    "resultDisputed", "Result disputed", "{name} disputed your {sport} result. Edit the score or delete the match."
+    "resultDisputed",
+    "Result disputed",
+    "{name} disputed your {sport} result. Edit the score or delete the match.",
+    needs_reply=True,
 )
 RESULT_CONFIRMED = NotificationKind("resultConfirmed", "Result confirmed", "Your {sport} result is confirmed.")
 _ORGANISER_NOTIFICATIONS: dict[str, NotificationKind] = {
@@ -30,12 +33,12 @@ _ORGANISER_NOTIFICATIONS: dict[str, NotificationKind] = {
 
 
 def notify_result_submitted(match: Match, scorer: User) -> None:
-    _notify_users(get_confirmer_ids(match), RESULT_TO_CONFIRM, match, name=scorer.display_name)
+    _notify_users(get_confirmer_ids(match), RESULT_TO_CONFIRM, match, name=scorer)
 
 
 def notify_result_disputed(match: Match, disputer: User) -> None:
     scorer_ids = [match.created_by_id] if match.created_by_id else []
-    _notify_users(scorer_ids, RESULT_DISPUTED, match, name=disputer.display_name)
+    _notify_users(scorer_ids, RESULT_DISPUTED, match, name=disputer)
 
 
 def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
@@ -52,7 +55,7 @@ def delete_match_notifications(match: Match) -> None:
 
 def notify_organiser_action(match: Match, organiser: User) -> None:
     recipient_ids = _get_involved_user_ids(match) - {organiser.id}
-    _notify_users(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser.display_name)
+    _notify_users(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser)
 
 
 def publish_score(match: Match) -> None:
@@ -75,7 +78,7 @@ def _get_involved_user_ids(match: Match) -> set[UUID]:
     return match.user_ids | ({match.created_by_id} if match.created_by_id else set())
 
 
-def _notify_users(user_ids: Iterable[UUID], kind: NotificationKind, match: Match, **params: str) -> None:
+def _notify_users(user_ids: Iterable[UUID], kind: NotificationKind, match: Match, **params: Param) -> None:
     params["sport"] = match.get_sport_display().lower()
     for user_id in user_ids:
         notify_user(user_id, kind, params, Subject("match", match.id))

@@ -7,11 +7,20 @@ from django.utils.module_loading import import_string
 
 
 class PushGateway(Protocol):
-    def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None: ...
+    """A push vendor's adapter, named by the PUSH_GATEWAY setting. An exception from either method is only logged."""
+
+    def register_device(self, user_id: UUID, token: str) -> None:
+        """Called after the token has been stored as a PushDevice, for a vendor that must be told of it."""
+
+    def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
+        """Deliver to each PushDevice of the user's sessions."""
 
 
 class NullPushGateway:
     """The default of a deployment with no push vendor: notifications reach the inbox only."""
+
+    def register_device(self, user_id: UUID, token: str) -> None:
+        pass
 
     def send(self, user_id: UUID, title: str, body: str, data: Mapping[str, str]) -> None:
         pass

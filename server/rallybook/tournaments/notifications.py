@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.models import Match
-from rallybook.notifications.services import NotificationKind, Subject, notify_user
+from rallybook.notifications.services import Mention, NotificationKind, Param, Subject, notify_user
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
 
 ENTERED = NotificationKind("tournamentEntered", "You’re entered", "{name} entered you in {tournament}.")
@@ -24,12 +24,16 @@ CHAMPION = NotificationKind("tournamentChampion", "We have a champion", "{name} 
 
 
 def notify_entrants(
-    tournament: Tournament, entrants: Iterable[Entrant], kind: NotificationKind, **params: str | int
+    tournament: Tournament, entrants: Iterable[Entrant], kind: NotificationKind, **params: Param
 ) -> None:
     subject = Subject("tournament", tournament.id)
     for entrant in entrants:
         for user_id in entrant.user_ids:
             notify_user(user_id, kind, {"tournament": tournament.name, **params}, subject)
+
+
+def mention_entrant(entrant: Entrant) -> Mention:
+    return Mention(entrant.name, entrant.user_ids)
 
 
 def describe_slot(tournament: Tournament, fixture: TournamentFixture) -> dict[str, str | int]:

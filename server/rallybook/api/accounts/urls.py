@@ -7,4 +7,6 @@ urlpatterns = [
     path("auth/verify", views.VerifyCodeView.as_view()),
     path("auth/sign-out", views.SignOutView.as_view()),
     path("me", views.MeView.as_view()),
+    path("me/photo", views.PhotoView.as_view()),
+    path("me/matches.csv", views.MatchExportView.as_view()),
 ]

@@ -1,6 +1,8 @@
 from http import HTTPStatus
 
+from django.http import HttpResponse
 from django.utils import timezone
+from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -16,7 +18,11 @@ from rallybook.api.accounts.serializers import (
     UpdateMeSerializer,
     VerifyCodeSerializer,
 )
+from rallybook.api.images import IMAGE_REQUEST_SCHEMA, read_image_body
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PublicView
+from rallybook.common.images import replace_image
+from rallybook.workflows.delete_account import delete_account
+from rallybook.workflows.export_matches import export_matches
 
 
 class RequestCodeView(PublicView):
@@ -59,3 +65,26 @@ class MeView(AuthenticatedView):
     def patch(self, request: AuthenticatedRequest) -> Response:
         user = update_profile(user=request.user, **self.validate_body(UpdateMeSerializer))
         return self.build_response(MeSerializer, user)
+
+    @extend_schema(operation_id="deleteMe", responses={204: None})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        delete_account(user=request.user)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class PhotoView(AuthenticatedView):
+    @extend_schema(operation_id="setPhoto", request=IMAGE_REQUEST_SCHEMA, responses=MeSerializer)
+    def put(self, request: AuthenticatedRequest) -> Response:
+        replace_image(request.user.photo, read_image_body(request))
+        return self.build_response(MeSerializer, request.user)
+
+    @extend_schema(operation_id="removePhoto", responses={204: None})
+    def delete(self, request: AuthenticatedRequest) -> Response:
+        replace_image(request.user.photo, None)
+        return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class MatchExportView(AuthenticatedView):
+    @extend_schema(operation_id="exportMatches", responses={(200, "text/csv"): OpenApiTypes.STR})
+    def get(self, request: AuthenticatedRequest) -> HttpResponse:
+        return HttpResponse(export_matches(request.user), content_type="text/csv; charset=utf-8")

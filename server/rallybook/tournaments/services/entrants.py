@@ -13,7 +13,7 @@ from rallybook.matches.choices import MatchFormat
 from rallybook.matches.errors import PlayerUnavailableError
 from rallybook.matches.formats import SIDE_SIZES
 from rallybook.matches.sync_request import PlayerRef
-from rallybook.notifications.services import Subject, notify_user
+from rallybook.notifications.services import Param, Subject, notify_user
 from rallybook.tournaments.errors import (
     AlreadyEnteredError,
     DrawNotPublishedError,
@@ -62,7 +62,7 @@ def create_entrants(*, tournament: Tournament, user: User, sides: Sides) -> None
     )
     # Members cannot see a draft; they hear of it when the draw is published.
     if tournament.status == TournamentStatus.OPEN:
-        params = {"name": user.display_name, "tournament": tournament.name}
+        params: dict[str, Param] = {"name": user, "tournament": tournament.name}
         for user_id in {player.user_id for player in players if player.user_id} - {user.id}:
             notify_user(user_id, ENTERED, params, Subject("tournament", tournament.id))
     publish_tournament_change(tournament)

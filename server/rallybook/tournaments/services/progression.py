@@ -12,6 +12,7 @@ from rallybook.tournaments.notifications import (
     WALKOVER,
     WALKOVER_WON,
     describe_slot,
+    mention_entrant,
     notify_entrants,
     publish_tournament_change,
 )
@@ -52,9 +53,9 @@ def award_walkover(tournament: Tournament, fixture: TournamentFixture, absent_se
     if fixture.winner_seed == winner.seed:
         return
     if not winner.is_withdrawn:
-        notify_entrants(tournament, [winner], WALKOVER_WON, name=loser.name)
+        notify_entrants(tournament, [winner], WALKOVER_WON, name=mention_entrant(loser))
     if not loser.is_withdrawn:
-        notify_entrants(tournament, [loser], WALKOVER, name=winner.name)
+        notify_entrants(tournament, [loser], WALKOVER, name=mention_entrant(winner))
     decide_fixture(tournament, fixture, Side.A if winner.seed == fixture.seed_a else Side.B)
 
 
@@ -85,7 +86,7 @@ def finish_change(tournament: Tournament) -> None:
         tournament.save()
         if champion_seed:
             entrants = get_entrants(tournament)
-            notify_entrants(tournament, entrants, CHAMPION, name=entrants[champion_seed - 1].name)
+            notify_entrants(tournament, entrants, CHAMPION, name=mention_entrant(entrants[champion_seed - 1]))
     publish_tournament_change(tournament)
 
 
@@ -111,7 +112,9 @@ def _fill_successor(fixture: TournamentFixture, successor: TournamentFixture, se
 def _announce_fixture(tournament: Tournament, fixture: TournamentFixture) -> None:
     first, second = get_entrants(tournament, fixture.seeds)
     for entrant, opponent in ((first, second), (second, first)):
-        notify_entrants(tournament, [entrant], NEXT_MATCH, name=opponent.name, **describe_slot(tournament, fixture))
+        notify_entrants(
+            tournament, [entrant], NEXT_MATCH, name=mention_entrant(opponent), **describe_slot(tournament, fixture)
+        )
 
 
 def _find_champion_seed(tournament: Tournament) -> int | None:

@@ -1,7 +1,3 @@
-{% extends "accounts/mail_base.html" %}
+{% extends "accounts/code_mail_base.html" %}
 {% block heading %}Your sign-in code{% endblock %}
-{% block content %}
-<p style="margin:0 0 16px;padding:16px;border-radius:12px;background:#E3F3E8;color:#075E36;font-size:34px;font-weight:700;letter-spacing:8px;text-align:center">{{ code }}</p>
-<p style="margin:0">Type it into the app within {{ lifetime_minutes }} minutes. It works once.</p>
-{% endblock %}
-{% block footer %}Didn't ask for a code? You can ignore this email.{% endblock %}
+{% block instructions %}Type it into the app within {{ lifetime_minutes }} minutes. It works once.{% endblock %}

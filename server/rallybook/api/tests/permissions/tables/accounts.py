@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from rallybook.accounts.sign_in import request_code
 from rallybook.api.tests.permissions.cases import PUBLIC, SIGNED_IN, Case, ClubScene
+from rallybook.common.tests.images import encode_image
 
 EMAIL = "maya@example.com"
 
@@ -24,4 +25,8 @@ CASES = [
     Case("POST", "/auth/sign-out", SIGNED_IN),
     Case("GET", "/me", SIGNED_IN),
     Case("PATCH", "/me", SIGNED_IN, lambda scene: {"displayName": "Maya"}),
+    Case("DELETE", "/me", SIGNED_IN),
+    Case("PUT", "/me/photo", SIGNED_IN, lambda scene: encode_image()),
+    Case("DELETE", "/me/photo", SIGNED_IN),
+    Case("GET", "/me/matches.csv", SIGNED_IN),
 ]

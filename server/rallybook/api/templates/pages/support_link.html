@@ -1,0 +1,1 @@
+<a href="mailto:{{ support_email }}">{{ support_email }}</a>

@@ -1,0 +1,43 @@
+from datetime import datetime
+
+from django.db import transaction
+
+from rallybook.accounts.addresses import hash_email
+from rallybook.accounts.models import SignInState, User
+from rallybook.accounts.sign_in import redeem_code
+from rallybook.common.images import delete_image_on_commit
+from rallybook.matches.models import FORMER_PLAYER_NAME, Match
+from rallybook.matches.services.deletion import release_player
+from rallybook.notifications.services import delete_mentions
+from rallybook.tournaments.services.results import update_tournament_fixture
+from rallybook.workflows.remove_member import leave_all_clubs
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    """Delete the user and everything that is theirs alone. Shared matches and draws then show "Former player"."""
+    abandoned_matches = release_player(user)
+    # The update locks the row. It matches nothing if a concurrent request has deleted the account.
+    if not User.objects.filter(id=user.id).update(display_name=FORMER_PLAYER_NAME):
+        return
+    # The notifications that the steps below send are kept, so they must not carry the real name.
+    user.refresh_from_db()
+    delete_mentions(user)
+    Match.objects.filter(disputed_by=user).update(dispute_reason="")
+
+    for match in abandoned_matches:
+        update_tournament_fixture(match)
+    leave_all_clubs(user=user)
+
+    delete_image_on_commit(user.photo)
+    SignInState.objects.filter(email_hash=user.email_hash).delete()
+    user.delete()
+
+
+def delete_account_by_code(*, email: str, code: str, now: datetime) -> bool:
+    """Delete the account of `email` if `code` proves its ownership. Return whether the address had an account."""
+    redeem_code(email=email, code=code, now=now)
+    user = User.objects.filter(email_hash=hash_email(email)).first()
+    if user:
+        delete_account(user=user)
+    return user is not None
