@@ -494,6 +494,57 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/logo:
+    put:
+      operationId: setClubLogo
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: deleteClubLogo
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /clubs/{id}/matches:
     get:
       operationId: listClubMatches
@@ -2006,6 +2057,19 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: deleteMe
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /me/friend-code:
     get:
       operationId: getFriendCode
@@ -2037,6 +2101,61 @@ paths:
               schema:
                 $ref: '#/components/schemas/FriendCode'
           description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /me/matches.csv:
+    get:
+      operationId: exportMatches
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /me/photo:
+    put:
+      operationId: setPhoto
+      tags:
+      - me
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    delete:
+      operationId: removePhoto
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           $ref: '#/components/responses/ErrorReply'
         5XX:
@@ -2078,6 +2197,129 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/MembershipStatus'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /notifications/device:
+    put:
+      operationId: registerPushDevice
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushDevice'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /notifications/preferences:
+    get:
+      operationId: getNotificationPreferences
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+    post:
+      operationId: setCategoryMuted
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MuteCategory'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkRead'
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadCount
+      tags:
+      - notifications
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
           description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
@@ -3918,6 +4160,16 @@ components:
       - tier
       - userId
       - wins
+    MarkRead:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Omit it to mark every notification.
+          maxItems: 100
     Match:
       type: object
       properties:
@@ -4310,6 +4562,66 @@ components:
           minimum: 1
       required:
       - position
+    MuteCategory:
+      type: object
+      properties:
+        category:
+          $ref: '#/components/schemas/NotificationCategory'
+        isMuted:
+          type: boolean
+      required:
+      - category
+      - isMuted
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          type: string
+          description: New kinds appear over time, so a client must show one that
+            it lacks.
+        title:
+          type: string
+        body:
+          type: string
+        subjectType:
+          type: string
+        subjectId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        isRead:
+          type: boolean
+      required:
+      - body
+      - createdAt
+      - id
+      - isRead
+      - kind
+      - subjectId
+      - subjectType
+      - title
+    NotificationCategory:
+      enum:
+      - results
+      - challenges
+      - fixtures
+      - tournaments
+      - clubs
+      type: string
+    NotificationPreferences:
+      type: object
+      properties:
+        mutedCategories:
+          type: array
+          items:
+            type: string
+      required:
+      - mutedCategories
     Occurrence:
       type: object
       properties:
@@ -4515,6 +4827,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Match'
+        nextCursor:
+          type: string
+          nullable: true
+    PaginatedNotificationList:
+      type: object
+      required:
+      - results
+      - nextCursor
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
         nextCursor:
           type: string
           nullable: true
@@ -4884,6 +5209,14 @@ components:
             format: uuid
           description: The previewed seeding.
           maxItems: 64
+    PushDevice:
+      type: object
+      properties:
+        token:
+          type: string
+          maxLength: 512
+      required:
+      - token
     RatedPerson:
       type: object
       description: A person with a rating for each sport played. Prefetch `ratings`
@@ -5878,6 +6211,13 @@ components:
       enum:
       - undo
       type: string
+    UnreadCount:
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
     UpdateClub:
       type: object
       properties:
