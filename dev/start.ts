@@ -22,7 +22,10 @@ const server = concurrently(
   [
     { name: 'api', command: `uvicorn config.asgi:application --host 0.0.0.0 --port ${port} --reload --no-access-log` },
     { name: 'worker', command: 'celery --quiet --app config worker --pool solo --loglevel warning' },
-    { name: 'beat', command: 'celery --quiet --app config beat --loglevel warning' },
+    {
+      name: 'beat',
+      command: `celery --quiet --app config beat --loglevel warning --schedule celerybeat-schedule-${port}`,
+    },
   ].map(({ name, command }) => ({ name, env, command: `poetry -C server run ${command}` })),
   { killOthersOn: ['failure', 'success'], prefix: 'name', prefixColors: 'auto' },
 );
