@@ -6,6 +6,7 @@ admin.site.site_header = admin.site.site_title = "Rallybook"
 urlpatterns = [
     path("admin/", admin.site.urls),
     path("", include("rallybook.api.urls")),
+    path("", include("rallybook.clubs.pages")),
     path("", include("rallybook.api.pages.urls")),
 ]
 

@@ -2,8 +2,11 @@ type Page = { nextCursor: string | null };
 
 /** Spread after a generated `...InfiniteOptions()` to follow the API's cursor pagination. */
 export const CURSOR_PAGINATION = {
-  initialPageParam: {},
+  initialPageParam: '',
   getNextPageParam: (page: Page): string | null => page.nextCursor,
+  // The generated options mistype these two, which would leave the query's `data` untyped.
+  initialData: undefined,
+  select: undefined,
 };
 
 type PageRequest<Row> = (options: { query: { cursor?: string } }) => Promise<{ data: Page & { results: Row[] } }>;

@@ -68,7 +68,7 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <FlashList<Item>
       data={items}
       renderItem={renderRow}
       keyExtractor={keyExtractor}

@@ -10,6 +10,7 @@ from rallybook.clubs.models import Club, ClubKind, ClubMembership, ClubRole
 from rallybook.clubs.notifications import publish_club_change
 from rallybook.clubs.selectors import get_club, get_managed_club
 from rallybook.common.codes import generate_code, normalize_code
+from rallybook.common.images import replace_image
 
 MAX_MEMBER_COUNT = 5000
 
@@ -55,3 +56,10 @@ def update_club(*, organiser: User, club_id: UUID, **changes: Unpack[ClubChanges
 def replace_invite_code(*, organiser: User, club_id: UUID) -> Club:
     """The old code, link and QR code stop working at once."""
     return update_club(organiser=organiser, club_id=club_id, invite_code=generate_code())
+
+
+def replace_logo(*, organiser: User, club_id: UUID, content: bytes | None) -> Club:
+    """Store `content` as the logo, or remove the logo if it is None."""
+    replace_image(get_managed_club(organiser, club_id).logo, content)
+    publish_club_change(club_id, "details")
+    return get_club(organiser, club_id)

@@ -6,6 +6,7 @@ from rallybook.accounts.models import User
 from rallybook.clubs.notifications import publish_club_change
 from rallybook.clubs.roles import lock_club
 from rallybook.clubs.selectors import get_owned_club
+from rallybook.common.images import delete_image_on_commit
 from rallybook.matches.choices import ContextType
 from rallybook.workflows.leave_competitions import end_club_fixtures
 
@@ -18,4 +19,5 @@ def delete_club(*, owner: User, club_id: UUID) -> None:
     club.matches.update(club=None, context_type=ContextType.NONE, context_id=None)
     end_club_fixtures(club)
     publish_club_change(club.id, "deleted")
+    delete_image_on_commit(club.logo)
     club.delete()

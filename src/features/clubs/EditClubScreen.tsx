@@ -5,12 +5,13 @@ import { startOfYear } from 'date-fns/startOfYear';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Club } from '@/api/generated';
+import { type Club, deleteClubLogo, setClubLogo } from '@/api/generated';
 import { updateClubMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { DateTimeRow } from '@/components/DateTimeRow';
 import { goBack } from '@/components/goBack';
 import { ListCard } from '@/components/ListCard';
+import { PictureEditor } from '@/components/PictureEditor';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 
@@ -22,10 +23,11 @@ export function EditClubScreen({ club }: { club: Club }): ReactNode {
   const [seasonStart, setSeasonStart] = useState(() =>
     club.seasonStart ? parseISO(club.seasonStart) : startOfYear(new Date()),
   );
+  const path = { id: club.id };
   const update = useMutation({ ...updateClubMutation(), onSuccess: goBack });
   const submitForm = handleSubmit((details) =>
     update.mutate({
-      path: { id: club.id },
+      path,
       body: { ...details, seasonStart: formatISO(seasonStart, { representation: 'date' }) },
     }),
   );
@@ -35,6 +37,12 @@ export function EditClubScreen({ club }: { club: Club }): ReactNode {
       title={t('form.editTitle')}
       footer={<Button label={t('common:actions.save')} isLoading={update.isPending} onPress={submitForm} />}
     >
+      <PictureEditor
+        kind="logo"
+        subject={{ id: club.id, name: club.name, photoUrl: club.logoUrl }}
+        upload={(body) => setClubLogo({ path, body })}
+        remove={() => deleteClubLogo({ path })}
+      />
       <ClubFields control={control} kind={club.kind} />
       <ListCard>
         <DateTimeRow mode="date" label={t('form.seasonStart')} value={seasonStart} onChange={setSeasonStart} />

@@ -59,7 +59,6 @@ export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
   const query = useInfiniteQuery({
     ...getLeaderboardInfiniteOptions({ query: { sport, groupId: clubId, ...filter } }),
     ...CURSOR_PAGINATION,
-    initialPageParam: { query: { sport } },
   });
   const rows = useMemo(() => flattenPages(query.data), [query.data]);
   const firstPage = query.data?.pages[0];

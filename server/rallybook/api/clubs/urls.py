@@ -10,6 +10,7 @@ urlpatterns = [
     path("clubs/<uuid:pk>/members/<uuid:user_id>", views.ClubMemberView.as_view()),
     path("clubs/<uuid:pk>/invite-code", views.InviteCodeView.as_view()),
     path("clubs/<uuid:pk>/leave", views.LeaveClubView.as_view()),
+    path("clubs/<uuid:pk>/logo", views.ClubLogoView.as_view()),
     path("clubs/<uuid:pk>/matches", views.ClubMatchListView.as_view()),
     path("invites/<slug:code>", views.InviteView.as_view()),
     path("people", views.PeopleView.as_view()),

@@ -15,12 +15,13 @@ from rallybook.api.clubs.serializers import (
     MemberQuerySerializer,
     UpdateClubSerializer,
 )
+from rallybook.api.images import IMAGE_REQUEST_SCHEMA, read_image_body
 from rallybook.api.matches.serializers import MatchSerializer, prefetch_match_replies
 from rallybook.api.serializers import RatedPersonSerializer
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs.roles import change_role
 from rallybook.clubs.selectors import get_available_players, get_club, get_club_members, get_clubs, get_invited_club
-from rallybook.clubs.services import create_club, join_club, replace_invite_code, update_club
+from rallybook.clubs.services import create_club, join_club, replace_invite_code, replace_logo, update_club
 from rallybook.matches.selectors import get_club_matches
 from rallybook.workflows.delete_club import delete_club
 from rallybook.workflows.remove_member import leave_club, remove_member
@@ -71,6 +72,17 @@ class ClubView(AuthenticatedView):
     def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
         delete_club(owner=request.user, club_id=pk)
         return Response(status=HTTPStatus.NO_CONTENT)
+
+
+class ClubLogoView(AuthenticatedView):
+    @extend_schema(operation_id="setClubLogo", request=IMAGE_REQUEST_SCHEMA, responses=ClubSerializer)
+    def put(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        club = replace_logo(organiser=request.user, club_id=pk, content=read_image_body(request))
+        return self.build_response(ClubSerializer, club)
+
+    @extend_schema(operation_id="deleteClubLogo", responses=ClubSerializer)
+    def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
+        return self.build_response(ClubSerializer, replace_logo(organiser=request.user, club_id=pk, content=None))
 
 
 class InviteCodeView(AuthenticatedView):

@@ -1,6 +1,7 @@
 from dataclasses import replace
 
 from rallybook.api.tests.permissions.cases import MEMBERS, ORGANISERS, OWNER, SIGNED_IN, Case, ClubScene
+from rallybook.common.tests.images import encode_image
 
 Scene = ClubScene
 
@@ -13,6 +14,8 @@ CASES = [
     Case("PATCH", "/clubs/{club.id}", ORGANISERS, lambda scene: {"name": "Riverside"}),
     Case("DELETE", "/clubs/{club.id}", OWNER),
     Case("POST", "/clubs/{club.id}/invite-code", ORGANISERS),
+    Case("PUT", "/clubs/{club.id}/logo", ORGANISERS, lambda scene: encode_image()),
+    Case("DELETE", "/clubs/{club.id}/logo", ORGANISERS),
     Case("POST", "/clubs/{club.id}/leave", MEMBERS),
     Case("GET", "/clubs/{club.id}/matches", MEMBERS),
     Case("GET", "/clubs/{club.id}/members", MEMBERS),
