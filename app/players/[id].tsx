@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AchievementsSection } from '@/features/achievements/AchievementsSection';
+import { PlayerActions } from '@/features/friends/PlayerActions';
 import { PlayerScreen } from '@/features/profile/PlayerScreen';
 
 export default function PlayerRoute(): ReactElement {
@@ -9,6 +10,7 @@ export default function PlayerRoute(): ReactElement {
   return (
     <PlayerScreen
       playerId={id}
+      renderActions={(player) => <PlayerActions playerId={player.id} name={player.displayName} />}
       renderSections={({ achievements }) => <AchievementsSection achievements={achievements} isOwn={false} />}
     />
   );

@@ -38,7 +38,7 @@ function PlayButtons({ playerId }: { playerId: string }): ReactNode {
   );
 }
 
-function PlayerRecord({ profile }: { profile: PlayerProfile }): ReactNode {
+function PlayerRecord({ profile, actions }: { profile: PlayerProfile; actions: ReactNode }): ReactNode {
   const { t } = useTranslation('profile');
   const { player, sports, streakWeeks } = profile;
   const emptyMessage = t('playerEmpty.message', { name: getFirstName(player.displayName) });
@@ -50,6 +50,7 @@ function PlayerRecord({ profile }: { profile: PlayerProfile }): ReactNode {
         sports={sports}
         pill={streakWeeks > 1 && <StatusPill tone="warning" icon="fire" label={t('streak', { count: streakWeeks })} />}
       />
+      {actions}
       <SportSections
         profile={profile}
         empty={<MessageCard icon="chart-line" title={t('playerEmpty.title')} message={emptyMessage} />}
@@ -60,8 +61,8 @@ function PlayerRecord({ profile }: { profile: PlayerProfile }): ReactNode {
 
 type Props = {
   playerId: string;
-  /** Other features' header buttons. They are not rendered for the user's own id. */
-  renderActions?: (player: Person) => ReactNode;
+  /** Other features' controls, shown below the player's name. */
+  renderActions: (player: Person) => ReactNode;
   /** Other features' sections, shown below the selected sport. */
   renderSections: (profile: PlayerProfile) => ReactNode;
 };
@@ -84,14 +85,13 @@ export function PlayerScreen({ playerId, renderActions, renderSections }: Props)
   return (
     <Screen
       title={t('playerTitle')}
-      headerRight={isOtherPlayer && query.data && renderActions?.(query.data.player)}
       footer={isOtherPlayer && isAvailable && <PlayButtons playerId={playerId} />}
       onRefresh={() => queryClient.invalidateQueries()}
     >
       <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => (
           <>
-            <PlayerRecord profile={profile} />
+            <PlayerRecord profile={profile} actions={renderActions(profile.player)} />
             {renderSections(profile)}
           </>
         )}

@@ -30,7 +30,7 @@ function RatingChart({ query }: { query: UseQueryResult<RatingHistory, unknown> 
   const { t } = useTranslation(['profile', 'common']);
   if (query.data) {
     const { ratings } = query.data;
-    const label = t('rating.chart', { first: ratings[0], last: ratings.at(-1) });
+    const label = t('rating.chart', { first: ratings[0] ?? 0, last: ratings.at(-1) ?? 0 });
     return <LineChart values={ratings} label={label} height={CHART_HEIGHT} />;
   }
   if (!query.isError) return <Skeleton height={CHART_HEIGHT} />;
