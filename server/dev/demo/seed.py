@@ -3,8 +3,10 @@ from django.test import override_settings
 from django.utils import timezone
 
 from dev.demo.clubs import seed_clubs
+from dev.demo.fixtures import seed_fixtures
 from dev.demo.friends import seed_friends
 from dev.demo.inboxes import seed_inboxes
+from dev.demo.ladders import seed_ladders
 from dev.demo.matches import seed_matches
 from dev.demo.people import seed_people
 from dev.demo.tournaments import seed_tournaments
@@ -21,5 +23,7 @@ def seed_demo_data() -> None:
     seed_clubs(world)
     seed_friends(world)
     seed_matches(world)
+    seed_ladders(world)
+    seed_fixtures(world)
     seed_tournaments(world)
     seed_inboxes(world)
