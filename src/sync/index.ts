@@ -6,7 +6,14 @@ export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';
 export { type KeyValueStorage, removeAccountMatches } from './recordStorage';
 export { findUnavailablePlayers, isContextRefusal, type Refusal } from './refusals';
-export { useLocalMatch, useLocalMatches, useMatchActions, useQueueStatus, useSyncIssueIds } from './storeHooks';
+export {
+  useContextIds,
+  useLocalMatch,
+  useLocalMatches,
+  useMatchActions,
+  useQueueStatus,
+  useSyncIssueIds,
+} from './storeHooks';
 export type {
   LocalMatch,
   MatchContext,

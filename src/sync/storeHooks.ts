@@ -28,6 +28,15 @@ export function useLocalMatches(): LocalMatch[] {
   return useStoreSelector(listMatches);
 }
 
+/** The ids of the fixtures and challenges that this device has a match for. A point does not re-render the caller. */
+export function useContextIds(): string[] {
+  return useStoreSelector((state) =>
+    listMatches(state).flatMap(({ context, status, isUnsynced }) =>
+      context && status !== 'abandoned' && (isUnsynced || status === 'live' || status === 'paused') ? context.id : [],
+    ),
+  );
+}
+
 export function useQueueStatus(): QueueStatus {
   return useStoreSelector(({ records, ...status }) => ({
     ...status,
