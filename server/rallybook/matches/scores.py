@@ -1,4 +1,4 @@
-"""Derives the score that a sync stores. The client's word is taken only for the winner of an early ending."""
+"""Derives the score that a sync stores. The client's word is taken only for who retired or gave a walkover."""
 
 from dataclasses import dataclass
 
@@ -10,6 +10,7 @@ from rallybook.matches.scoring import (
     ScoringOptions,
     SetScore,
     drop_empty_set,
+    find_leader,
     find_score_errors,
     find_winner,
     replay_match,
@@ -46,7 +47,7 @@ def derive_score(request: SyncRequest, log: Log) -> Score:
     if not request.is_submission:
         return Score(replayed.sets)
     if request.end_reason != EndReason.COMPLETED:
-        return Score(drop_empty_set(replayed.sets), request.winner, request.end_reason)
+        return _build_partial_score(setup.options, replayed.sets, request.end_reason, request.winner)
     if replayed.winner is None:
         raise InvalidScoreError(fields={"events": ["The log has no winner, so endReason cannot be completed."]})
     return Score(replayed.sets, replayed.winner, EndReason.COMPLETED)
@@ -61,5 +62,12 @@ def derive_typed_score(*, options: ScoringOptions, sets: list[SetScore], end_rea
         )
     indexed_sets: list[SetScore] = [{**set_score, "index": index} for index, set_score in enumerate(sets)]
     if is_partial:
-        return Score(drop_empty_set(indexed_sets), winner, end_reason)
+        return _build_partial_score(options, indexed_sets, end_reason, winner)
     return Score(indexed_sets, find_winner(options=options, sets=sets) or "", end_reason)
+
+
+def _build_partial_score(options: ScoringOptions, sets: list[SetScore], end_reason: str, winner: str) -> Score:
+    played_sets = drop_empty_set(sets)
+    if end_reason == EndReason.TIME_UP and winner != find_leader(options=options, sets=played_sets):
+        raise InvalidScoreError(fields={"match.winner": ["Must be the leading side when endReason is timeUp."]})
+    return Score(played_sets, winner, end_reason)

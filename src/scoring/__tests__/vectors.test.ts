@@ -1,7 +1,7 @@
 import { parseLog, parseScore } from '@test/scoreNotation';
 import vectors from '@test/scoring-vectors.json';
 
-import { findScoreErrors, type MatchConfig, replayMatch } from '..';
+import { findScoreErrors, getLeader, type MatchConfig, replayMatch } from '..';
 
 function getConfig(name: string) {
   // A JSON import widens string literals, so the unions in MatchConfig are lost.
@@ -18,4 +18,10 @@ test.each(vectors.typedScores)('typed score: $name', ({ config, score, isPartial
   const { options } = getConfig(config);
 
   expect(findScoreErrors(options, parseScore(options, score), { isPartial })).toEqual(errors);
+});
+
+test.each(vectors.leaders)('leader: $name', ({ config, score, leader }) => {
+  const { options } = getConfig(config);
+
+  expect(getLeader(options, parseScore(options, score))).toBe(leader);
 });

@@ -4,7 +4,7 @@ The app has its own engine in src/scoring. Both run against test/scoring-vectors
 """
 
 from .replay import get_effective_events, replay_match
-from .rules import drop_empty_set, find_winner
+from .rules import drop_empty_set, find_leader, find_winner
 from .typed_score import find_score_errors
 from .types import (
     MatchResult,
@@ -25,6 +25,7 @@ __all__ = [
     "SetScore",
     "Side",
     "drop_empty_set",
+    "find_leader",
     "find_score_errors",
     "find_winner",
     "get_effective_events",

@@ -44,14 +44,29 @@ def test_typed_score_outside_the_date_range_is_refused(match, day_offset):
     assert list(response.json()["fields"]) == ["match.startedAt"]
 
 
-@pytest.mark.parametrize("end_reason", ["retired", "timeUp"])
-def test_early_ending_keeps_the_partial_score_and_is_unrated(match, end_reason):
-    match.submit("A*24 B*8", endReason=end_reason, winner="B")
+@pytest.mark.parametrize(("end_reason", "winner"), [("retired", "B"), ("timeUp", "A")])
+def test_early_ending_keeps_the_partial_score_and_is_unrated(match, end_reason, winner):
+    match.submit("A*24 B*8", endReason=end_reason, winner=winner)
 
     reply = match.confirm().json()
 
-    assert (reply["winner"], reply["endReason"], reply["rated"], reply["ratingChanges"]) == ("B", end_reason, False, [])
+    assert (reply["winner"], reply["endReason"]) == (winner, end_reason)
+    assert (reply["rated"], reply["ratingChanges"]) == (False, [])
     assert get_games(reply) == [(6, 0), (0, 2)]
+
+
+@pytest.mark.parametrize("log", ["A*24 B*8", "A*4 B*4"], ids=["trailing", "level"])
+def test_time_up_refuses_a_winner_who_is_not_leading(match, log):
+    response = match.submit(log, endReason="timeUp", winner="B")
+
+    assert get_error(response) == (400, "invalid_score")
+    assert list(response.json()["fields"]) == ["match.winner"]
+
+
+def test_typed_time_up_refuses_a_winner_who_is_not_leading(match):
+    response = match.submit_typed("6-3 1-2", endReason="timeUp", winner="B")
+
+    assert list(response.json()["fields"]) == ["match.winner"]
 
 
 def test_abandoned_match_has_no_winner_and_awaits_nothing(match):

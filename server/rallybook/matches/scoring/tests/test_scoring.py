@@ -4,7 +4,14 @@ from pathlib import Path
 
 import pytest
 
-from rallybook.matches.scoring import MatchResult, drop_empty_set, find_score_errors, get_effective_events, replay_match
+from rallybook.matches.scoring import (
+    MatchResult,
+    drop_empty_set,
+    find_leader,
+    find_score_errors,
+    get_effective_events,
+    replay_match,
+)
 
 from .notation import parse_log, parse_score
 
@@ -29,6 +36,13 @@ def test_typed_score_errors(vector):
     sets = parse_score(options, vector["score"])
 
     assert find_score_errors(options=options, sets=sets, is_partial=vector["isPartial"]) == vector["errors"]
+
+
+@pytest.mark.parametrize("vector", VECTORS["leaders"], ids=itemgetter("name"))
+def test_leader_of_a_partial_score(vector):
+    options = VECTORS["configs"][vector["config"]]["options"]
+
+    assert find_leader(options=options, sets=parse_score(options, vector["score"])) == vector["leader"]
 
 
 def test_undo_removes_the_point_and_later_serve_events_but_keeps_timeouts():
