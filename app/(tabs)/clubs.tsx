@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ClubsScreen } from '@/features/clubs/ClubsScreen';
+import { FriendsButton } from '@/features/friends/FriendsButton';
 import { Leaderboard } from '@/features/leaderboards/Leaderboard';
 
 export default function ClubsRoute(): ReactElement {
-  return <ClubsScreen sections={{ leaderboard: Leaderboard }} />;
+  return <ClubsScreen headerLeft={<FriendsButton />} sections={{ leaderboard: Leaderboard }} />;
 }

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from rallybook.accounts.models import User
+from rallybook.clubs.selectors import get_organiser_ids
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.choices import OrganiserAction
 from rallybook.matches.models import Match
@@ -19,6 +20,9 @@ RESULT_DISPUTED = NotificationKind(
     "Result disputed",
     "{name} disputed your {sport} result. Edit the score or delete the match.",
     needs_reply=True,
+)
+RESULT_TO_SETTLE = NotificationKind(
+    "resultToSettle", "Result to settle", "{name} disputed a {sport} result in an event that you run."
 )
 RESULT_CONFIRMED = NotificationKind("resultConfirmed", "Result confirmed", "Your {sport} result is confirmed.")
 _ORGANISER_NOTIFICATIONS: dict[str, NotificationKind] = {
@@ -39,6 +43,9 @@ def notify_result_submitted(match: Match, scorer: User) -> None:
 def notify_result_disputed(match: Match, disputer: User) -> None:
     scorer_ids = [match.created_by_id] if match.created_by_id else []
     _notify_users(scorer_ids, RESULT_DISPUTED, match, name=disputer)
+    if match.club_id and match.is_in_event:
+        organiser_ids = get_organiser_ids(match.club_id) - _get_involved_user_ids(match)
+        _notify_users(organiser_ids, RESULT_TO_SETTLE, match, name=disputer)
 
 
 def notify_result_confirmed(match: Match, confirmer: User | None) -> None:

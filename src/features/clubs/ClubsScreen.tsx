@@ -7,7 +7,6 @@ import type { Club } from '@/api/generated';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { ClubSwitcher } from '@/components/ClubSwitcher';
-import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useClubs, useCurrentClub } from '@/session/currentClub';
@@ -34,7 +33,7 @@ function ClubSections({ club, sections }: { club: Club; sections: Sections }): R
   return (
     <>
       <View style={styles.chips}>
-        <ChipRow>
+        <ChipRow isScrolledToEnd={SECTION_NAMES.indexOf(selectedName) >= SECTION_NAMES.length / 2}>
           {SECTION_NAMES.map((name) => (
             <Chip
               key={name}
@@ -52,18 +51,18 @@ function ClubSections({ club, sections }: { club: Club; sections: Sections }): R
   );
 }
 
-export function ClubsScreen({ sections, headerRight }: { sections: Sections; headerRight?: ReactNode }): ReactNode {
-  const { t } = useTranslation(['clubs', 'common']);
+type Props = { sections: Sections; headerLeft: ReactNode; headerRight?: ReactNode };
+
+export function ClubsScreen({ sections, headerLeft, headerRight }: Props): ReactNode {
+  const { t } = useTranslation();
   const query = useClubs();
   const { club } = useCurrentClub();
 
   return (
     <Screen
       isTab
-      title={t('common:tabs.clubs')}
-      headerLeft={
-        <IconButton icon="account-multiple-outline" label={t('friends')} onPress={() => router.push('/friends')} />
-      }
+      title={t('tabs.clubs')}
+      headerLeft={headerLeft}
       headerCenter={club && <ClubSwitcher />}
       headerRight={headerRight}
       isScrollable={!club}

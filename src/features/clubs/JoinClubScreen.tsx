@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { joinClubMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
+import { Hero } from '@/components/Hero';
 import { InviteCodeForm } from '@/components/inviteCodes/InviteCodeForm';
 import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
 
 import { openJoinedClub } from './clubNavigation';
 
@@ -17,6 +19,9 @@ export function JoinClubScreen(): ReactNode {
 
   return (
     <Screen title={t('join.title')}>
+      <Hero title={t('join.heading')}>
+        <Text tone="muted">{t('join.message')}</Text>
+      </Hero>
       <InviteCodeForm
         label={t('join.code')}
         hint={t('join.hint')}

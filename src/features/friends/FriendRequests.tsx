@@ -56,11 +56,12 @@ function RequestRow({ request: { user, isIncoming } }: { request: FriendRequest 
 
 export function FriendRequests({ requests }: { requests: FriendRequest[] }): ReactNode {
   const { t } = useTranslation('friends');
+  const incomingFirst = [...requests].sort((first, second) => Number(second.isIncoming) - Number(first.isIncoming));
   return (
     <>
       <SectionHeader icon="account-clock-outline" title={t('requests.title')} />
       <ListCard>
-        {requests.map((request) => (
+        {incomingFirst.map((request) => (
           <RequestRow key={request.user.id} request={request} />
         ))}
       </ListCard>

@@ -40,7 +40,7 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
         row.rank !== null && (
           <Row>
             {row.tier && <TierBadge tier={row.tier} size={20} />}
-            <Text variant="bodyStrong" isTabular>
+            <Text variant="bodyStrong" align="right" isTabular style={styles.value}>
               {formatSortValue(row, sort)}
             </Text>
           </Row>
@@ -53,4 +53,4 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 20 } });
+const styles = StyleSheet.create({ rank: { minWidth: 20 }, value: { minWidth: 48 } });

@@ -57,7 +57,7 @@ function VoidButton({ match }: { match: Match }): ReactNode {
         onClose={dialog.close}
         title={t('voidTitle')}
         message={t('voidMessage')}
-        confirmLabel={t('void')}
+        confirmLabel={t('voidConfirm')}
         isDestructive
         isLoading={voiding.isPending}
         onConfirm={() => voiding.mutate({ path: { id: match.id }, body: { revision: match.revision } })}
@@ -116,6 +116,11 @@ export function OrganiserActions({ match, actions }: Props): ReactNode {
       <Text variant="bodySmall" tone="muted">
         {isSettling ? settleMessage : t('correctMessage')}
       </Text>
+      {!isSettling && match.contextType === 'ladder' && (
+        <Text variant="bodySmall" tone="muted">
+          {t('ladderMessage')}
+        </Text>
+      )}
       <ButtonRow>
         <ScoreButton match={match} isSettling={isSettling} />
         {isSettling && match.winner && <ConfirmButton match={match} message={settleMessage} />}

@@ -35,7 +35,7 @@ export const clubs = {
       group: 'For a regular set of players.',
     },
     name: 'Name',
-    namePlaceholders: { club: 'Riverside Racket Club', group: 'Tuesday padel' },
+    namePlaceholders: { club: 'e.g. Parkside Tennis Club', group: 'e.g. Friday doubles' },
     nameInvalid: 'Use 2 to 60 characters.',
     sports: 'Sports',
     sportsInvalid: 'Choose at least one sport.',
@@ -45,6 +45,8 @@ export const clubs = {
   },
   join: {
     title: 'Join by code',
+    heading: 'Got an invite?',
+    message: 'Type the code, or paste the whole link.',
     code: 'Invite code',
     hint: 'Ask any member for it, or scan their QR code with your camera.',
     action: 'Join',
@@ -83,7 +85,7 @@ export const clubs = {
         message: 'They’ll stay in {{club}}, without an organiser’s tools.',
       },
       owner: {
-        label: 'Hand over',
+        label: 'Make owner',
         title: 'Hand over to {{name}}?',
         message: 'They’ll own {{club}} and you’ll be an organiser. Only they can hand it back.',
       },

@@ -4,8 +4,8 @@ export const moderation = {
     heading: 'What’s wrong?',
     privacy: 'Your report about {{name}} goes only to the Rallybook team. No one else sees who sent it.',
     reasons: {
-      harassment: 'Harassment or abuse',
-      offensiveContent: 'Offensive name or picture',
+      harassment: 'Harassment',
+      offensiveContent: 'Offensive content',
       falseResults: 'False results',
       spam: 'Spam',
       other: 'Something else',

@@ -96,6 +96,12 @@ def test_settling_a_dispute_replaces_the_score_and_tells_the_players(submit_even
     assert {row.user for row in Notification.objects.filter(kind="resultSettled")} == {ana, ben}
 
 
+def test_dispute_in_an_event_alerts_the_organiser(submit_event_match, user, ana, ben):
+    dispute_match(user=ben, match_id=submit_event_match(ana, ben).id, revision=1)
+
+    assert Notification.objects.get(kind="resultToSettle").user == user
+
+
 def test_live_match_is_settled_only_with_a_score(submit_event_match, post_action, ana, ben):
     match = submit_event_match(ana, ben, status="live", log="A*5")
 

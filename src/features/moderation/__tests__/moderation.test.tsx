@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@test/renderApp';
+import { buildPageReply, createInMemoryServer } from '@test/server';
+
+function setUpServer() {
+  const server = createInMemoryServer();
+  const user = server.addUser({ displayName: 'Maya Okafor' });
+  const other = server.addUser({ displayName: 'Tom Hartley' });
+  server.addRoute('POST', '/reports', () => ({ status: 204 }));
+  return { server, user, other };
+}
+
+test('a report needs a reason', async () => {
+  const { server, user, other } = setUpServer();
+  await renderApp({ server, user, url: `/report?userId=${other.id}&name=Tom` });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Send report' }));
+
+  expect(await screen.findByText('Choose a reason.')).toBeTruthy();
+});
+
+test('a report is sent with its reason and details', async () => {
+  const { server, user, other } = setUpServer();
+  await renderApp({ server, user, url: `/report?userId=${other.id}&name=Tom` });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'False results' }));
+  fireEvent.changeText(screen.getByLabelText('What happened? (optional)'), 'We never played.');
+  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+
+  expect(await screen.findByText('Thanks. We’ll look into it.')).toBeTruthy();
+  expect(server.requests.find(({ path }) => path === '/reports')?.body).toEqual({
+    userId: other.id,
+    reason: 'falseResults',
+    details: 'We never played.',
+  });
+});
+
+test('an unblocked player leaves the list', async () => {
+  const { server, user, other } = setUpServer();
+  const blockedPlayers = [{ id: other.id, displayName: other.displayName, photoUrl: null }];
+  server.addRoute('GET', '/blocks', () => buildPageReply(blockedPlayers));
+  server.addRoute('DELETE', `/blocks/${other.id}`, () => {
+    blockedPlayers.pop();
+    return { status: 204 };
+  });
+  await renderApp({ server, user, url: '/settings/blocked' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Unblock Tom Hartley' }));
+
+  expect(await screen.findByText('No one is blocked')).toBeTruthy();
+});

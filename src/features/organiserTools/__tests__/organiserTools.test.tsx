@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { MatchStatus, OrganiserReview } from '@/api/generated';
+import { getDefaultOptions } from '@/scoring';
+import { renderApp } from '@test/renderApp';
+import { parseScore } from '@test/scoreNotation';
+import { createInMemoryServer } from '@test/server';
+
+async function renderSummary(status: MatchStatus, review: Partial<OrganiserReview>) {
+  const server = createInMemoryServer();
+  const user = server.addUser({ displayName: 'Maya Okafor' });
+  const ana = server.addUser({ displayName: 'Ana Petrova' });
+  const tom = server.addUser({ displayName: 'Tom Hartley' });
+  const club = server.addClub({ members: [user, ana, tom] });
+  const sets = parseScore(getDefaultOptions('tennis'), '6-3 6-4');
+  const id = server.addMatch({ creator: user, sideA: [ana], sideB: [tom], clubId: club.id, status, sets, revision: 1 });
+  server.addRoute('GET', '/matches/:id/organiser-review', () => ({
+    body: { lastAction: null, organiserName: null, actedAt: null, availableActions: [], ...review },
+  }));
+  server.addRoute('POST', `/matches/${id}/:action`, () => ({ body: server.getMatch(id, user) }));
+  await renderApp({ server, user, url: `/matches/${id}` });
+  return (action: string) => server.requests.find(({ path }) => path === `/matches/${id}/${action}`)?.body;
+}
+
+test('a player sees who corrected the match, and no tools', async () => {
+  await renderSummary('confirmed', {
+    lastAction: 'corrected',
+    organiserName: 'Priya Nair',
+    actedAt: new Date().toISOString(),
+  });
+
+  expect(await screen.findByText(/^Corrected by Priya Nair on/)).toBeTruthy();
+  expect(screen.queryByText('Organiser’s tools')).toBeNull();
+});
+
+test('an organiser corrects a score, starting from the stored one', async () => {
+  const getRequestBody = await renderSummary('confirmed', { availableActions: ['corrected'] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Correct score' }));
+  fireEvent.changeText(await screen.findByLabelText('Set 2, Tom Hartley'), '2');
+  fireEvent.press(screen.getByRole('button', { name: 'Save result' }));
+
+  await waitFor(() =>
+    expect(getRequestBody('correct')).toMatchObject({ revision: 1, result: { sets: [{ gamesB: 3 }, { gamesB: 2 }] } }),
+  );
+});
+
+test('an organiser confirms a disputed result as it is', async () => {
+  const getRequestBody = await renderSummary('disputed', { availableActions: ['settled'] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Confirm as is' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+
+  await waitFor(() => expect(getRequestBody('settle')).toEqual({ revision: 1 }));
+});
+
+test('voiding states its consequence first', async () => {
+  const getRequestBody = await renderSummary('confirmed', { availableActions: ['corrected', 'voided'] });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Void result' }));
+  expect(await screen.findByText(/its rating changes will be reversed/)).toBeTruthy();
+  expect(getRequestBody('void')).toBeUndefined();
+  fireEvent.press(screen.getByRole('button', { name: 'Void' }));
+
+  await waitFor(() => expect(getRequestBody('void')).toEqual({ revision: 1 }));
+});
