@@ -12,8 +12,8 @@ export const membership = {
     },
   },
   extras: {
-    ratings: { title: 'Full ratings', description: 'Your exact rating, its history and your chance of winning' },
-    rivalries: { title: 'Rivalries', description: 'Head-to-head records against the rivals you pick' },
+    ratings: { title: 'Full ratings', description: 'Exact rating, history and win chances' },
+    rivalries: { title: 'Rivalries', description: 'Head-to-head records with your rivals' },
     leaderboards: { title: 'Advanced leaderboards', description: 'By period, win rate or matches played' },
     freezes: { title: 'Streak freezes', description: 'Two a month, to cover a week you miss' },
   },
