@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { ClubsScreen } from '@/features/clubs/ClubsScreen';
 import { FriendsButton } from '@/features/friends/FriendsButton';
 import { Leaderboard } from '@/features/leaderboards/Leaderboard';
+import { TournamentList } from '@/features/tournaments/TournamentList';
 
 export default function ClubsRoute(): ReactElement {
-  return <ClubsScreen headerLeft={<FriendsButton />} sections={{ leaderboard: Leaderboard }} />;
+  return (
+    <ClubsScreen headerLeft={<FriendsButton />} sections={{ leaderboard: Leaderboard, tournaments: TournamentList }} />
+  );
 }

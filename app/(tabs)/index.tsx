@@ -6,12 +6,14 @@ import { RecentResults } from '@/features/home/RecentResults';
 import { ResultsToConfirm } from '@/features/matchSummary/ResultsToConfirm';
 import { RatingCards } from '@/features/profile/RatingCards';
 import { StreakPill } from '@/features/streaks/StreakPill';
+import { NextTournamentMatch } from '@/features/tournaments/NextTournamentMatch';
 
 export default function HomeRoute(): ReactNode {
   return (
     <HomeScreen heroTrailing={<StreakPill />}>
       <MatchesInProgress />
       <ResultsToConfirm />
+      <NextTournamentMatch />
       <RatingCards />
       <RecentResults />
     </HomeScreen>

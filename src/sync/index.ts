@@ -25,3 +25,4 @@ export type {
   TypedResult,
 } from './types';
 export { useMatchView, useMergedMatchViews } from './viewHooks';
+export { toPlayerRef } from './wireFormat';

@@ -3,7 +3,7 @@ import type { Match, MatchDetail, PlayerRef, SyncRequest, SyncStatus } from '@/a
 import { createLocalMatch, getHighestSeq, isInProgress } from './localMatch';
 import type { LocalMatch, MatchPlayer, MatchSetup } from './types';
 
-function toPlayerRef({ userId, displayName }: MatchPlayer): PlayerRef {
+export function toPlayerRef({ userId, displayName }: MatchPlayer): PlayerRef {
   return userId === null ? { guestName: displayName } : { userId };
 }
 

@@ -1,0 +1,173 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { createStyles, radii, spacing } from '@/theme';
+
+import { type DrawModel, findEntrantSide, type Fixture } from '../drawModel';
+import { formatCourt, formatSlot, formatState, joinCaption, useTournamentText } from '../drawText';
+import { FixtureCard, type FixtureViewProps, useCardMetrics } from './FixtureCard';
+import { RoundPicker } from './RoundPicker';
+
+const CARD_WIDTH = 216;
+const WIDTH_PER_EXTRA_SET = 20;
+/** How much of the next round stays in view, to show that the bracket scrolls sideways. */
+const MIN_PEEK_WIDTH = 76;
+const CONNECTOR_WIDTH = 28;
+const CARD_GAP = spacing.lg;
+
+type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
+
+/** The user's latest fixture. For anyone else, the first that is still to be decided, or the final. */
+export function findOpeningFixture(draw: DrawModel): Fixture | undefined {
+  const ownFixture = draw.fixtures.filter((fixture) => findEntrantSide(fixture, draw.ownEntrant)).at(-1);
+  return ownFixture ?? draw.fixtures.find(({ winner }) => winner === null) ?? draw.fixtures.at(-1);
+}
+
+/**
+ * Scrolls sideways one round at a time. The round at the left edge is stacked without gaps and the later rounds fan in
+ * from it, so that no round of a 64-entrant draw is spread over empty screens.
+ */
+export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): ReactNode {
+  const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const metrics = useCardMetrics();
+  const countFixtures = (round: number): number => 2 ** (draw.roundCount - round);
+
+  const [{ round: openingRound, position: openingPosition }] = useState(
+    () => findOpeningFixture(draw) ?? { round: 1, position: 0 },
+  );
+  const [leftRound, setLeftRound] = useState(openingRound);
+  const verticalScroller = useRef<ScrollView>(null);
+  const horizontalScroller = useRef<ScrollView>(null);
+  const viewportHeight = useRef(0);
+  // The point in view, as a fraction of the bracket's height. It stays in view when the height changes.
+  const anchor = useRef((openingPosition + 0.5) / countFixtures(openingRound));
+
+  const { options } = draw.tournament;
+  const extraSetCount = options.kind === 'points' ? options.bestOf - 1 : 0;
+  const preferredWidth = (CARD_WIDTH + extraSetCount * WIDTH_PER_EXTRA_SET) * metrics.scale;
+  const cardWidth = Math.min(preferredWidth, windowWidth - spacing.lg - MIN_PEEK_WIDTH);
+  const columnWidth = cardWidth + CONNECTOR_WIDTH;
+  const rowHeight = metrics.height + CARD_GAP;
+  const height = countFixtures(leftRound) * rowHeight;
+  const rounds = Array.from({ length: draw.roundCount }, (_, index) => index + 1);
+
+  function scrollToAnchor(): void {
+    const y = Math.max(0, anchor.current * height - viewportHeight.current / 2);
+    verticalScroller.current?.scrollTo({ y, animated: false });
+  }
+
+  function updateAnchor({ nativeEvent }: ScrollEvent): void {
+    anchor.current = Math.min(1, (nativeEvent.contentOffset.y + viewportHeight.current / 2) / height);
+  }
+
+  function showRound(round: number): void {
+    setLeftRound(round);
+    horizontalScroller.current?.scrollTo({ x: (round - 1) * columnWidth, animated: false });
+  }
+
+  function updateLeftRound({ nativeEvent }: ScrollEvent): void {
+    const round = Math.round(nativeEvent.contentOffset.x / columnWidth) + 1;
+    setLeftRound(Math.min(Math.max(round, 1), draw.roundCount));
+  }
+
+  return (
+    <>
+      <RoundPicker draw={draw} rounds={rounds} value={leftRound} onChange={showRound} />
+      <ScrollView
+        ref={verticalScroller}
+        refreshControl={refreshControl}
+        onLayout={({ nativeEvent }) => {
+          viewportHeight.current = nativeEvent.layout.height;
+          scrollToAnchor();
+        }}
+        onContentSizeChange={scrollToAnchor}
+        onScrollEndDrag={updateAnchor}
+        onMomentumScrollEnd={updateAnchor}
+        contentContainerStyle={styles.verticalContent}
+      >
+        <ScrollView
+          ref={horizontalScroller}
+          horizontal
+          snapToInterval={columnWidth}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={updateLeftRound}
+          onContentSizeChange={(width) => width > 0 && showRound(leftRound)}
+          contentContainerStyle={{ paddingLeft: spacing.lg, paddingRight: windowWidth - spacing.lg - columnWidth }}
+        >
+          {rounds.map((round) => (
+            <View key={round} style={[styles.column, { width: columnWidth, height }]}>
+              {round >= leftRound - 1 &&
+                draw.fixtures
+                  .filter((fixture) => fixture.round === round)
+                  .map((fixture) => (
+                    <BracketCell
+                      key={fixture.id}
+                      draw={draw}
+                      fixture={fixture}
+                      height={rowHeight * 2 ** Math.max(0, round - leftRound)}
+                      hasConnector={round >= leftRound && round < draw.roundCount}
+                      onSelect={onSelect}
+                    />
+                  ))}
+            </View>
+          ))}
+        </ScrollView>
+      </ScrollView>
+    </>
+  );
+}
+
+type CellProps = Pick<FixtureViewProps, 'draw' | 'onSelect'> & {
+  fixture: Fixture;
+  height: number;
+  hasConnector: boolean;
+};
+
+/** A card centred in its share of the column, with its half of the connector to the next round. */
+function BracketCell({ draw, fixture, height, hasConnector, onSelect }: CellProps): ReactNode {
+  const t = useTournamentText();
+  const styles = useStyles();
+  const { captionHeight } = useCardMetrics();
+  const state = formatState(t, fixture);
+  const caption = fixture.status === 'live' ? joinCaption(state, formatCourt(t, fixture)) : state;
+  const isUpper = fixture.position % 2 === 0;
+  // The caption pushes the card's dividing line below the middle of the cell.
+  const top = captionHeight / 2 + (isUpper ? height / 2 : 0);
+
+  return (
+    <View style={[styles.cell, { height }]}>
+      <FixtureCard draw={draw} fixture={fixture} caption={caption ?? formatSlot(t, fixture)} onSelect={onSelect} />
+      {hasConnector && (
+        <View style={[styles.elbow, isUpper ? styles.upperElbow : styles.lowerElbow, { top, height: height / 2 }]} />
+      )}
+      {hasConnector && !isUpper && <View style={[styles.stem, { top }]} />}
+    </View>
+  );
+}
+
+const LINE_WIDTH = 1.5;
+
+const useStyles = createStyles(({ colors }) => ({
+  verticalContent: { paddingBottom: spacing.lg },
+  column: { overflow: 'hidden' },
+  cell: { justifyContent: 'center', paddingRight: CONNECTOR_WIDTH },
+  elbow: {
+    position: 'absolute',
+    right: CONNECTOR_WIDTH / 2,
+    width: CONNECTOR_WIDTH / 2,
+    borderRightWidth: LINE_WIDTH,
+    borderColor: colors.borderStrong,
+  },
+  upperElbow: { borderTopWidth: LINE_WIDTH, borderTopRightRadius: radii.sm },
+  lowerElbow: { borderBottomWidth: LINE_WIDTH, borderBottomRightRadius: radii.sm },
+  stem: {
+    position: 'absolute',
+    right: 0,
+    width: CONNECTOR_WIDTH / 2,
+    height: LINE_WIDTH,
+    backgroundColor: colors.borderStrong,
+  },
+}));

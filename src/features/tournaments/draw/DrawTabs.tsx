@@ -1,0 +1,84 @@
+import { memo, type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Row } from '@/components/Row';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SportGlyph } from '@/components/SportGlyph';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { spacing, useTheme } from '@/theme';
+
+import type { DrawModel } from '../drawModel';
+import { formatDates, formatDiscipline, joinCaption, useTournamentText } from '../drawText';
+import { EntrantList } from '../entrants/EntrantList';
+import { FixtureSheet } from '../fixture/FixtureSheet';
+import { TournamentStatusPill } from '../TournamentStatusPill';
+import { Bracket } from './Bracket';
+import { Schedule } from './Schedule';
+import { Standings } from './Standings';
+
+type DrawView = 'bracket' | 'standings' | 'schedule' | 'entrants';
+
+type Props = {
+  draw: DrawModel;
+  onRefresh: () => Promise<unknown>;
+  /** A preview's fixtures are not stored, so they have no actions. */
+  isPreview?: boolean;
+};
+
+function getViews(draw: DrawModel): [DrawView, ...DrawView[]] {
+  if (draw.isKnockout) return ['bracket', 'schedule', 'entrants'];
+  return draw.standings.length > 0 ? ['standings', 'schedule', 'entrants'] : ['schedule', 'entrants'];
+}
+
+export const DrawTabs = memo(function DrawTabs({ draw, onRefresh, isPreview = false }: Props): ReactNode {
+  const t = useTournamentText();
+  const { colors } = useTheme();
+  const views = getViews(draw);
+  const [view, setView] = useState(views[0]);
+  const [fixtureId, setFixtureId] = useState<string | null>(null);
+  const refreshControl = useRefreshControl(onRefresh);
+  const { tournament } = draw;
+  const selectedFixture = draw.fixtures.find(({ id }) => id === fixtureId);
+  const fixtureViewProps = { draw, refreshControl, onSelect: isPreview ? undefined : setFixtureId };
+
+  return (
+    <>
+      <Stack gap="sm" style={styles.header}>
+        <Row gap="xs">
+          <SportGlyph sport={tournament.sport} size={16} color={colors.textMuted} />
+          <Text variant="bodySmall" tone="muted" isFlexible>
+            {joinCaption(
+              formatDiscipline(t, tournament),
+              t('entrantCount', { count: draw.entrants.length }),
+              formatDates(tournament),
+            )}
+          </Text>
+          {!isPreview && <TournamentStatusPill status={tournament.status} />}
+        </Row>
+        <SegmentedControl
+          label={t('views.label')}
+          options={views.map((value) => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </Stack>
+      {view === 'bracket' && <Bracket {...fixtureViewProps} />}
+      {view === 'schedule' && <Schedule {...fixtureViewProps} />}
+      {(view === 'standings' || view === 'entrants') && (
+        <ScrollView key={view} refreshControl={refreshControl} contentContainerStyle={styles.content}>
+          {view === 'standings' ? <Standings draw={draw} /> : <EntrantList draw={draw} />}
+        </ScrollView>
+      )}
+      {selectedFixture && (
+        <FixtureSheet key={fixtureId} draw={draw} fixture={selectedFixture} onClose={() => setFixtureId(null)} />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+});
