@@ -20,7 +20,10 @@ if (preparation.status !== 0) process.exit(1);
 
 const server = concurrently(
   [
-    { name: 'api', command: `uvicorn config.asgi:application --host 0.0.0.0 --port ${port} --reload --no-access-log` },
+    {
+      name: 'api',
+      command: `uvicorn config.asgi:application --host 0.0.0.0 --port ${port} --reload --no-access-log --ws-max-size 4096`,
+    },
     { name: 'worker', command: 'celery --quiet --app config worker --pool solo --loglevel warning' },
     {
       name: 'beat',

@@ -1,10 +1,18 @@
 import os
 
-from channels.routing import ProtocolTypeRouter
+from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
+from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 # Only API processes pool connections: a pool does not survive the fork of a Celery worker.
 os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+http_application = get_asgi_application()
+
+from rallybook.api.live.consumer import LiveConsumer  # noqa: E402 (it imports models, which need the setup above)
+
+# No origin check: a socket authenticates with a token, never a cookie.
+application = ProtocolTypeRouter(
+    {"http": http_application, "websocket": URLRouter([path("live", LiveConsumer.as_asgi())])}
+)

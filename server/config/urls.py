@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("rallybook.api.urls")),
     path("", include("rallybook.clubs.pages")),
     path("", include("rallybook.api.pages.urls")),
+    path("", include("rallybook.api.public_tournament.urls")),
 ]
 
 handler400 = "rallybook.api.errors.handle_bad_request"

@@ -132,8 +132,15 @@ REDIS_URL: str = env.str("REDIS_URL")
 CHANNEL_LAYERS = {
     "default": {
         "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets are dropped.
-        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 10, "socket_connect_timeout": 1}]},
+        "CONFIG": {
+            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets are dropped. A full pool
+            # raises, and every socket of a process may leave its groups at once.
+            "hosts": [
+                {"address": REDIS_URL, "socket_timeout": 10, "socket_connect_timeout": 1, "max_connections": 2000}
+            ],
+            # All the sockets of a process share one queue, and a full queue drops messages.
+            "capacity": 2000,
+        },
     },
 }
 

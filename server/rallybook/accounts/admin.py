@@ -1,9 +1,11 @@
 from django.contrib import admin
 from django.db.models import QuerySet
+from django.forms import ModelForm
 from django.http import HttpRequest
 
 from rallybook.accounts.addresses import hash_email
 from rallybook.accounts.models import Session, User
+from rallybook.common.live_updates import disconnect_user
 
 _STAFF_FIELDS = ("is_staff", "is_superuser", "groups")
 
@@ -35,6 +37,11 @@ class UserAdmin(admin.ModelAdmin[User]):
     def get_readonly_fields(self, request: HttpRequest, obj: User | None = None) -> tuple[str, ...]:
         fields = ("id", "created_at", "username", "home_sports", "time_zone", "member_until")
         return fields if request.user.is_superuser else (*fields, *_STAFF_FIELDS)
+
+    def save_model(self, request: HttpRequest, obj: User, form: ModelForm[User], change: bool) -> None:
+        super().save_model(request, obj, form, change)
+        # The form may have suspended the account or deleted one of its sessions.
+        disconnect_user(obj.id)
 
     def get_search_results(
         self, request: HttpRequest, queryset: QuerySet[User], search_term: str

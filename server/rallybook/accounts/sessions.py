@@ -6,6 +6,7 @@ from rest_framework_simplejwt.exceptions import InvalidToken
 from rest_framework_simplejwt.tokens import AccessToken
 
 from rallybook.accounts.models import DeviceKind, Session, User
+from rallybook.common.live_updates import disconnect_user
 
 _SESSION_ID_CLAIM = "sid"
 
@@ -33,6 +34,7 @@ def find_session(raw_token: str) -> Session | None:
 
 def end_session(*, session: Session) -> None:
     session.delete()
+    disconnect_user(session.user_id)
 
 
 def delete_expired_sessions(*, now: datetime) -> None:

@@ -14,6 +14,7 @@ urlpatterns = [
     path("", include("rallybook.api.history.urls")),
     path("", include("rallybook.api.ladders.urls")),
     path("", include("rallybook.api.leaderboards.urls")),
+    path("", include("rallybook.api.live.urls")),
     path("", include("rallybook.api.matches.urls")),
     path("", include("rallybook.api.moderation.urls")),
     path("", include("rallybook.api.notifications.urls")),

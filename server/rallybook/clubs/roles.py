@@ -9,7 +9,7 @@ from rallybook.clubs.models import Club, ClubMembership, ClubRole
 from rallybook.clubs.notifications import MADE_ORGANISER, MADE_OWNER, publish_club_change
 from rallybook.clubs.selectors import get_membership, get_owned_club
 from rallybook.common.errors import InvalidInputError
-from rallybook.common.live_updates import build_topic, publish_change
+from rallybook.common.live_updates import build_topic, disconnect_user, publish_change
 from rallybook.notifications.services import Subject, notify_user
 
 _PROMOTION_NOTIFICATIONS = {ClubRole.OWNER: MADE_OWNER, ClubRole.ORGANISER: MADE_ORGANISER}
@@ -50,6 +50,7 @@ def delete_membership(membership: ClubMembership) -> None:
         _assign_role(successor, ClubRole.OWNER)
     publish_club_change(membership.club_id, "members")
     publish_change(build_topic("user", membership.user_id), "clubs")
+    disconnect_user(membership.user_id)
 
 
 def _assign_role(membership: ClubMembership, role: ClubRole) -> None:

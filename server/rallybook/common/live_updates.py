@@ -18,6 +18,20 @@ def publish_change(topic: str, change: str, data: Mapping[str, object] | None = 
     `data` must hold JSON values only. A Redis failure is logged and never fails the write: clients refetch on
     reconnect.
     """
-    message = {"type": "change.published", "topic": topic, "change": change, "data": dict(data or {})}
+    _send_on_commit(topic, {"type": "change.published", "topic": topic, "change": change, "data": dict(data or {})})
+
+
+def build_socket_group(user_id: UUID) -> str:
+    """Return the name of the group that holds every socket of one user."""
+    return f"sockets.{user_id}"
+
+
+def disconnect_user(user_id: UUID) -> None:
+    """Close the user's sockets on commit. Call it when they lose a session or a club: a reconnect checks both."""
+    _send_on_commit(build_socket_group(user_id), {"type": "access.changed"})
+
+
+def _send_on_commit(group: str, message: dict[str, object]) -> None:
+    # In an API process this runs on the server's event loop, so every publish shares that loop's Redis pool.
     group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
-    transaction.on_commit(lambda: group_send(topic, message), robust=True)
+    transaction.on_commit(lambda: group_send(group, message), robust=True)

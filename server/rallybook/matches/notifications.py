@@ -7,10 +7,13 @@ from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_organiser_ids
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.choices import OrganiserAction
+from rallybook.matches.logs import Log
 from rallybook.matches.models import Match
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.notifications.models import Notification
 from rallybook.notifications.services import NotificationKind, Param, Subject, notify_user
+
+_PUBLISHED_EVENT_COUNT = 5
 
 RESULT_TO_CONFIRM = NotificationKind(
     "resultToConfirm", "Confirm your result", "{name} entered the result of your {sport} match.", needs_reply=True
@@ -65,9 +68,9 @@ def notify_organiser_action(match: Match, organiser: User) -> None:
     _notify_users(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser)
 
 
-def publish_score(match: Match) -> None:
-    """Tell the followers of the match. This is all that a plain point publishes."""
-    data = {"status": match.status, "highestSeq": match.highest_seq, "sets": match.sets}
+def publish_score(match: Match, log: Log) -> None:
+    """Tell the followers of the match. The end of `log` lets them extend their copy without a request."""
+    data = {"sets": match.sets, "events": log[-_PUBLISHED_EVENT_COUNT:]}
     publish_change(build_topic("match", match.id), "score", data)
 
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db.models import Prefetch, QuerySet
@@ -13,6 +13,10 @@ from rallybook.matches.models import Match, MatchLog, Participant
 
 # Django lets a prefetch fill a cached_property, here `Match.players`.
 _PLAYERS_PROPERTY = "players"
+# A match with no sync for this long was left unfinished, so there is nothing to follow.
+_LIVE_IDLE_TIMEOUT = timedelta(minutes=30)
+# Bounds the scan of the club's index.
+_MAX_LIVE_MATCH_AGE = timedelta(days=1)
 
 
 def is_own_match(match: Match, user: User) -> bool:
@@ -64,6 +68,16 @@ def get_club_matches(user: User, club_id: UUID) -> QuerySet[Match]:
     """Return the club's started matches, newest first, or raise NotFoundError unless `user` belongs to the club."""
     club = get_membership(user.id, club_id).club
     return Match.objects.filter(club=club).exclude(status=MatchStatus.DRAFT).order_by("-started_at", "-id")
+
+
+def get_live_club_matches(user: User, club_id: UUID, now: datetime) -> QuerySet[Match]:
+    """Return the club's matches in progress that `user` neither scores nor plays in, newest first."""
+    matches = get_club_matches(user, club_id).filter(
+        status__in=(MatchStatus.LIVE, MatchStatus.PAUSED),
+        started_at__gte=now - _MAX_LIVE_MATCH_AGE,
+        updated_at__gte=now - _LIVE_IDLE_TIMEOUT,
+    )
+    return matches.exclude(created_by=user).exclude(participants__user=user)
 
 
 def get_overdue_match_ids(now: datetime) -> list[UUID]:

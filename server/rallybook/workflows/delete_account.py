@@ -6,6 +6,7 @@ from rallybook.accounts.addresses import hash_email
 from rallybook.accounts.models import SignInState, User
 from rallybook.accounts.sign_in import redeem_code
 from rallybook.common.images import delete_image_on_commit
+from rallybook.common.live_updates import disconnect_user
 from rallybook.matches.models import FORMER_PLAYER_NAME, Match
 from rallybook.matches.services.deletion import release_player
 from rallybook.notifications.services import delete_mentions
@@ -31,6 +32,7 @@ def delete_account(*, user: User) -> None:
 
     delete_image_on_commit(user.photo)
     SignInState.objects.filter(email_hash=user.email_hash).delete()
+    disconnect_user(user.id)
     user.delete()
 
 

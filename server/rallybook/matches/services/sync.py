@@ -59,7 +59,7 @@ def apply_sync(*, match: Match, request: SyncRequest, plan: SyncPlan, now: datet
     match.sets = plan.score.sets
     if match.status == request.status and not match.is_submitted and not plan.is_setup_changed:
         match.save(update_fields=["highest_seq", "sets", "updated_at"])
-        publish_score(match)
+        publish_score(match, plan.log)
         return
 
     if match.is_submitted or request.is_submission:
