@@ -494,6 +494,39 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /clubs/{id}/live-matches:
+    get:
+      operationId: listLiveMatches
+      description: The club's matches in progress that the caller neither scores nor
+        plays in.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clubs
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /clubs/{id}/logo:
     put:
       operationId: setClubLogo
