@@ -1,7 +1,7 @@
 """A player's history: its filters, its opponents and hiding."""
 
+from collections.abc import Mapping
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from django.db.models import Count, Exists, F, OuterRef, Q, QuerySet
@@ -47,7 +47,7 @@ def get_history(
     return matches.order_by("-played_at", "-id")
 
 
-def get_opponents(user: User) -> QuerySet[Participant, dict[str, Any]]:
+def get_opponents(user: User) -> QuerySet[Participant, Mapping[str, object]]:
     """Return each player and guest name that `user` has faced, by name, with a `match_count` of shown matches."""
     own_rows = Participant.objects.filter(user=user, status__in=_SUBMITTED_STATUSES, is_hidden=False)
     is_opponent = Exists(own_rows.filter(~Q(side=OuterRef("side")), match=OuterRef("match")))

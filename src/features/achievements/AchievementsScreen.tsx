@@ -10,7 +10,6 @@ import { Hero } from '@/components/Hero';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { ListSkeleton } from '@/components/ListSkeleton';
-import { joinCaption } from '@/components/match/matchCaptions';
 import { ProgressBar } from '@/components/ProgressBar';
 import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
@@ -30,27 +29,31 @@ function AchievementRow({ achievement }: { achievement: Achievement }): ReactNod
   const { t } = useTranslation('achievements');
   const { rule, progress, unlock } = achievement;
   const matchId = unlock?.matchId;
+  const hasProgress = !unlock && rule.target > 1;
 
   return (
     <ListRow
       leading={<AchievementBadge code={rule.code} isLocked={!unlock} />}
       title={rule.title}
       subtitle={
-        <>
-          <Text variant="caption" tone="muted">
-            {joinCaption(rule.description, unlock && formatDate(unlock.unlockedAt))}
-          </Text>
-          {!unlock && rule.target > 1 && (
-            <Row>
-              <Stack isFlexible>
-                <ProgressBar progress={getCompletion(achievement)} label={rule.title} />
-              </Stack>
+        <Stack gap="xs">
+          <Row align="flex-end">
+            <Text variant="caption" tone="muted" isFlexible>
+              {rule.description}
+            </Text>
+            {hasProgress && (
               <Text variant="captionStrong" tone="muted" isTabular>
                 {t('progress', { progress, target: rule.target })}
               </Text>
-            </Row>
+            )}
+          </Row>
+          {hasProgress && <ProgressBar progress={getCompletion(achievement)} label={rule.title} />}
+          {unlock && (
+            <Text variant="captionStrong" tone="primary">
+              {formatDate(unlock.unlockedAt)}
+            </Text>
           )}
-        </>
+        </Stack>
       }
       onPress={matchId ? () => router.push(`/matches/${matchId}`) : undefined}
     />

@@ -12,11 +12,19 @@ import type { MatchView } from '@/sync';
 
 import { AchievementBadge } from './AchievementBadge';
 
+/** An older unlock, opened from History, is not news. */
+const MAX_UNLOCK_AGE_MS = 7 * 86_400_000;
+
+function isNewUnlock(unlockedAt: string, lastCelebratedAt: string | null): boolean {
+  const earliestTime = Math.max(Date.now() - MAX_UNLOCK_AGE_MS, lastCelebratedAt ? Date.parse(lastCelebratedAt) : 0);
+  return Date.parse(unlockedAt) > earliestTime;
+}
+
 type CelebrationProps = { unlockedAt: string; lastCelebratedAt: string | null; onCelebrate: (at: string) => void };
 
 /** Decides on mount, so that storing `unlockedAt` does not cut the confetti short. */
 function FirstViewCelebration({ unlockedAt, lastCelebratedAt, onCelebrate }: CelebrationProps): ReactNode {
-  const [isNew] = useState(!lastCelebratedAt || Date.parse(unlockedAt) > Date.parse(lastCelebratedAt));
+  const [isNew] = useState(() => isNewUnlock(unlockedAt, lastCelebratedAt));
   const storeCelebration = useEffectEvent(() => onCelebrate(unlockedAt));
 
   useEffect(() => {

@@ -12,7 +12,7 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { useDisclosure } from '@/components/useDisclosure';
 import type { MatchView } from '@/sync';
-import { spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 
 import { useVisibilityAction } from './useVisibilityAction';
 
@@ -29,16 +29,16 @@ export function HistoryRow({ match }: { match: MatchView }): ReactNode {
       <Stack isFlexible>
         <MatchRow match={match} />
       </Stack>
-      {(visibilityAction || canDelete) && (
-        <Stack style={styles.menuButton}>
+      <Stack style={styles.menuButton}>
+        {(visibilityAction || canDelete) && (
           <IconButton
             icon="dots-vertical"
             tone="muted"
             label={t('optionsFor', { match: formatMatchCaption(match) })}
             onPress={menu.open}
           />
-        </Stack>
-      )}
+        )}
+      </Stack>
       <ActionSheet
         isOpen={menu.isOpen}
         onClose={menu.close}
@@ -59,4 +59,6 @@ export function HistoryRow({ match }: { match: MatchView }): ReactNode {
 }
 
 // The button's touch target overlaps the row's own padding.
-const styles = StyleSheet.create({ menuButton: { marginLeft: -spacing.xl, marginRight: -spacing.xs } });
+const styles = StyleSheet.create({
+  menuButton: { width: MIN_TOUCH_SIZE, marginLeft: -spacing.xl, marginRight: -spacing.xs },
+});

@@ -46,11 +46,16 @@ function EmptyHistory({ filters, onClear }: { filters: HistoryFilters; onClear: 
 }
 
 export function HistoryScreen(): ReactNode {
-  const { t } = useTranslation(['history', 'common']);
+  const { t } = useTranslation('history');
   const [filters, setFilters] = useState(NO_FILTERS);
   const { items, query } = useHistory(filters);
   const { isHidden } = filters;
   const toggleHidden = (): void => setFilters({ ...NO_FILTERS, isHidden: !isHidden });
+  const header = isHidden ? (
+    <Notice tone="neutral" message={t('hiddenNotice')} />
+  ) : (
+    <FilterBar filters={filters} onChange={setFilters} />
+  );
 
   return (
     <Screen
@@ -69,13 +74,8 @@ export function HistoryScreen(): ReactNode {
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         itemGap={0}
-        header={
-          <>
-            <FilterBar filters={filters} onChange={setFilters} />
-            {isHidden && items.length > 0 && <Notice tone="neutral" message={t('hiddenNotice')} />}
-          </>
-        }
-        empty={<EmptyHistory filters={filters} onClear={() => setFilters({ ...NO_FILTERS, isHidden })} />}
+        header={(items.length > 0 || hasSearchFilter(filters) || !query.data) && header}
+        empty={<EmptyHistory filters={filters} onClear={() => setFilters(NO_FILTERS)} />}
       />
     </Screen>
   );

@@ -45,8 +45,8 @@ export function SportStats({ playerId, sportProfile }: Props): ReactNode {
           <ListRow
             icon="podium"
             title={t('stats.standing')}
-            subtitle={club.name}
-            value={t('stats.rank', { rank: formatOrdinal(standing.rank), count: standing.playerCount })}
+            subtitle={t('stats.rankedPlayers', { count: standing.playerCount, club: club.name })}
+            value={formatOrdinal(standing.rank)}
             isValueStrong
             onPress={() => router.push(`/clubs/${club.id}`)}
           />

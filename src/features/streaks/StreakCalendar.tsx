@@ -17,7 +17,7 @@ import { buildCalendarMonths, type CalendarWeek, type WeekState } from './calend
 
 const MONTHS_PER_PAGE = 6;
 const MAX_WEEKS_PER_MONTH = 5;
-const LEGEND_STATES = ['active', 'frozen', 'missed', 'current'] as const;
+const LEGEND_STATES = ['active', 'frozen', 'missed'] as const;
 
 /** Each state has its own icon, so that colour is never the only cue. */
 const APPEARANCES: Record<WeekState, { icon: IconName; color: keyof ColorRoles }> = {

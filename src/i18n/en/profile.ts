@@ -33,7 +33,7 @@ export const profile = {
     peak: 'Peak',
     form: 'Recent form',
     standing: 'Club standing',
-    rank: '{{rank}} of {{count}}',
+    rankedPlayers: 'Out of {{count}} at {{club}}',
     bestPartner: 'Best partner',
   },
   bests: {
