@@ -22,10 +22,15 @@ class TierProgressSerializer(serializers.Serializer[TierProgress]):
     fraction = serializers.FloatField(help_text="From 0 at the start of the tier towards 1 at its end.")
 
 
-class RatingSerializer(serializers.Serializer[SportRating]):
+class RatingSummarySerializer(serializers.Serializer[SportRating]):
+    """What a list of people shows of a rating."""
+
     sport = serializers.ChoiceField(Sport.choices)
     rating = RatingField()
     tier = serializers.ChoiceField(Tier.choices)
+
+
+class RatingSerializer(RatingSummarySerializer):
     matchesPlayed = serializers.IntegerField(source="matches_played", help_text="Rated matches only.")
     isProvisional = serializers.BooleanField(source="is_provisional")
     peak = RatingField()

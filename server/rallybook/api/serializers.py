@@ -5,11 +5,13 @@ import zoneinfo
 from functools import cache
 from typing import Any
 
+from django.db.models import Prefetch, QuerySet
 from rest_framework import serializers
 
 from rallybook.accounts.models import User
-from rallybook.api.ratings import RatingSerializer
+from rallybook.api.ratings import RatingSummarySerializer
 from rallybook.common.choices import Sport
+from rallybook.ratings.models import SportRating
 
 _get_time_zones = cache(zoneinfo.available_timezones)
 
@@ -54,6 +56,12 @@ class PersonSerializer(serializers.Serializer[User]):
 
 
 class RatedPersonSerializer(PersonSerializer):
-    """A person with a rating for each sport played. Prefetch `ratings` for a list."""
+    """A person with a rating for each sport played. The queryset must pass through `prefetch_rated_people`."""
 
-    ratings = RatingSerializer(many=True)
+    ratings = RatingSummarySerializer(source="rating_summaries", many=True)
+
+
+def prefetch_rated_people(people: QuerySet[User]) -> QuerySet[User]:
+    """Load only what RatedPersonSerializer reads, since building the rows is most of the cost of a long list."""
+    ratings = SportRating.objects.only("user_id", "sport", "rating")
+    return people.only("display_name", "photo").prefetch_related(Prefetch("ratings", ratings, "rating_summaries"))

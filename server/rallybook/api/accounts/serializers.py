@@ -2,7 +2,8 @@ from rest_framework import serializers
 
 from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH, User
 from rallybook.accounts.sign_in import CODE_DIGIT_COUNT, SignIn
-from rallybook.api.serializers import NameField, RatedPersonSerializer, SportListField, TimeZoneField
+from rallybook.api.ratings import RatingSerializer
+from rallybook.api.serializers import NameField, PersonSerializer, SportListField, TimeZoneField
 from rallybook.common.codes import normalize_code
 
 EMAIL_MAX_LENGTH = 254
@@ -22,7 +23,8 @@ class VerifyCodeSerializer(RequestCodeSerializer):
         return code
 
 
-class MeSerializer(RatedPersonSerializer):
+class MeSerializer(PersonSerializer):
+    ratings = RatingSerializer(many=True)
     homeSports = SportListField(source="home_sports")
     timeZone = serializers.CharField(source="time_zone")
     contactEmail = serializers.SerializerMethodField("get_contact_email")

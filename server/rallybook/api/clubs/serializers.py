@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from rallybook.api.serializers import NameField, RatedPersonSerializer, SportListField
+from rallybook.api.serializers import NameField, PersonSerializer, SportListField
 from rallybook.clubs.models import CLUB_NAME_MAX_LENGTH, CLUB_NAME_MIN_LENGTH, Club, ClubKind, ClubMembership, ClubRole
 
 
@@ -53,6 +53,6 @@ class ClubSerializer(ClubSummarySerializer):
 
 
 class ClubMemberSerializer(serializers.Serializer[ClubMembership]):
-    user = RatedPersonSerializer()
+    user = PersonSerializer()
     role = serializers.ChoiceField(ClubRole.choices)
     joinedAt = serializers.DateTimeField(source="joined_at")

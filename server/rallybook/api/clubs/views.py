@@ -17,7 +17,7 @@ from rallybook.api.clubs.serializers import (
 )
 from rallybook.api.images import IMAGE_REQUEST_SCHEMA, read_image_body
 from rallybook.api.matches.serializers import MatchSerializer, prefetch_match_replies
-from rallybook.api.serializers import RatedPersonSerializer
+from rallybook.api.serializers import RatedPersonSerializer, prefetch_rated_people
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs.roles import change_role
 from rallybook.clubs.selectors import get_available_players, get_club, get_club_members, get_clubs, get_invited_club
@@ -104,7 +104,7 @@ class ClubMemberListView(PaginatedView):
     )
     def get(self, request: AuthenticatedRequest, pk: UUID) -> Response:
         memberships = get_club_members(request.user, pk, **self.validate_query(MemberQuerySerializer))
-        return self.build_page_response(ClubMemberSerializer, memberships.prefetch_related("user__ratings"))
+        return self.build_page_response(ClubMemberSerializer, memberships)
 
 
 class ClubMemberView(AuthenticatedView):
@@ -135,5 +135,5 @@ class PeopleView(PaginatedView):
 
     @extend_schema(operation_id="listPeople", responses=RatedPersonSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
-        people = get_available_players(request.user).prefetch_related("ratings")
+        people = prefetch_rated_people(get_available_players(request.user))
         return self.build_page_response(RatedPersonSerializer, people)
