@@ -3495,7 +3495,7 @@ components:
       type: object
       properties:
         user:
-          $ref: '#/components/schemas/RatedPerson'
+          $ref: '#/components/schemas/Person'
         role:
           $ref: '#/components/schemas/ClubRole'
         joinedAt:
@@ -4520,8 +4520,7 @@ components:
       - isHidden
     Me:
       type: object
-      description: A person with a rating for each sport played. Prefetch `ratings`
-        for a list.
+      description: What any user may see of another.
       properties:
         id:
           type: string
@@ -5252,8 +5251,8 @@ components:
       - token
     RatedPerson:
       type: object
-      description: A person with a rating for each sport played. Prefetch `ratings`
-        for a list.
+      description: A person with a rating for each sport played. The queryset must
+        pass through `prefetch_rated_people`.
       properties:
         id:
           type: string
@@ -5267,7 +5266,7 @@ components:
         ratings:
           type: array
           items:
-            $ref: '#/components/schemas/Rating'
+            $ref: '#/components/schemas/RatingSummary'
       required:
       - displayName
       - id
@@ -5275,6 +5274,7 @@ components:
       - ratings
     Rating:
       type: object
+      description: What a list of people shows of a rating.
       properties:
         sport:
           $ref: '#/components/schemas/Sport'
@@ -5340,6 +5340,20 @@ components:
       required:
       - changeIn30Days
       - ratings
+    RatingSummary:
+      type: object
+      description: What a list of people shows of a rating.
+      properties:
+        sport:
+          $ref: '#/components/schemas/Sport'
+        rating:
+          type: integer
+        tier:
+          $ref: '#/components/schemas/Tier'
+      required:
+      - rating
+      - sport
+      - tier
     Receipt:
       type: object
       properties:
