@@ -1,0 +1,122 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { Tournament } from '@/api/generated';
+import { renderApp } from '@test/renderApp';
+import { buildPageReply } from '@test/server';
+
+import { buildEntrants, buildId, createKnockoutWorld, TOURNAMENT_URL } from './testDraws';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+function createUndrawnWorld(fields: Partial<Tournament>) {
+  const world = createKnockoutWorld(fields);
+  const { fixtures } = world.draw;
+  world.draw.fixtures = [];
+
+  function addPreview(fitsDates: boolean) {
+    const body = { draw: { ...world.draw, fixtures }, endsAt: '2027-01-16T13:00:00Z', fitsDates };
+    world.server.addRoute('GET', `${TOURNAMENT_URL}/bracket/preview`, () => ({ body }));
+  }
+  return { ...world, addPreview };
+}
+
+test('an organiser creates a tournament from the club’s empty list', async () => {
+  const { server, maya, club, draw } = createUndrawnWorld({ status: 'draft', canManage: true });
+  server.addRoute('GET', '/tournaments', () => buildPageReply([]));
+  server.addRoute('POST', '/tournaments', () => ({ status: 201, body: draw.tournament }));
+  await renderApp({ server, user: maya, url: '/clubs?section=tournaments' });
+
+  await pressButton('New tournament');
+  fireEvent.changeText(await screen.findByLabelText('Name'), ' Winter league ');
+  fireEvent.press(screen.getByRole('radio', { name: 'Round robin' }));
+  await pressButton('Create and add entrants');
+
+  expect(await screen.findByText('Only organisers can see a draft.')).toBeOnTheScreen();
+  expect(server.requests.find(({ method }) => method === 'POST')?.body).toMatchObject({
+    groupId: club.id,
+    name: 'Winter league',
+    type: 'roundRobin',
+    dailyStartTime: '10:00:00',
+    dailyEndTime: '18:00:00',
+  });
+});
+
+test('a missing name and hours too short for a match are refused beside their fields', async () => {
+  const { server, maya, club } = createUndrawnWorld({});
+  await renderApp({ server, user: maya, url: `/tournaments/new?groupId=${club.id}` });
+
+  await pressButton(/^Play ends/);
+  fireEvent.changeText(screen.getByTestId('dateTimePicker'), '2099-01-01T10:30:00');
+  await pressButton('Create and add entrants');
+
+  expect(await screen.findByText('Give it a name of 2 to 60 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('Leave time for at least one match each day.')).toBeOnTheScreen();
+});
+
+test('a pasted list enters members under their accounts and the rest as guests', async () => {
+  const { server, maya, tom, draw, acceptWrite } = createUndrawnWorld({ status: 'draft', canManage: true });
+  draw.entrants = [];
+  const getRequest = acceptWrite('POST', '/entrants');
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton('Paste a list');
+  fireEvent.changeText(await screen.findByLabelText('Names'), '1. tom hartley\n2. Ana Bello\n');
+  await screen.findByText('Members: 1 · Guests: 1');
+  await pressButton('Add 2 entrants');
+
+  await waitFor(() =>
+    expect(getRequest()?.body).toEqual({ entrants: [[{ userId: tom.id }], [{ guestName: 'Ana Bello' }]] }),
+  );
+});
+
+test('a member enters an open tournament', async () => {
+  const { server, maya, draw, acceptWrite } = createUndrawnWorld({ status: 'open', isEntered: false });
+  draw.entrants = [];
+  const getRequest = acceptWrite('POST', '/entrants', () => void (draw.entrants = buildEntrants(maya)));
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton('Enter');
+
+  expect(await screen.findByRole('button', { name: 'Leave tournament' })).toBeOnTheScreen();
+  expect(getRequest()?.body).toEqual({ entrants: [[{ userId: maya.id }]] });
+});
+
+test('giving an entrant another seed moves those in between down', async () => {
+  const { server, maya, acceptWrite } = createUndrawnWorld({ status: 'open', canManage: true });
+  const getRequest = acceptWrite('PUT', '/seeding');
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton('Seed 4, Ana Bello');
+  await pressButton('Change seed');
+  await pressButton('2');
+
+  await waitFor(() => expect(getRequest()?.body).toEqual({ entrantIds: [100, 103, 101, 102].map(buildId) }));
+});
+
+test('publishing sends the previewed seeding', async () => {
+  const { server, maya, addPreview } = createUndrawnWorld({ status: 'open', canManage: true });
+  addPreview(true);
+  server.addRoute('POST', `${TOURNAMENT_URL}/bracket`, () => ({ body: { fixtures: [] } }));
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton('Preview draw');
+  await pressButton('Publish draw');
+  await pressButton('Publish');
+
+  await waitFor(() => expect(screen).toHavePathname(TOURNAMENT_URL));
+  expect(server.requests.find(({ method }) => method === 'POST')?.body).toEqual({
+    entrantIds: [100, 101, 102, 103].map(buildId),
+  });
+});
+
+test('a draw that overruns the dates cannot be published', async () => {
+  const { server, maya, addPreview } = createUndrawnWorld({ status: 'open', canManage: true });
+  addPreview(false);
+
+  await renderApp({ server, user: maya, url: `${TOURNAMENT_URL}/preview` });
+
+  expect(await screen.findByText(/past your last day/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Publish draw' })).toBeDisabled();
+});
