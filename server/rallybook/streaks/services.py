@@ -57,7 +57,7 @@ def roll_over_streaks(*, now: datetime) -> None:
 @transaction.atomic
 def _roll_over_streak(user_id: UUID, now: datetime) -> None:
     with _update_streaks(_lock_user(user_id), now):
-        pass
+        pass  # Advancing and saving is the whole update.
 
 
 @contextmanager
