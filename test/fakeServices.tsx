@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import type { DateTimePickerProps, Services, TokenStorage } from '@/services/types';
 
+import { createRecordingNotifications } from '../dev/services/recordingNotifications';
 import { createFakeBilling } from './fakeBilling';
 
 function createMemoryTokenStorage(): TokenStorage {
@@ -24,6 +25,8 @@ export function createFakeServices(): Services {
     tokenStorage: createMemoryTokenStorage(),
     billing: createFakeBilling(),
     sharing: { shareText: jest.fn(), shareImage: jest.fn(), shareFile: jest.fn() },
+    notifications: createRecordingNotifications(),
+    pushGateway: { registerDevice: jest.fn(async () => {}) },
     DateTimePicker: FakeDateTimePicker,
   };
 }

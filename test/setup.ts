@@ -9,6 +9,11 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// The zone of the in-memory server's users, so that opening the app changes no profile.
+jest.mock('expo-localization', () => {
+  const getCalendars = () => [{ timeZone: 'Europe/London' }];
+  return { getCalendars, useCalendars: getCalendars };
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));

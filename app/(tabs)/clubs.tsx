@@ -3,10 +3,15 @@ import type { ReactElement } from 'react';
 import { ClubsScreen } from '@/features/clubs/ClubsScreen';
 import { FriendsButton } from '@/features/friends/FriendsButton';
 import { Leaderboard } from '@/features/leaderboards/Leaderboard';
+import { InboxBell } from '@/features/notifications/InboxBell';
 import { TournamentList } from '@/features/tournaments/TournamentList';
 
 export default function ClubsRoute(): ReactElement {
   return (
-    <ClubsScreen headerLeft={<FriendsButton />} sections={{ leaderboard: Leaderboard, tournaments: TournamentList }} />
+    <ClubsScreen
+      headerRight={<InboxBell />}
+      headerLeft={<FriendsButton />}
+      sections={{ leaderboard: Leaderboard, tournaments: TournamentList }}
+    />
   );
 }

@@ -4,13 +4,14 @@ import { HomeScreen } from '@/features/home/HomeScreen';
 import { MatchesInProgress } from '@/features/home/MatchesInProgress';
 import { RecentResults } from '@/features/home/RecentResults';
 import { ResultsToConfirm } from '@/features/matchSummary/ResultsToConfirm';
+import { InboxBell } from '@/features/notifications/InboxBell';
 import { RatingCards } from '@/features/profile/RatingCards';
 import { StreakPill } from '@/features/streaks/StreakPill';
 import { NextTournamentMatch } from '@/features/tournaments/NextTournamentMatch';
 
 export default function HomeRoute(): ReactNode {
   return (
-    <HomeScreen heroTrailing={<StreakPill />}>
+    <HomeScreen headerRight={<InboxBell />} heroTrailing={<StreakPill />}>
       <MatchesInProgress />
       <ResultsToConfirm />
       <NextTournamentMatch />

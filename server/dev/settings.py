@@ -11,7 +11,7 @@ _LOCAL_DEFAULTS = {
     "REDIS_URL": "redis://localhost:6379/0",
     "EMAIL_URL": "consolemail://",
     "DEFAULT_FROM_EMAIL": "Rallybook <rallybook@example.com>",
-    "PUBLIC_URL": f"http://localhost:{os.environ.get('PORT', 8000)}",
+    "PUBLIC_URL": f"http://localhost:{os.environ.get('PORT', '8000')}",
     "OPERATOR_NAME": "Example Operator Ltd",
     "SUPPORT_EMAIL": "support@example.com",
     "PUSH_GATEWAY": "dev.push.RecordingPushGateway",

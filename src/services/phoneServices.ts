@@ -1,5 +1,7 @@
+import { apiPushGateway } from './notifications';
 import { secureTokenStorage } from './secureTokenStorage';
 import { SystemDateTimePicker } from './SystemDateTimePicker';
+import { systemNotifications } from './systemNotifications';
 import { systemSharing } from './systemSharing';
 import type { Services } from './types';
 
@@ -7,5 +9,7 @@ export const phoneServices: Omit<Services, 'apiUrl'> = {
   tokenStorage: secureTokenStorage,
   billing: null,
   sharing: systemSharing,
+  notifications: systemNotifications,
+  pushGateway: apiPushGateway,
   DateTimePicker: SystemDateTimePicker,
 };

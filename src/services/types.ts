@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
+import type { DeviceNotifications, PushGateway } from './notifications';
 
 export type TokenStorage = {
   readToken(): Promise<string | null>;
@@ -32,5 +33,7 @@ export type Services = {
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
   sharing: Sharing;
+  notifications: DeviceNotifications;
+  pushGateway: PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

@@ -4,7 +4,7 @@ export { createMatchStore, type MatchStore } from './createMatchStore';
 export { isBlocked, isInProgress } from './localMatch';
 export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';
-export { type KeyValueStorage, removeAccountMatches } from './recordStorage';
+export type { KeyValueStorage } from './recordStorage';
 export { findUnavailablePlayers, isContextRefusal, type Refusal } from './refusals';
 export {
   useContextIds,

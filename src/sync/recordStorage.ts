@@ -25,11 +25,6 @@ async function listAccountKeys(storage: KeyValueStorage, accountId: string): Pro
   return keys.filter((key) => key.startsWith(getKeyPrefix(accountId)));
 }
 
-export async function removeAccountMatches(storage: KeyValueStorage, accountId: string): Promise<void> {
-  const keys = await listAccountKeys(storage, accountId);
-  await Promise.all(keys.map((key) => storage.removeItem(key)));
-}
-
 /** Stores one key per match. One write runs at a time, so an older state never overwrites a newer one. */
 export function createRecordStorage(
   storage: KeyValueStorage,

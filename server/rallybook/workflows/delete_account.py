@@ -11,6 +11,8 @@ from rallybook.matches.models import FORMER_PLAYER_NAME, Match
 from rallybook.matches.services.deletion import release_player
 from rallybook.notifications.services import delete_mentions
 from rallybook.tournaments.services.results import update_tournament_fixture
+from rallybook.workflows.arranged_matches import release_arrangement
+from rallybook.workflows.leave_competitions import end_arrangements
 from rallybook.workflows.remove_member import leave_all_clubs
 
 
@@ -28,7 +30,9 @@ def delete_account(*, user: User) -> None:
 
     for match in abandoned_matches:
         update_tournament_fixture(match)
+        release_arrangement(match)
     leave_all_clubs(user=user)
+    end_arrangements(user=user)
 
     delete_image_on_commit(user.photo)
     SignInState.objects.filter(email_hash=user.email_hash).delete()

@@ -1,9 +1,8 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMeQueryKey, updateMeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
 import { Hero } from '@/components/Hero';
 import { ListCard } from '@/components/ListCard';
@@ -12,17 +11,14 @@ import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useSession } from '@/session/SessionProvider';
+import { useUpdateMeOptions } from '@/session/useUpdateMeOptions';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
-  const queryClient = useQueryClient();
   const { signInEmail } = useSession();
   const [isEmailEnabled, setIsEmailEnabled] = useState(false);
   const { control, handleSubmit } = useProfileForm({ displayName: '', homeSports: [] });
-  const update = useMutation({
-    ...updateMeMutation(),
-    onSuccess: (user) => queryClient.setQueryData(getMeQueryKey(), user),
-  });
+  const update = useMutation(useUpdateMeOptions());
   const submitForm = handleSubmit((profile) =>
     update.mutate({
       body: {

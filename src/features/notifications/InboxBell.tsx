@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+
+import { useUnreadCount } from './useUnreadCount';
+
+export function InboxBell(): ReactElement {
+  const { t } = useTranslation('notifications');
+  const count = useUnreadCount();
+  return (
+    <IconButton
+      icon="bell-outline"
+      label={count > 0 ? t('bellUnread', { count }) : t('title')}
+      badgeCount={count}
+      onPress={() => router.push('/notifications')}
+    />
+  );
+}

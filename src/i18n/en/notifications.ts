@@ -1,0 +1,42 @@
+export const notifications = {
+  title: 'Notifications',
+  bellUnread: 'Notifications, {{count}} unread',
+  unreadCount: '{{count}} unread',
+  unreadSince: 'New · {{age}}',
+  markAllRead: 'Mark all read',
+  empty: {
+    title: 'Nothing here yet',
+    message: 'Results to confirm, challenges and news from your clubs will appear here.',
+  },
+  reminders: {
+    channel: 'Match reminders',
+    title: '{{sport}} at {{time}}',
+    challenge: 'Your challenge with {{name}} starts in an hour.',
+    fixture: '{{pairing}} starts in an hour.',
+    tournament: '{{tournament}}: you’re on court {{court}} in 15 minutes.',
+  },
+  settings: {
+    title: 'Notification settings',
+    channels: 'How we tell you',
+    device: 'Reminders on this phone',
+    deviceHint: 'Before each fixture, challenge and tournament match',
+    deviceBlocked: 'Switched off in your phone’s settings. Tap to open them.',
+    categories: 'What about',
+    categoriesHint: 'Anything that you switch off still reaches your inbox, quietly.',
+  },
+  categories: {
+    results: { title: 'Results', subtitle: 'Confirmations, disputes and achievements' },
+    challenges: { title: 'Challenges and ladders', subtitle: 'New challenges, replies and ladder moves' },
+    fixtures: { title: 'Fixtures', subtitle: 'Your regular games, and changes to them' },
+    tournaments: { title: 'Tournaments', subtitle: 'Draws and your next match' },
+    clubs: { title: 'Clubs and friends', subtitle: 'Friend requests and new roles' },
+  },
+  email: {
+    title: 'Email me when I’m needed',
+    hint: 'A result, dispute, challenge or request that needs your reply',
+    sheetTitle: 'Email notifications',
+    explanation: 'We don’t keep your address unless you ask us to, so please type it again. Nobody else sees it.',
+    label: 'The address that you sign in with',
+    submit: 'Turn on email',
+  },
+} as const;
