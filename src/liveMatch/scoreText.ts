@@ -14,7 +14,7 @@ import {
   SIDES,
 } from '@/scoring';
 
-import type { LiveMatchModel } from './useLiveMatch';
+import type { ScoreModel } from './useScoreModel';
 
 const t = i18next.getFixedT(null, ['liveScoring', 'scoring']);
 
@@ -24,13 +24,13 @@ export function formatSetName(state: MatchState): string {
 }
 
 /** The first name of the partner who serves. Undefined outside doubles. */
-function getServingPartnerName({ scoreboard: { serve }, players }: LiveMatchModel): string | undefined {
+function getServingPartnerName({ scoreboard: { serve }, players }: ScoreModel): string | undefined {
   const partner = serve && serve.playerIndex !== null ? players[serve.side][serve.playerIndex] : undefined;
   return partner && getFirstName(partner.displayName);
 }
 
 /** "Serving · left", or "Priya · left" in doubles. Null if `side` is not serving. */
-export function formatServe(model: LiveMatchModel, side: Side): string | null {
+export function formatServe(model: ScoreModel, side: Side): string | null {
   const { serve } = model.scoreboard;
   if (serve?.side !== side) return null;
   const name = getServingPartnerName(model);
@@ -39,14 +39,14 @@ export function formatServe(model: LiveMatchModel, side: Side): string | null {
 }
 
 /** Pickleball's "4-2-1", or "2nd server" in other side-out doubles. Null if `side` is not serving. */
-export function formatServeCall({ scoreboard: { serve }, state }: LiveMatchModel, side: Side): string | null {
+export function formatServeCall({ scoreboard: { serve }, state }: ScoreModel, side: Side): string | null {
   if (serve?.side !== side) return null;
   if (serve.call) return serve.call.join('-');
   return state.serverNumber === 2 && state.gameRallyCount > 0 ? t('zone.secondServer') : null;
 }
 
 /** Names a rally that is special for both sides: a deciding point, deuce or a tiebreak. */
-export function formatSituation({ state, scoreboard }: LiveMatchModel): string | null {
+export function formatSituation({ state, scoreboard }: ScoreModel): string | null {
   const { options, sport } = state.config;
   if (scoreboard.isDecidingPoint) {
     if (sport !== 'padel' || options.kind !== 'sets') return t('status.decidingPoint');
@@ -56,12 +56,12 @@ export function formatSituation({ state, scoreboard }: LiveMatchModel): string |
   return getCurrentSet(state).tiebreak ? t('status.tiebreak') : null;
 }
 
-function formatNamedScores({ sideNames }: LiveMatchModel, getScore: (side: Side) => string | number): string {
+function formatNamedScores({ sideNames }: ScoreModel, getScore: (side: Side) => string | number): string {
   return SIDES.map((side) => t('call.sideScore', { name: sideNames[side], score: getScore(side) })).join(', ');
 }
 
 /** The score as an umpire calls it, with the server's points first. */
-function formatPointsCall(model: LiveMatchModel): string | null {
+function formatPointsCall(model: ScoreModel): string | null {
   const { pointLabels, serve, isDeuce, isDecidingPoint } = model.scoreboard;
   if (!serve) return formatNamedScores(model, (side) => pointLabels[side]);
   if (serve.call) return serve.call.join(', ');
@@ -78,17 +78,17 @@ function formatPointsCall(model: LiveMatchModel): string | null {
   return isDecidingPoint ? `${call}. ${formatSituation(model)}` : call;
 }
 
-export function formatStakeCall({ scoreboard: { stakes } }: LiveMatchModel): string | null {
+export function formatStakeCall({ scoreboard: { stakes } }: ScoreModel): string | null {
   const stake = stakes.A === 'matchPoint' ? stakes.A : (stakes.B ?? stakes.A);
   return stake && t(`scoring:stakes.${stake}`);
 }
 
-function formatServerCall(model: LiveMatchModel): string | null {
+function formatServerCall(model: ScoreModel): string | null {
   const { servingSide } = model.state;
   return servingSide && t('call.toServe', { name: getServingPartnerName(model) ?? model.sideNames[servingSide] });
 }
 
-function formatGameCall(model: LiveMatchModel, previousState: MatchState, gameWinner: Side): string {
+function formatGameCall(model: ScoreModel, previousState: MatchState, gameWinner: Side): string {
   const { state, sideNames } = model;
   const { options, sport } = state.config;
   const isSetOver = state.sets.length > previousState.sets.length;
@@ -97,7 +97,7 @@ function formatGameCall(model: LiveMatchModel, previousState: MatchState, gameWi
   return `${t(`call.${unit}`, { name: sideNames[gameWinner] })}. ${formatNamedScores(model, (side) => tally[side])}`;
 }
 
-function listCalls(model: LiveMatchModel, previousState: MatchState, event: ScoreAction): (string | null)[] {
+function listCalls(model: ScoreModel, previousState: MatchState, event: ScoreAction): (string | null)[] {
   const { state, sideNames } = model;
   if (state.winner) return [t('call.match', { name: sideNames[state.winner] })];
   const endsCall = state.isChangeOfEnds ? t('status.changeEnds') : null;
@@ -122,6 +122,6 @@ function listCalls(model: LiveMatchModel, previousState: MatchState, event: Scor
 }
 
 /** What to say aloud after `event` has taken the match from `previousState` to `model.state`. */
-export function formatAnnouncement(model: LiveMatchModel, previousState: MatchState, event: ScoreAction): string {
+export function formatAnnouncement(model: ScoreModel, previousState: MatchState, event: ScoreAction): string {
   return listCalls(model, previousState, event).filter(Boolean).join('. ');
 }

@@ -1,38 +1,22 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import { formatSideName } from '@/format/names';
-import {
-  type BySide,
-  createIncrementalReplay,
-  createTapGuard,
-  getScoreboard,
-  mapSides,
-  type MatchState,
-  type ScoreAction,
-  type Scoreboard,
-} from '@/scoring';
-import type { LocalMatch, MatchPlayer } from '@/sync';
+import { createTapGuard, type ScoreAction } from '@/scoring';
+import type { LocalMatch } from '@/sync';
 import { useMatchActions } from '@/sync/storeHooks';
 
-export type LiveMatchModel = {
+import { type ScoreModel, useScoreModel } from './useScoreModel';
+
+export type LiveMatchModel = ScoreModel & {
   match: LocalMatch;
-  state: MatchState;
-  scoreboard: Scoreboard;
-  players: BySide<MatchPlayer[]>;
-  sideNames: BySide<string>;
   /** Appends `action`, unless it comes from the second tap of an accidental double tap. */
   recordTap: (action: ScoreAction) => void;
 };
 
 export function useLiveMatch(match: LocalMatch): LiveMatchModel {
-  const { id, sport, format, options, events, sideA, sideB } = match;
+  const { id } = match;
   const { appendEvent, retrySync } = useMatchActions();
   const [acceptTap] = useState(createTapGuard);
-  const replayEvents = useMemo(() => createIncrementalReplay({ sport, format, options }), [sport, format, options]);
-  const state = replayEvents(events);
-  const scoreboard = useMemo(() => getScoreboard(state), [state]);
-  const players = { A: sideA, B: sideB };
-  const sideNames = mapSides((side) => formatSideName(players[side].map(({ displayName }) => displayName)));
+  const scoreModel = useScoreModel(match);
 
   // The watch may have scored further since this device last saw the match.
   useEffect(() => retrySync(), [retrySync]);
@@ -44,5 +28,5 @@ export function useLiveMatch(match: LocalMatch): LiveMatchModel {
     [acceptTap, appendEvent, id],
   );
 
-  return { match, state, scoreboard, players, sideNames, recordTap };
+  return { ...scoreModel, match, recordTap };
 }

@@ -1,6 +1,6 @@
 export { type GameBreakdown, getMatchBreakdown, type PointBreakdown, type SetBreakdown } from './breakdown';
 export { applyScoreEvent, createMatchState, replayMatch } from './engine';
-export { canUndo } from './eventLog';
+export { canUndo, getEffectiveEvents } from './eventLog';
 export { createIncrementalReplay } from './incrementalReplay';
 export { clampDependentOptions, getMaxPointsRange, getTiebreakAtGamesRange, OPTION_RANGES } from './optionRanges';
 export { findPresetId, getDefaultOptions, type PresetId, SCORING_PRESETS } from './presets';

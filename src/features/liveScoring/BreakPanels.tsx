@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Panel, PanelScore } from '@/components/court/Panel';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { type Side, SIDES } from '@/scoring';
 
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
-import { Panel, PanelScore } from './Panel';
 import { useElapsedTime } from './useElapsedTime';
 
 type BreakPanelProps = { model: LiveMatchModel };

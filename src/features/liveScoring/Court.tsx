@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '@/scoring';
 
-import { formatServe, formatServeCall } from '@/liveMatch/scoreText';
+import { getZoneScore } from '@/components/court/ScoreFace';
+import { SetsStrip } from '@/components/court/SetsStrip';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { PausePanel, TimeoutPanel, TossPanel } from './BreakPanels';
 import { useZoneSwap } from './preferences';
 import { ScoreZone } from './ScoreZone';
-import { SetsStrip } from './SetsStrip';
 
 /** The two tap zones, or the panel that replaces them while play is stopped. */
 export function Court({ model }: { model: LiveMatchModel }): ReactNode {
-  const { match, state, scoreboard, sideNames, recordTap } = model;
+  const { match, state, sideNames, recordTap } = model;
   const [isSwapped] = useZoneSwap(match.id);
   const lastEvent = match.events.at(-1);
   // A timeout that was already in the log when the screen opened is over.
@@ -26,17 +26,7 @@ export function Court({ model }: { model: LiveMatchModel }): ReactNode {
 
   const sides: [Side, Side] = isSwapped ? ['B', 'A'] : ['A', 'B'];
   const [topZone, bottomZone] = sides.map((side) => (
-    <ScoreZone
-      key={side}
-      side={side}
-      sport={match.sport}
-      name={sideNames[side]}
-      score={scoreboard.pointLabels[side]}
-      serveLabel={formatServe(model, side)}
-      serveCall={formatServeCall(model, side)}
-      stake={scoreboard.stakes[side]}
-      onTap={recordTap}
-    />
+    <ScoreZone key={side} {...getZoneScore(model, side)} onTap={recordTap} />
   ));
 
   return (

@@ -5,16 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
 import { INLINE_ERROR } from '@/api/queryClient';
-import { CardSkeleton } from '@/components/CardSkeleton';
+import { ZonesSkeleton } from '@/components/court/ZonesSkeleton';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
 import { useMatchActions, useMatchView } from '@/sync';
 
 type Props = { matchId: string };
-
-const ZONE_SKELETON_HEIGHT = 200;
 
 /** A match that is not on this device: its scorer takes it over, and anyone else sees its summary. */
 export function RemoteMatch({ matchId }: Props): ReactNode {
@@ -46,14 +43,5 @@ function TakeOver({ matchId }: Props): ReactNode {
       message={getErrorMessage(error)}
       action={{ label: t('common:actions.retry'), onPress: () => mutate(matchId) }}
     />
-  );
-}
-
-function ZonesSkeleton(): ReactNode {
-  return (
-    <Stack>
-      <CardSkeleton height={ZONE_SKELETON_HEIGHT} />
-      <CardSkeleton height={ZONE_SKELETON_HEIGHT} />
-    </Stack>
   );
 }

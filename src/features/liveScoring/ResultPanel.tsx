@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Celebration } from '@/components/Celebration';
+import { Panel, PanelScore } from '@/components/court/Panel';
 import type { Side } from '@/scoring';
 
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
-import { Panel, PanelScore } from './Panel';
 
 export function ResultPanel({ model, winner }: { model: LiveMatchModel; winner: Side }): ReactNode {
   const { t } = useTranslation('liveScoring');

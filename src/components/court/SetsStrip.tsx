@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { getScoreColumns } from '@/format/scores';
 import { type BySide, getPoints, type MatchState, type Side } from '@/scoring';
 import { createStyles, radii, spacing } from '@/theme';
+import { Text } from '../Text';
+import { Row } from '../Row';
 
 type SetsStripProps = { state: MatchState; sides: readonly Side[]; sideNames: BySide<string> };
 

@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { BrandBackground } from '@/components/BrandBackground';
-import { Icon, type IconName } from '@/components/Icon';
-import { Scoreboard } from '@/components/Scoreboard';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { mapSides } from '@/scoring';
 import { brandColors, palette, radii, spacing } from '@/theme';
-
-import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
+import type { ScoreModel } from '@/liveMatch/useScoreModel';
+import { BrandBackground } from '../BrandBackground';
+import { Icon, type IconName } from '../Icon';
+import { Scoreboard } from '../Scoreboard';
+import { Stack } from '../Stack';
+import { Text } from '../Text';
 
 type PanelProps = { icon: IconName; title: string; message: string; children: ReactNode };
 
@@ -35,7 +34,7 @@ export function Panel({ icon, title, message, children }: PanelProps): ReactNode
   );
 }
 
-export function PanelScore({ model: { match, state, players } }: { model: LiveMatchModel }): ReactNode {
+export function PanelScore({ model: { state, players } }: { model: ScoreModel }): ReactNode {
   const people = mapSides((side) =>
     players[side].map(({ userId, displayName }) => ({ id: userId ?? undefined, name: displayName })),
   );
@@ -43,7 +42,7 @@ export function PanelScore({ model: { match, state, players } }: { model: LiveMa
   return (
     <View style={styles.score}>
       <Scoreboard
-        sport={match.sport}
+        sport={state.config.sport}
         sideA={people.A}
         sideB={people.B}
         sets={state.sets}
