@@ -9,6 +9,7 @@ const LAYERS = [
   ['app'],
   ['src/features'],
   ['src/components'],
+  ['src/live'],
   ['src/session', 'src/liveMatch'],
   ['src/sync', 'src/services'],
   ['src/api', 'src/theme', 'src/format', 'src/config', 'src/i18n'],

@@ -27,6 +27,8 @@ export function createFakeServices(): Services {
     sharing: { shareText: jest.fn(), shareImage: jest.fn(), shareFile: jest.fn() },
     notifications: createRecordingNotifications(),
     pushGateway: { registerDevice: jest.fn(async () => {}) },
+    // Never opens. A test of live updates passes the one of createFakeSocketServer.
+    openSocket: () => ({ send: jest.fn(), close: jest.fn() }),
     DateTimePicker: FakeDateTimePicker,
   };
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
 import type { DeviceNotifications, PushGateway } from './notifications';
+import type { OpenSocket } from './socket';
 
 export type TokenStorage = {
   readToken(): Promise<string | null>;
@@ -33,6 +34,7 @@ export type Services = {
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
   sharing: Sharing;
+  openSocket: OpenSocket;
   notifications: DeviceNotifications;
   pushGateway: PushGateway;
   DateTimePicker: ComponentType<DateTimePickerProps>;

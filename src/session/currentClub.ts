@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type Club, listClubs } from '@/api/generated';
+import { listClubsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { fetchAllRows } from '@/api/pagination';
 import { OFFLINE_CACHE } from '@/api/queryClient';
 
@@ -8,7 +9,7 @@ import { usePreference } from './usePreference';
 
 /** All of the user's clubs and groups. */
 export function useClubs(): UseQueryResult<Club[]> {
-  return useQuery({ queryKey: ['clubs'], queryFn: () => fetchAllRows(listClubs), ...OFFLINE_CACHE });
+  return useQuery({ queryKey: listClubsQueryKey(), queryFn: () => fetchAllRows(listClubs), ...OFFLINE_CACHE });
 }
 
 /** The club chosen in the header, or else the user's largest. */

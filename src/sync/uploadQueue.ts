@@ -1,10 +1,8 @@
 import { ApiError, isNetworkError } from '@/api/errors';
+import { getRetryDelayMs } from '@/api/retryDelay';
 
 import { isBlocked } from './localMatch';
 import type { MatchRecord, RecordTable, SyncFailure } from './types';
-
-const FIRST_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
 
 export type UploadQueue = {
   /** Uploads the record now, unless a request for it is in flight or it is waiting to be retried. */
@@ -21,12 +19,6 @@ type UploadQueueOptions = {
 };
 
 type Backoff = { failure: SyncFailure; failureCount: number; timer?: ReturnType<typeof setTimeout> };
-
-/** Exponential backoff with equal jitter, so that a club's phones do not all retry at the same moment. */
-function getRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-  return (maxDelayMs * (1 + Math.random())) / 2;
-}
 
 function classifyFailure(error: unknown): SyncFailure {
   if (isNetworkError(error)) return 'offline';

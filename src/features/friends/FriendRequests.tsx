@@ -4,7 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FriendRequest, listFriendRequests } from '@/api/generated';
-import { acceptFriendRequestMutation, deleteFriendRequestMutation } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  acceptFriendRequestMutation,
+  deleteFriendRequestMutation,
+  listFriendRequestsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { fetchAllRows } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +18,7 @@ import { Row } from '@/components/Row';
 import { SectionHeader } from '@/components/SectionHeader';
 
 export function useFriendRequests(): UseQueryResult<FriendRequest[]> {
-  return useQuery({ queryKey: ['friendRequests'], queryFn: () => fetchAllRows(listFriendRequests) });
+  return useQuery({ queryKey: listFriendRequestsQueryKey(), queryFn: () => fetchAllRows(listFriendRequests) });
 }
 
 function RequestRow({ request: { user, isIncoming } }: { request: FriendRequest }): ReactNode {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listOpponents, type Opponent } from '@/api/generated';
+import { listOpponentsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { fetchAllRows } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
@@ -30,7 +31,7 @@ function searchOpponents(opponents: Opponent[], searchText: string): Opponent[] 
 function OpponentPicker({ value, onChange }: PickerProps): ReactNode {
   const { t } = useTranslation(['history', 'common']);
   const [searchText, setSearchText] = useState('');
-  const query = useQuery({ queryKey: ['opponents'], queryFn: () => fetchAllRows(listOpponents) });
+  const query = useQuery({ queryKey: listOpponentsQueryKey(), queryFn: () => fetchAllRows(listOpponents) });
   const opponents = searchOpponents(query.data ?? [], searchText);
   const checkIcon = <Icon name="check-circle" tone="primary" size={22} />;
 

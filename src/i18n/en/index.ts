@@ -23,6 +23,7 @@ export { scoring } from './scoring';
 export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';
+export { spectator } from './spectator';
 export { streaks } from './streaks';
 export { sync } from './sync';
 export { tournaments } from './tournaments';
