@@ -116,7 +116,7 @@ export function OrganiserActions({ match, actions }: Props): ReactNode {
       <Text variant="bodySmall" tone="muted">
         {isSettling ? settleMessage : t('correctMessage')}
       </Text>
-      {!isSettling && match.contextType === 'ladder' && (
+      {!isSettling && match.contextType === 'challenge' && (
         <Text variant="bodySmall" tone="muted">
           {t('ladderMessage')}
         </Text>

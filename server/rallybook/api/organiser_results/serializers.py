@@ -14,7 +14,11 @@ class OrganiserResultSerializer(serializers.Serializer[TypedResult]):
     winner = serializers.ChoiceField(Side.choices, required=False, allow_null=True)
 
     def validate(self, attrs: Json) -> TypedResult:
-        result = TypedResult(**attrs | {"winner": attrs.get("winner") or ""})
+        result = TypedResult(
+            sets=attrs["sets"],
+            end_reason=attrs.get("end_reason", EndReason.COMPLETED),
+            winner=attrs.get("winner") or "",
+        )
         if result.end_reason == EndReason.ABANDONED:
             raise serializers.ValidationError({"endReason": ["Must not be abandoned: the result needs a winner."]})
         if result.end_reason != EndReason.COMPLETED and not result.winner:

@@ -1,6 +1,6 @@
 """What an organiser may do to a match of their club, and how it is stored."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import datetime
 
 from rallybook.accounts.models import User
@@ -19,9 +19,9 @@ from rallybook.matches.services.sync import is_ratable
 class TypedResult:
     """`winner` is read only for an early ending."""
 
-    sets: list[SetScore] = field(default_factory=list)
-    end_reason: str = EndReason.COMPLETED
-    winner: str = ""
+    sets: list[SetScore]
+    end_reason: str
+    winner: str
 
 
 def get_organiser_actions(match: Match, user: User) -> set[OrganiserAction]:
