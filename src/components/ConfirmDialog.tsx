@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { FieldError } from './FieldError';
+import { ModalPortal } from './OverlayHost';
 import { Text } from './Text';
 
 type ConfirmDialogProps = {
@@ -41,7 +42,7 @@ export function ConfirmDialog({
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog visible dismissable={!isLoading} onDismiss={onClose} style={styles.dialog}>
         <ScrollView role="dialog" aria-label={title} style={styles.scroller} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
@@ -67,7 +68,7 @@ export function ConfirmDialog({
           </ButtonRow>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 }
 

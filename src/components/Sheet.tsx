@@ -8,13 +8,13 @@ import BottomSheet, {
 import { type ComponentProps, createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { ModalPortal } from './OverlayHost';
 import { PinnedFooter } from './PinnedFooter';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -28,8 +28,12 @@ export type SheetProps = {
   footer?: ReactNode;
   /** Stops a stray swipe or backdrop tap from closing the sheet and losing its input. */
   hasUnsavedInput?: boolean;
+  /** For content that changes height as the user types, which would otherwise move the field. */
+  isFullHeight?: boolean;
   children: ReactNode;
 };
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 // The library takes the footer as a component type. Passing its content by context keeps that
 // type stable, so the button is not remounted on each render.
@@ -43,13 +47,14 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
   if (!isOpen) return null;
 
   return (
-    <Portal>
+    <ModalPortal>
       <OpenSheet {...props} />
-    </Portal>
+    </ModalPortal>
   );
 }
 
-function OpenSheet({ onClose, title, footer, hasUnsavedInput, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
+function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
+  const { onClose, title, footer, hasUnsavedInput, isFullHeight, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -90,6 +95,11 @@ function OpenSheet({ onClose, title, footer, hasUnsavedInput, children }: Omit<S
           enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
           topInset={topInset}
+          enableDynamicSizing={!isFullHeight}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          // Over-drag pads the sheet below the screen, and scrolling into that padding lifts the footer.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           maxDynamicContentSize={height - topInset}
           onClose={onClose}
           backdropComponent={hasUnsavedInput ? InertBackdrop : SheetBackdrop}

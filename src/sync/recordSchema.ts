@@ -14,11 +14,16 @@ import {
 
 import type { MatchRecord } from './types';
 
-/** Raise this, and convert older records in `parseRecord`, when a field is added or changes meaning. */
+/** Raise this, and convert older records in `parseRecord`, when a required field is added or changes meaning. */
 const FORMAT_VERSION = 1;
 
 const sideSchema = z.array(
-  z.object({ userId: z.string().nullable(), displayName: z.string(), photoUrl: z.string().nullish() }),
+  z.object({
+    userId: z.string().nullable(),
+    displayName: z.string(),
+    photoUrl: z.string().nullish(),
+    isGuest: z.boolean().optional(),
+  }),
 );
 
 const syncIssueSchema = z.discriminatedUnion('kind', [

@@ -3,8 +3,8 @@ import type { MatchConfig, ScoreEvent, SetScore, Side } from '@/scoring';
 
 export type Device = ScoreEvent['device'];
 
-/** `userId` is null for a guest. */
-export type MatchPlayer = { userId: string | null; displayName: string; photoUrl?: string | null };
+/** `userId` is null for a guest and for a deleted account, which the server marks with `isGuest: false`. */
+export type MatchPlayer = { userId: string | null; displayName: string; photoUrl?: string | null; isGuest?: boolean };
 
 export type MatchContext = { type: Exclude<ContextType, 'none'>; id: string };
 

@@ -45,8 +45,8 @@ export function createClubs(accounts: Accounts) {
     return stored;
   }
 
-  function listClubMateIds(userId: string): string[] {
-    return [...new Set(listClubs(userId).flatMap(({ memberIds }) => memberIds))].filter((id) => id !== userId);
+  function listAvailablePlayerIds(userId: string): string[] {
+    return [...new Set([userId, ...listClubs(userId).flatMap(({ memberIds }) => memberIds)])];
   }
 
   function serializePerson(userId: string) {
@@ -71,7 +71,7 @@ export function createClubs(accounts: Accounts) {
   }
 
   function registerRoutes({ addRoute }: Router) {
-    addRoute('GET', '/people', ({ user }) => buildPageReply(listClubMateIds(user.id).map(serializePerson)));
+    addRoute('GET', '/people', ({ user }) => buildPageReply(listAvailablePlayerIds(user.id).map(serializePerson)));
     addRoute('GET', '/clubs', ({ user }) =>
       buildPageReply(listClubs(user.id).map((stored) => serializeClub(stored, user.id))),
     );
@@ -86,7 +86,7 @@ export function createClubs(accounts: Accounts) {
     addRoute('GET', '/clubs/:id/members', ({ user, params }) => buildPageReply(listMembers(getClub(user.id, params.id))));
   }
 
-  return { addClub, listClubMateIds, registerRoutes };
+  return { addClub, listAvailablePlayerIds, registerRoutes };
 }
 
 export type Clubs = ReturnType<typeof createClubs>;

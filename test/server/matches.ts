@@ -80,7 +80,7 @@ export function createMatches(accounts: Accounts, clubs: Clubs) {
   }
 
   function resolveSide(creatorId: string, sideName: string, refs: PlayerRef[]): MatchPlayer[] {
-    const availableIds = [creatorId, ...clubs.listClubMateIds(creatorId)];
+    const availableIds = clubs.listAvailablePlayerIds(creatorId);
     return refs.map(({ userId, guestName = '' }, index) => {
       if (userId && !availableIds.includes(userId)) {
         throw new HttpError(400, 'player_unavailable', { [`match.${sideName}.${index}.userId`]: ['Unavailable.'] });

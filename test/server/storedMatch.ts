@@ -9,6 +9,8 @@ export type StoredMatch = Omit<MatchDetail, ViewerField | 'highestSeq' | 'rated'
 
 export const AUTO_CONFIRM_DELAY_MS = 72 * 3_600_000;
 
+export const FORMER_PLAYER: MatchPlayer = { userId: null, displayName: 'Former player', photoUrl: null, isGuest: false };
+
 export function isOpen({ status }: { status: MatchStatus }): boolean {
   return status === 'draft' || status === 'live' || status === 'paused';
 }

@@ -7,6 +7,7 @@ import { ThemeProvider } from '@/theme';
 
 import { Button } from '../Button';
 import { OptionSheet } from '../OptionSheet';
+import { OverlayHost } from '../OverlayHost';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { useDisclosure } from '../useDisclosure';
@@ -52,6 +53,21 @@ test('the close button leaves the value unchanged', async () => {
 
   expect(await screen.findByRole('button', { name: 'Repeats weekly' })).toBeOnTheScreen();
   expect(screen.queryByText('Cadence')).toBeNull();
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await renderAsync(
+    <OverlayHost>
+      <CadencePicker />
+    </OverlayHost>,
+    { wrapper: ThemeProvider },
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Repeats weekly' }));
+  expect(screen.queryByRole('button', { name: 'Repeats weekly' })).toBeNull();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  expect(await screen.findByRole('button', { name: 'Repeats weekly' })).toBeOnTheScreen();
 });
 
 test('a sheet renders its fields and a working footer', async () => {

@@ -1,7 +1,7 @@
 import type { Match } from '@/api/generated';
 import { isBlocked, isInProgress, type MatchView } from '@/sync';
 
-import { findUserSide } from './matchSides';
+import { findUserSide, hasFormerPlayer } from './matchSides';
 
 type MatchPermissions = Pick<Match, 'canScore' | 'canEdit' | 'canReopen' | 'canDelete'>;
 
@@ -15,5 +15,5 @@ export function getMatchPermissions(match: MatchView): MatchPermissions {
 
 export function canRematch(match: MatchView, userId: string): boolean {
   const isInvolved = match.createdBy === userId || findUserSide(match, userId) !== null;
-  return isInvolved && !isInProgress(match) && !isBlocked(match);
+  return isInvolved && !isInProgress(match) && !isBlocked(match) && !hasFormerPlayer(match);
 }

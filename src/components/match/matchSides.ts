@@ -25,3 +25,11 @@ export function findPlayer(match: MatchSides, userId: string | null): MatchPlaye
 export function findRatingChange(match: MatchView, userId: string | null): RatingChange | undefined {
   return match.serverMatch?.ratingChanges.find((change) => change.userId === userId);
 }
+
+export function isFormerPlayer({ userId, isGuest }: MatchPlayer): boolean {
+  return userId === null && isGuest === false;
+}
+
+export function hasFormerPlayer(match: MatchSides): boolean {
+  return [...match.sideA, ...match.sideB].some(isFormerPlayer);
+}

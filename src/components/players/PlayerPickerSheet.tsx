@@ -16,6 +16,7 @@ import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
 import { getPlayerKey, searchPlayers } from './playerSearch';
 import { toMatchPlayer } from './toMatchPlayer';
+import { usePlayerAvailability } from './usePlayerAvailability';
 import { usePlayerCaption } from './usePlayerCaption';
 
 const MAX_ROW_COUNT = 30;
@@ -42,7 +43,7 @@ export function PlayerPickerSheet({ isOpen, onClose, title, onPick, ...pickerPro
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title ?? t('players.pickerTitle')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title ?? t('players.pickerTitle')} isFullHeight>
       <PlayerPicker {...pickerProps} onPick={pickPlayer} />
     </Sheet>
   );
@@ -52,10 +53,10 @@ export function PlayerPickerSheet({ isOpen, onClose, title, onPick, ...pickerPro
 function useDefaultCandidates(): MatchPlayer[] {
   const user = useCurrentUser();
   const { data: people = [] } = usePeople();
-  const availableIds = new Set(people.map(({ id }) => id));
+  const isAvailable = usePlayerAvailability();
   const recentPlayers = useRecentMatches()
     .matches.flatMap(({ sideA, sideB }) => [...sideA, ...sideB])
-    .filter(({ userId }) => userId === null || availableIds.has(userId));
+    .filter(isAvailable);
   return [toMatchPlayer(user), ...recentPlayers, ...people.map(toMatchPlayer)];
 }
 

@@ -29,9 +29,11 @@ export function ScoreGrid({ form, sport, sideNames }: Props): ReactNode {
       <Row align="flex-end">
         <View style={styles.column} />
         {SIDES.map((side) => (
-          <Text key={side} variant="label" tone={`side${side}`} align="center" numberOfLines={2} isFlexible>
-            {sideNames[side]}
-          </Text>
+          <View key={side} style={styles.column}>
+            <Text variant="label" tone={`side${side}`} align="center" numberOfLines={2}>
+              {sideNames[side]}
+            </Text>
+          </View>
         ))}
       </Row>
       {rows.map((row, index) => {
@@ -82,7 +84,8 @@ function TallyInputs({ title, texts, isInvalid, getLabel, onChange }: TallyInput
         <View key={side} style={styles.column}>
           <InputBox
             aria-label={getLabel(side)}
-            value={texts[side]}
+            // Uncontrolled: in a sheet, state arrives through the portal one render late, which would move the cursor.
+            defaultValue={texts[side]}
             isInvalid={isInvalid}
             inputMode="numeric"
             maxLength={3}

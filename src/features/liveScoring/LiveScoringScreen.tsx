@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { OverlayHost } from '@/components/OverlayHost';
 import { isInProgress, useLocalMatch } from '@/sync';
 import { ThemeProvider } from '@/theme';
 
@@ -14,7 +15,7 @@ export function LiveScoringScreen({ matchId }: { matchId: string }): ReactNode {
 
   return (
     <ThemeProvider scheme="dark">
-      {match ? <LiveMatch match={match} /> : <RemoteMatch matchId={matchId} />}
+      <OverlayHost>{match ? <LiveMatch match={match} /> : <RemoteMatch matchId={matchId} />}</OverlayHost>
     </ThemeProvider>
   );
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
+import { getRematchContext } from '@/components/match/rematchContext';
 import { type MatchView, useMatchActions } from '@/sync';
 
-import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
 import { ConfirmationButtons } from './ConfirmationButtons';
 
 function RematchButtons({ match }: { match: MatchView }): ReactElement {
@@ -14,9 +15,7 @@ function RematchButtons({ match }: { match: MatchView }): ReactElement {
   const { createMatch } = useMatchActions();
 
   function startRematch(): void {
-    // A fixture, challenge or tournament slot takes one result, so only a club or group carries over.
-    const isContextKept = match.context?.type === 'club' || match.context?.type === 'group';
-    const id = createMatch({ ...match, context: isContextKept ? match.context : null });
+    const id = createMatch({ ...match, context: getRematchContext(match) });
     router.replace(`/matches/${id}/score`);
   }
 

@@ -1,10 +1,12 @@
+import { getRematchContext } from '@/components/match/rematchContext';
 import { toMatchPlayer } from '@/components/players/toMatchPlayer';
-import { SPORTS } from '@/scoring';
+import { usePlayerAvailability } from '@/components/players/usePlayerAvailability';
+import { mapSides, SPORTS } from '@/scoring';
 import { useClubs, useCurrentClub } from '@/session/currentClub';
 import { useCurrentUser } from '@/session/currentUser';
 import { usePeople } from '@/session/usePeople';
 import { useRecentMatches } from '@/session/useRecentMatches';
-import type { MatchSetup } from '@/sync';
+import type { MatchContext, MatchSetup } from '@/sync';
 
 import { changeSport, copyMatch, createBlankDraft, type MatchDraft } from './matchDraft';
 
@@ -20,14 +22,21 @@ export function useInitialDraft(params: NewMatchParams, rematchOf?: MatchSetup):
   const { club: currentClub } = useCurrentClub();
   const requestedClub = useClubs().data?.find(({ id }) => id === params.groupId);
   const opponent = usePeople().data?.find(({ id }) => id === params.opponentId && id !== user.id);
+  const isAvailable = usePlayerAvailability();
+
+  function copyWithAvailablePlayers(match: MatchSetup, context: MatchContext | null): MatchDraft {
+    const draft = copyMatch(match, user.id, context);
+    return { ...draft, sides: mapSides((side) => draft.sides[side].filter(isAvailable)) };
+  }
+
+  if (rematchOf)
+    return { ...copyWithAvailablePlayers(rematchOf, getRematchContext(rematchOf)), rated: rematchOf.rated };
 
   const club = requestedClub ?? currentClub;
   const context = club ? { type: club.kind, id: club.id } : null;
-  if (rematchOf) return { ...copyMatch(rematchOf, user.id, context), rated: rematchOf.rated };
-
   const [lastMatch] = matches;
   const sport = SPORTS.find((id) => id === params.sport) ?? lastMatch?.sport ?? user.homeSports[0] ?? SPORTS[0];
-  if (lastMatch?.sport === sport && !opponent) return copyMatch(lastMatch, user.id, context);
+  if (lastMatch?.sport === sport && !opponent) return copyWithAvailablePlayers(lastMatch, context);
 
   const draft = changeSport(createBlankDraft(sport, toMatchPlayer(user), context), sport, matches);
   return opponent ? { ...draft, sides: { ...draft.sides, B: [toMatchPlayer(opponent)] } } : draft;

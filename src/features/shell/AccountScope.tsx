@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { getErrorMessage } from '@/api/errors';
 import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { client } from '@/api/generated/client.gen';
 import { OFFLINE_CACHE } from '@/api/queryClient';
+import { OverlayHost } from '@/components/OverlayHost';
 import { CurrentUserContext } from '@/session/currentUser';
 import { createMatchStore, MatchStoreProvider } from '@/sync';
 
@@ -38,7 +38,7 @@ export function AccountScope({ accountId, welcomeScreen, children }: Props): Rea
   return (
     <CurrentUserContext value={user}>
       <MatchStoreProvider store={matchStore}>
-        <Portal.Host>{user.displayName === '' ? welcomeScreen : children}</Portal.Host>
+        <OverlayHost>{user.displayName === '' ? welcomeScreen : children}</OverlayHost>
       </MatchStoreProvider>
     </CurrentUserContext>
   );

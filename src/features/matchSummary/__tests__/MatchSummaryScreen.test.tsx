@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { renderApp } from '@test/renderApp';
+import { FORMER_PLAYER } from '@test/server/storedMatch';
 import { getDefaultOptions } from '@/scoring';
 
 import { buildEvents, chooseMenuAction, createOpponents, pressButton } from './summaryHelpers';
@@ -113,6 +114,17 @@ describe('a confirmed result', () => {
 
     const upload = server.requests.find(({ path }) => path === '/matches/sync');
     expect(upload?.body).toMatchObject({ match: { contextType: 'none', contextId: null } });
+  });
+
+  test('against a deleted account offers no rematch', async () => {
+    const { server, maya, result } = createOpponents();
+    const id = server.addMatch({ ...result, status: 'confirmed' });
+    server.updateMatch(id, { sideB: [FORMER_PLAYER] });
+
+    await renderApp({ server, user: maya, url: `/matches/${id}` });
+
+    expect(await screen.findByText('You won')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Rematch' })).toBeNull();
   });
 
   test('cannot be edited or deleted', async () => {

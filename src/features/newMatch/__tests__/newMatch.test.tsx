@@ -3,12 +3,17 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 import { getDefaultOptions } from '@/scoring';
 import { renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
+import { FORMER_PLAYER } from '@test/server/storedMatch';
 
-async function openNewMatch() {
+function createClubMates() {
   const server = createInMemoryServer();
   const maya = server.addUser({ displayName: 'Maya Okafor', homeSports: ['tennis'] });
   const zoe = server.addUser({ displayName: 'Zoë O’Neil' });
   const club = server.addClub({ name: 'Riverside', members: [maya, zoe] });
+  return { server, maya, zoe, club };
+}
+
+async function openNewMatch({ server, maya, zoe, club } = createClubMates()) {
   await renderApp({ server, user: maya });
   await screen.findByText('Riverside');
   await pressButton('Score a match');
@@ -73,6 +78,38 @@ test('does not offer a player who is already in the match', async () => {
   await screen.findByRole('button', { name: /^Zoë/ });
 
   expect(within(screen.getByLabelText('Choose a player')).queryByText('Maya Okafor')).toBeNull();
+});
+
+test('neither copies nor offers the deleted opponent of the last match', async () => {
+  const clubMates = createClubMates();
+  const { server, maya, zoe } = clubMates;
+  const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [zoe], status: 'confirmed' });
+  server.updateMatch(matchId, { sideB: [FORMER_PLAYER] });
+  await openNewMatch(clubMates);
+
+  await pressButton('Add player to Opponents');
+  await screen.findByRole('button', { name: /^Zoë/ });
+
+  expect(within(screen.getByLabelText('Choose a player')).queryByText('Former player')).toBeNull();
+});
+
+test('does not copy a last opponent who has left the club', async () => {
+  const clubMates = createClubMates();
+  const { server, maya } = clubMates;
+  server.addMatch({ creator: maya, sideA: [maya], sideB: [server.addUser({ displayName: 'Tom' })] });
+
+  await openNewMatch(clubMates);
+
+  expect(await screen.findByRole('button', { name: 'Add player to Opponents' })).toBeOnTheScreen();
+});
+
+test('a rematch with changes of a private match stays out of the current club', async () => {
+  const { server, maya, zoe } = createClubMates();
+  const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [zoe], status: 'confirmed' });
+
+  await renderApp({ server, user: maya, url: `/matches/new?rematchOf=${matchId}` });
+
+  expect(await screen.findByText('Just us')).toBeOnTheScreen();
 });
 
 test('refuses to start with an empty side', async () => {
