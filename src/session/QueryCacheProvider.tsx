@@ -7,6 +7,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { createQueryClient } from '@/api/queryClient';
 import type { KeyValueStorage } from '@/sync';
 
+import { serializeCache } from './serializeCache';
+
 type Props = {
   accountId: string | undefined;
   storage?: KeyValueStorage;
@@ -25,7 +27,9 @@ export function QueryCacheProvider({
   children,
 }: Props): ReactElement {
   const [queryClient] = useState(() => createQueryClient(onMutationError));
-  const [persister] = useState(() => createAsyncStoragePersister({ storage, key: 'queryCache' }));
+  const [persister] = useState(() =>
+    createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache }),
+  );
   return (
     <PersistQueryClientProvider
       client={queryClient}

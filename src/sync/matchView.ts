@@ -17,7 +17,7 @@ export type MatchView = MatchSetup & {
   createdBy: string | null;
   isUnsynced: boolean;
   syncIssue: SyncIssue | null;
-  /** Null when the match comes from a server list, which carries no logs. */
+  /** Null when the match comes from a server list, which carries no logs, and the device lacks its log. */
   events: ScoreEvent[] | null;
   /** Null while the device's copy is the newer one. */
   serverMatch: Match | null;
@@ -56,7 +56,9 @@ function isLocalNewer(match: LocalMatch, serverMatch: Match): boolean {
 /** Returns the view of whichever copy is newer. `accountId` is the creator of a match that the server lacks. */
 export function mergeMatch(match: LocalMatch, serverMatch: Match | undefined, accountId: string): MatchView {
   if (serverMatch && !isLocalNewer(match, serverMatch)) {
-    return { ...toMatchView(serverMatch), syncIssue: match.syncIssue };
+    const view = toMatchView(serverMatch);
+    const isSameLog = match.revision === serverMatch.revision && getHighestSeq(match) === serverMatch.highestSeq;
+    return { ...view, events: view.events ?? (isSameLog ? match.events : null), syncIssue: match.syncIssue };
   }
   return { ...match, sets: getLocalSets(match), createdBy: serverMatch?.createdBy ?? accountId, serverMatch: null };
 }

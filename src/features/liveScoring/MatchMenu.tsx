@@ -2,16 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { goBack } from '@/components/goBack';
+import { DeleteMatchDialog } from '@/components/match/DeleteMatchDialog';
+import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { SIDES } from '@/scoring';
 import { type MatchEnding, useMatchActions } from '@/sync';
 
-import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { EndingDialog, EndingSheet } from './EarlyEnding';
 import { useZoneSwap } from './preferences';
 import { ServerSheet } from './ServerSheet';
 
 /** A `MatchEnding` is the confirmation dialog for that ending. */
-export type MenuPage = 'options' | 'server' | 'endings' | MatchEnding;
+export type MenuPage = 'options' | 'server' | 'endings' | 'deletion' | MatchEnding;
 
 type MatchMenuProps = { model: LiveMatchModel; page: MenuPage; onPageChange: (page: MenuPage | null) => void };
 
@@ -25,6 +27,8 @@ export function MatchMenu({ model, page, onPageChange }: MatchMenuProps): ReactN
       return <ServerSheet model={model} onClose={close} />;
     case 'endings':
       return <EndingSheet model={model} onChoose={onPageChange} onClose={close} />;
+    case 'deletion':
+      return <DeleteMatchDialog isOpen matchId={model.match.id} onClose={close} onDeleted={goBack} />;
     default:
       return <EndingDialog model={model} ending={page} onClose={close} />;
   }
@@ -69,6 +73,12 @@ function OptionsSheet({ model: { match, state, sideNames }, onPageChange }: Omit
           icon: 'flag-checkered',
           isDestructive: true,
           onPress: () => onPageChange('endings'),
+        },
+        {
+          label: t('menu.delete'),
+          icon: 'delete-outline',
+          isDestructive: true,
+          onPress: () => onPageChange('deletion'),
         },
       ]}
     />

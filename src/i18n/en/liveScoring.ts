@@ -31,6 +31,7 @@ export const liveScoring = {
     timeout: 'Timeout: {{name}}',
     timeoutCount: '{{total}} taken so far',
     endEarly: 'End match early',
+    delete: 'Delete match',
   },
   server: { title: 'Who’s serving?', first: '{{name}}, 1st server', second: '{{name}}, 2nd server' },
   paused: {

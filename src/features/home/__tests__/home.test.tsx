@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from '@test/renderApp';
+import { parseLog } from '@test/scoreNotation';
 import { createInMemoryServer } from '@test/server';
 
 const EMPTY_TITLE = 'No matches yet – score your first';
@@ -30,6 +31,17 @@ test('a match in progress replaces the empty state', async () => {
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+});
+
+test('the card of a match in progress shows the points of the current game', async () => {
+  const { server, maya, tom } = createWorld();
+  const at = new Date().toISOString();
+  const events = parseLog('AAB').map((action, index) => ({ ...action, seq: index + 1, device: 'phone' as const, at }));
+  server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], status: 'live', events });
+
+  await renderApp({ server, user: maya });
+
+  expect(await screen.findByText('Tennis · Set 1 · 30–15')).toBeOnTheScreen();
 });
 
 test('a cold start with no network starts a match like the last one in two taps', async () => {

@@ -15,6 +15,16 @@ async function endMatchEarly(ending: RegExp) {
   await pressControl('End match', { delayMs: 5000 });
 }
 
+test('a match started by mistake can be deleted without ending it', async () => {
+  const { app, getServerMatch } = await openLiveMatch();
+
+  await chooseFromMenu(/Delete match/);
+  await pressControl('Delete', { delayMs: 5000 });
+
+  expect(getServerMatch()).toBeUndefined();
+  expect(app.getPathname()).toBe('/');
+});
+
 test('a pause hides the zones until play resumes', async () => {
   await openLiveMatch({ log: 'A' });
 
