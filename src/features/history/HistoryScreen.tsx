@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ListCardItem } from '@/components/ListCardItem';
@@ -17,18 +17,20 @@ import { hasSearchFilter, type HistoryFilters, NO_FILTERS } from './historyFilte
 import { HistoryRow } from './HistoryRow';
 import { type HistoryItem, useHistory } from './useHistory';
 
-function renderItem(item: HistoryItem, index: number): ReactNode {
+function renderItem(item: HistoryItem): ReactNode {
   if (item.type === 'month') {
     return (
-      <Text role="heading" variant="overline" tone="muted" style={[styles.month, index > 0 && styles.laterMonth]}>
+      <Text role="heading" variant="overline" tone="muted" style={styles.month}>
         {item.key}
       </Text>
     );
   }
   return (
-    <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
-      <HistoryRow match={item.match} />
-    </ListCardItem>
+    <View style={item.isLast && styles.lastRow}>
+      <ListCardItem isFirst={item.isFirst} isLast={item.isLast}>
+        <HistoryRow match={item.match} />
+      </ListCardItem>
+    </View>
   );
 }
 
@@ -83,5 +85,5 @@ export function HistoryScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   month: { paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
-  laterMonth: { paddingTop: spacing.xl },
+  lastRow: { paddingBottom: spacing.lg },
 });
