@@ -6,7 +6,7 @@ from django.utils import timezone
 from rallybook.accounts.tests.factories import UserFactory
 from rallybook.clubs.tests.factories import ClubFactory
 from rallybook.common.tests.concurrency import run_concurrently
-from rallybook.matches.choices import ContextType
+from rallybook.matches.choices import ContextType, EndReason
 from rallybook.matches.scoring.tests.notation import parse_score
 from rallybook.matches.services.organiser_results import TypedResult
 from rallybook.streaks.models import Streak
@@ -37,7 +37,7 @@ def summarize_player(user):
 
 
 def test_correction_moves_the_win_and_its_achievements(club_match, organiser, user, opponent):
-    result = TypedResult(sets=parse_score(OPTIONS["sets"], "3-6 4-6"))
+    result = TypedResult(sets=parse_score(OPTIONS["sets"], "3-6 4-6"), end_reason=EndReason.COMPLETED, winner="")
 
     correct_result(organiser=organiser, match_id=club_match.id, revision=1, result=result, now=timezone.now())
 
