@@ -6,6 +6,7 @@ import { RecentResults } from '@/features/home/RecentResults';
 import { ResultsToConfirm } from '@/features/matchSummary/ResultsToConfirm';
 import { InboxBell } from '@/features/notifications/InboxBell';
 import { RatingCards } from '@/features/profile/RatingCards';
+import { LiveNow } from '@/features/spectator/LiveNow';
 import { StreakPill } from '@/features/streaks/StreakPill';
 import { NextTournamentMatch } from '@/features/tournaments/NextTournamentMatch';
 
@@ -15,6 +16,7 @@ export default function HomeRoute(): ReactNode {
       <MatchesInProgress />
       <ResultsToConfirm />
       <NextTournamentMatch />
+      <LiveNow />
       <RatingCards />
       <RecentResults />
     </HomeScreen>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useFollowedMatch } from '@/live/useFollowedMatch';
 import { useCurrentUser } from '@/session/currentUser';
 import { isInProgress, type MatchView } from '@/sync';
 import { useTheme } from '@/theme';
@@ -23,7 +24,8 @@ type Props = {
 };
 
 /** Both sides with their scores. A confirmed match shows the user's rating change, if any, in place of its status. */
-export function MatchCard({ match, onPress }: Props): ReactElement {
+export function MatchCard({ match: listedMatch, onPress }: Props): ReactElement {
+  const match = useFollowedMatch(listedMatch);
   const { colors } = useTheme();
   const user = useCurrentUser();
   const ratingChange = getDisplayStatus(match) === 'confirmed' ? findRatingChange(match, user.id) : undefined;

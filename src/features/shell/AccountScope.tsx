@@ -8,6 +8,7 @@ import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { client } from '@/api/generated/client.gen';
 import { OFFLINE_CACHE } from '@/api/queryClient';
 import { OverlayHost } from '@/components/OverlayHost';
+import { LiveProvider } from '@/live/LiveProvider';
 import { CurrentUserContext } from '@/session/currentUser';
 import { createMatchStore, MatchStoreProvider } from '@/sync';
 
@@ -38,7 +39,9 @@ export function AccountScope({ accountId, welcomeScreen, children }: Props): Rea
   return (
     <CurrentUserContext value={user}>
       <MatchStoreProvider store={matchStore}>
-        <OverlayHost>{user.displayName === '' ? welcomeScreen : children}</OverlayHost>
+        <LiveProvider>
+          <OverlayHost>{user.displayName === '' ? welcomeScreen : children}</OverlayHost>
+        </LiveProvider>
       </MatchStoreProvider>
     </CurrentUserContext>
   );

@@ -3,9 +3,14 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { type Draw, listRunningTournaments, type TournamentSummary } from '@/api/generated';
-import { getTournamentOptions, getTournamentQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  getTournamentOptions,
+  getTournamentQueryKey,
+  listRunningTournamentsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { fetchAllRows } from '@/api/pagination';
 import { OFFLINE_CACHE } from '@/api/queryClient';
+import { useLiveTopic } from '@/live/liveContext';
 import { useCurrentUser } from '@/session/currentUser';
 import { useLocalMatches } from '@/sync';
 
@@ -30,7 +35,7 @@ export function selectOfflineIds(tournaments: TournamentSummary[]): string[] {
 /** The running tournaments that the user plays in or organises. */
 function useRunningTournaments(): TournamentSummary[] | undefined {
   const queryFn = (): Promise<TournamentSummary[]> => fetchAllRows(listRunningTournaments);
-  return useQuery({ queryKey: ['runningTournaments'], queryFn, ...OFFLINE_CACHE }).data;
+  return useQuery({ queryKey: listRunningTournamentsQueryKey(), queryFn, ...OFFLINE_CACHE }).data;
 }
 
 function buildDrawOptions(id: string, running: TournamentSummary[] = []): ReturnType<typeof getTournamentOptions> {
@@ -38,6 +43,7 @@ function buildDrawOptions(id: string, running: TournamentSummary[] = []): Return
 }
 
 export function useDraw(id: string): UseQueryResult<Draw> {
+  useLiveTopic(`tournament.${id}`);
   return useQuery(buildDrawOptions(id, useRunningTournaments()));
 }
 
