@@ -23,7 +23,7 @@ test.each(SPORTS.filter((sport) => sport !== 'basketball'))('a tap scores a %s r
   await pressButton(MAYA_ZONE);
 
   expect(getZoneLabel('Maya')).toMatch(/^Point to Maya Okafor, (1|15), (Serving|Maya)/);
-  expect(getServerMatch().events).toMatchObject([{ type: 'point', side: 'A', device: 'watch' }]);
+  expect(getServerMatch()?.events).toMatchObject([{ type: 'point', side: 'A', device: 'watch' }]);
 });
 
 test('basketball scores 1, 2 and 3, and ends a period', async () => {
@@ -36,7 +36,7 @@ test('basketball scores 1, 2 and 3, and ends a period', async () => {
   await pressButton('Add 1 to Maya Okafor');
 
   expect(screen.getByText('Quarter 2')).toBeOnTheScreen();
-  expect(getServerMatch().sets).toMatchObject([
+  expect(getServerMatch()?.sets).toMatchObject([
     { pointsA: 3, pointsB: 2 },
     { pointsA: 1, pointsB: 0 },
   ]);
@@ -58,7 +58,7 @@ test('a long press undoes one point, and scores none on release', async () => {
   await user.longPress(screen.getByRole('button', { name: MAYA_ZONE }), { duration: 1500 });
   await advanceTime(400);
 
-  expect(getServerMatch().events.map(({ type }) => type)).toEqual(['point', 'point', 'undo']);
+  expect(getServerMatch()?.events.map(({ type }) => type)).toEqual(['point', 'point', 'undo']);
 });
 
 test('a game gets a stronger haptic than a point', async () => {
@@ -110,7 +110,7 @@ describe('at match point', () => {
     await pressButton(MAYA_ZONE, 150);
     await pressButton('Confirm result');
 
-    expect(getServerMatch().status).toBe('live');
+    expect(getServerMatch()?.status).toBe('live');
   });
 
   test('a long press on the result takes the winning point back', async () => {

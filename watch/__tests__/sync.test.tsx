@@ -20,7 +20,7 @@ test('offline, the watch reopens into the live match and syncs it later', async 
   expect(screen.getByRole('button', { name: /Saved on watch/ })).toBeOnTheScreen();
   server.network.isOffline = false;
   await advanceTime(SYNC_DELAY_MS);
-  expect(getServerMatch().highestSeq).toBe(3);
+  expect(getServerMatch()?.highestSeq).toBe(3);
 });
 
 test('a paused match reopens on the list', async () => {
@@ -167,6 +167,6 @@ describe('pairing', () => {
     await advanceTime(3_000);
     await advanceTime(1_000);
 
-    expect(world.getServerMatch().highestSeq).toBe(1);
+    expect(world.getServerMatch()?.highestSeq).toBe(1);
   });
 });

@@ -6,6 +6,7 @@ import { isInProgress, useLocalMatch } from '@/sync';
 import { ThemeProvider } from '@/theme';
 
 import { LiveMatch } from './LiveMatch';
+import { OtherDeviceFollower } from './OtherDeviceFollower';
 import { RemoteMatch } from './RemoteMatch';
 
 /** Always dark, for contrast in sunlight. Leads to the match summary once a result is submitted. */
@@ -16,6 +17,7 @@ export function LiveScoringScreen({ matchId }: { matchId: string }): ReactNode {
   return (
     <ThemeProvider scheme="dark">
       <OverlayHost>{match ? <LiveMatch match={match} /> : <RemoteMatch matchId={matchId} />}</OverlayHost>
+      {match && <OtherDeviceFollower match={match} />}
     </ThemeProvider>
   );
 }
