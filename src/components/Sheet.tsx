@@ -7,7 +7,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ComponentProps, createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ import { PinnedFooter } from './PinnedFooter';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -64,14 +65,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
 
   // The keyboard of the screen underneath would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useHardwareBack(onClose);
 
   return (
     <Animated.View

@@ -1,7 +1,7 @@
 export type { EndReason } from '@/api/generated';
 
 export { createMatchStore, type MatchStore } from './createMatchStore';
-export { isBlocked, isInProgress } from './localMatch';
+export { getRematchContext, isBlocked, isInProgress } from './localMatch';
 export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';
 export type { KeyValueStorage } from './recordStorage';

@@ -1,7 +1,7 @@
 import type { MatchStatus } from '@/api/generated';
 import type { ScoreEvent } from '@/scoring';
 
-import type { LocalMatch, MatchEnding, MatchRecord, MatchSetup, TypedResult } from './types';
+import type { LocalMatch, MatchContext, MatchEnding, MatchRecord, MatchSetup, TypedResult } from './types';
 
 export function isInProgress({ status }: { status: MatchStatus }): boolean {
   return status === 'live' || status === 'paused' || status === 'draft';
@@ -27,6 +27,11 @@ export function isBlocked({ syncIssue }: Pick<LocalMatch, 'syncIssue'>): boolean
 
 export function compareNewestFirst(first: { startedAt: string }, second: { startedAt: string }): number {
   return Date.parse(second.startedAt) - Date.parse(first.startedAt);
+}
+
+/** A fixture, challenge or tournament slot takes one result, so only a club or group carries over to a rematch. */
+export function getRematchContext({ context }: MatchSetup): MatchContext | null {
+  return context?.type === 'club' || context?.type === 'group' ? context : null;
 }
 
 /** Copies only the setup's fields, so that a whole match can be passed as the setup of its rematch. */

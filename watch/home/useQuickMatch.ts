@@ -3,9 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { listMatchesOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { OFFLINE_CACHE } from '@/api/queryClient';
 import { findUserSide, hasFormerPlayer } from '@/components/match/matchSides';
-import { getRematchContext } from '@/components/match/rematchContext';
 import type { MatchSetup } from '@/sync';
-import { compareNewestFirst, isInProgress } from '@/sync/localMatch';
+import { compareNewestFirst, getRematchContext, isInProgress } from '@/sync/localMatch';
 import { toMatchView } from '@/sync/matchView';
 import { useLocalMatches } from '@/sync/storeHooks';
 

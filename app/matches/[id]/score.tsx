@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LiveScoringScreen } from '@/features/liveScoring/LiveScoringScreen';
@@ -7,5 +7,11 @@ export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
 export default function ScoreRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <LiveScoringScreen key={id} matchId={id} />;
+  return (
+    <>
+      {/* A thumb that slides on a zone must not start iOS's swipe back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <LiveScoringScreen key={id} matchId={id} />
+    </>
+  );
 }

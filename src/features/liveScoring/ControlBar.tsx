@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/Button';
@@ -6,7 +6,7 @@ import { ControlLabel } from '@/components/ControlLabel';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import type { ScoreAction, Side } from '@/scoring';
+import { createTapGuard, type ScoreAction, type Side } from '@/scoring';
 import { useMatchActions } from '@/sync';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
@@ -24,23 +24,35 @@ export const ControlBar = memo(function ControlBar(props: ControlBarProps): Reac
   const { matchId, winner, canUndo, isPaused, hasPeriods, onTap, onOpenMenu } = props;
   const { t } = useTranslation('liveScoring');
   const { undo, pauseMatch, resumeMatch, submitMatch } = useMatchActions();
+  const [acceptTap] = useState(createTapGuard);
+
+  // A double tap must neither undo two points nor reach Confirm result, which appears where End period was.
+  function runGuarded(action: () => void): void {
+    if (acceptTap(Date.now())) action();
+  }
 
   function getPlayControl(): ControlProps {
     if (isPaused)
       return { label: t('controls.resume'), icon: 'play', isAccent: true, onPress: () => resumeMatch(matchId) };
-    if (hasPeriods) return { label: t('controls.endPeriod'), onPress: () => onTap({ type: 'periodEnd' }) };
+    if (hasPeriods)
+      return { label: t('controls.endPeriod'), onPress: () => runGuarded(() => onTap({ type: 'periodEnd' })) };
     return { label: t('controls.pause'), icon: 'pause', onPress: () => pauseMatch(matchId) };
   }
 
   return (
     <Row>
-      <Control label={t('controls.undo')} icon="undo-variant" isDisabled={!canUndo} onPress={() => undo(matchId)} />
+      <Control
+        label={t('controls.undo')}
+        icon="undo-variant"
+        isDisabled={!canUndo}
+        onPress={() => runGuarded(() => undo(matchId))}
+      />
       {winner ? (
         <Control
           label={t('result.confirm')}
           icon="check-bold"
           isAccent
-          onPress={() => submitMatch(matchId, { endReason: 'completed', winner })}
+          onPress={() => runGuarded(() => submitMatch(matchId, { endReason: 'completed', winner }))}
         />
       ) : (
         <>

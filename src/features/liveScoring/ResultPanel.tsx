@@ -9,7 +9,10 @@ import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 
 export function ResultPanel({ model, winner }: { model: LiveMatchModel; winner: Side }): ReactNode {
   const { t } = useTranslation('liveScoring');
-  const titleKey = model.match.format === 'singles' ? 'result.playerWins' : 'result.teamWins';
+  const winners = model.players[winner];
+  // A team's only entry is a person if it has an account, and otherwise the team's name.
+  const isOnePerson = model.match.format === 'singles' || (winners.length === 1 && winners[0]?.userId !== null);
+  const titleKey = isOnePerson ? 'result.playerWins' : 'result.teamWins';
 
   return (
     <>

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
-import { getRematchContext } from '@/components/match/rematchContext';
-import { type MatchView, useMatchActions } from '@/sync';
+import { getRematchContext, type MatchView, useMatchActions } from '@/sync';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
 
@@ -38,7 +37,8 @@ function OpenLiveMatchButton({ match }: { match: MatchView }): ReactElement {
     <Button
       label={t(canScore ? 'actions.continueScoring' : 'actions.follow')}
       icon="play"
-      onPress={() => router.push(canScore ? `/matches/${match.id}/score` : `/matches/${match.id}/follow`)}
+      // Live scoring leads back to the summary, which would otherwise be in the stack twice.
+      onPress={() => router.replace(canScore ? `/matches/${match.id}/score` : `/matches/${match.id}/follow`)}
     />
   );
 }

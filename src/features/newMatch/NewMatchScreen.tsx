@@ -7,19 +7,19 @@ import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { FormatControl } from '@/components/FormatControl';
 import { ListCard } from '@/components/ListCard';
 import { getSideNames } from '@/components/match/matchSides';
 import { SideCards } from '@/components/players/SideCards';
 import { isSideComplete } from '@/components/players/sideSizes';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
 import { Screen } from '@/components/Screen';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TypedScoreSheet } from '@/components/typedScore/TypedScoreSheet';
 import { useDisclosure } from '@/components/useDisclosure';
-import { mapSides, SIDES, SPORT_FORMATS } from '@/scoring';
+import { mapSides, SIDES } from '@/scoring';
 import { useRecentMatches } from '@/session/useRecentMatches';
 import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
 
@@ -42,7 +42,7 @@ export type NewMatchScreenProps = {
 };
 
 export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScreenProps): ReactNode {
-  const { t } = useTranslation(['newMatch', 'common', 'matchSetup']);
+  const { t } = useTranslation(['newMatch', 'matchSetup']);
   const actions = useMatchActions();
   const { matches: recentMatches } = useRecentMatches();
   const typedScoreSheet = useDisclosure();
@@ -85,14 +85,7 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
         value={sport}
         onChange={(next) => next !== sport && setDraft(changeSport(draft, next, recentMatches))}
       />
-      {format !== 'team' && (
-        <SegmentedControl
-          label={t('format')}
-          options={SPORT_FORMATS[sport].map((value) => ({ value, label: t(`common:formats.${value}`) }))}
-          value={format}
-          onChange={(next) => setDraft(changeFormat(draft, next))}
-        />
-      )}
+      <FormatControl value={format} onChange={(next) => setDraft(changeFormat(draft, next))} />
       <SideCards sport={sport} format={format} sides={sides} onChange={(next) => setDraft({ ...draft, sides: next })} />
       {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(setup)}
       <ListCard>

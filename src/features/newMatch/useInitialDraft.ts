@@ -1,4 +1,3 @@
-import { getRematchContext } from '@/components/match/rematchContext';
 import { toMatchPlayer } from '@/components/players/toMatchPlayer';
 import { usePlayerAvailability } from '@/components/players/usePlayerAvailability';
 import { mapSides, SPORTS } from '@/scoring';
@@ -6,7 +5,7 @@ import { useClubs, useCurrentClub } from '@/session/currentClub';
 import { useCurrentUser } from '@/session/currentUser';
 import { usePeople } from '@/session/usePeople';
 import { useRecentMatches } from '@/session/useRecentMatches';
-import type { MatchContext, MatchSetup } from '@/sync';
+import { getRematchContext, type MatchContext, type MatchSetup } from '@/sync';
 
 import { changeSport, copyMatch, createBlankDraft, type MatchDraft } from './matchDraft';
 

@@ -11,6 +11,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { useSession } from '@/session/SessionProvider';
 
 const CODE_LENGTH = 6;
@@ -31,6 +32,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
     },
     onError: (error) => setErrorMessage(getErrorMessage(error)),
   });
+  useHardwareBack(onChangeEmail);
 
   function submitCode(digits: string): void {
     if (digits.length !== CODE_LENGTH) setErrorMessage(t('code.invalid'));

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,12 +20,20 @@ export function SignInScreen(): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <StatusBar style="light" />
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        // The keyboard shrinks the view, which would leave the form below the brand out of sight.
+        onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xxl }]}>
           <Logo size={68} />
           <Text variant="displayLarge" role="heading">

@@ -1,4 +1,5 @@
 export const matchSetup = {
+  format: 'Format',
   players: {
     yourSide: 'Your side',
     opponents: 'Opponents',

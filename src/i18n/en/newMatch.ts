@@ -1,6 +1,5 @@
 export const newMatch = {
   title: 'New match',
-  format: 'Format',
   start: 'Start scoring',
   enterScore: 'Already played? Enter the score',
   incompleteSides: {

@@ -97,6 +97,24 @@ describe('basketball', () => {
 
     expect(screen.getByRole('heading', { name: /Overtime/ })).toBeOnTheScreen();
   });
+
+  test('a double tap on the last End period does not confirm the result', async () => {
+    await openLiveMatch({ sport: 'basketball', format: 'team', log: 'A end*3' });
+
+    await pressControl('End period', { delayMs: 150 });
+    await pressControl('Confirm result');
+
+    expect(screen.getByText('Maya wins')).toBeOnTheScreen();
+  });
+});
+
+test('a double tap on Undo removes one point', async () => {
+  await openLiveMatch({ log: 'AAA' });
+
+  await pressControl('Undo', { delayMs: 150 });
+  await pressControl('Undo');
+
+  expect(getShownScore()).toBe('30-0');
 });
 
 describe('result', () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 
 import { renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
@@ -30,6 +31,17 @@ test('a first sign-in asks for a name and sports, then opens Home', async () => 
   await completeWelcome('Zoë O’Neil');
 
   expect(await screen.findByText(/, Zoë$/)).toBeOnTheScreen();
+});
+
+test('Android’s back button returns from the code to the address', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderApp({ server: createInMemoryServer() });
+  await requestCode();
+  await screen.findByLabelText('Six-digit code');
+
+  act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(EMAIL);
 });
 
 test('a one-character name is refused beside the field', async () => {
