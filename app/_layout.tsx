@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
 import { PurchaseCompletion } from '@/features/membership/PurchaseCompletion';
+import { TimeZoneSync } from '@/features/settings/TimeZoneSync';
 import { AppShell } from '@/features/shell/AppShell';
 import { SignInScreen } from '@/features/signIn/SignInScreen';
 import { WelcomeScreen } from '@/features/signIn/WelcomeScreen';
@@ -20,6 +21,7 @@ export default function RootLayout(): ReactElement {
         <Stack screenOptions={{ headerShown: false }} />
       </ScreenNoticeContext>
       <PurchaseCompletion />
+      <TimeZoneSync />
     </AppShell>
   );
 }

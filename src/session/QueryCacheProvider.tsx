@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import { createQueryClient } from '@/api/queryClient';
 import type { KeyValueStorage } from '@/sync';
@@ -16,6 +16,22 @@ type Props = {
   children: ReactNode;
 };
 
+type GuardedStorage = Omit<KeyValueStorage, 'getAllKeys'> & { allowWrites(): () => void };
+
+/** The persister delays its writes, so without the guard it would store the account's data again after sign-out. */
+function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
+  let isWritable = false;
+  return {
+    getItem: (key) => storage.getItem(key),
+    removeItem: (key) => storage.removeItem(key),
+    setItem: async (key, value) => (isWritable ? storage.setItem(key, value) : undefined),
+    allowWrites() {
+      isWritable = true;
+      return () => void (isWritable = false);
+    },
+  };
+}
+
 /**
  * Holds one account's server data, and keeps the queries marked OFFLINE_CACHE on the device. Mount it with
  * `key={accountId}`: the stored cache is discarded when the account or the release differs, and on sign-out.
@@ -27,9 +43,11 @@ export function QueryCacheProvider({
   children,
 }: Props): ReactElement {
   const [queryClient] = useState(() => createQueryClient(onMutationError));
+  const [guardedStorage] = useState(() => createGuardedStorage(storage));
   const [persister] = useState(() =>
-    createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serializeCache }),
+    createAsyncStoragePersister({ storage: guardedStorage, key: 'queryCache', serialize: serializeCache }),
   );
+  useEffect(() => guardedStorage.allowWrites(), [guardedStorage]);
   return (
     <PersistQueryClientProvider
       client={queryClient}

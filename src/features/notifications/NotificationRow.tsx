@@ -40,7 +40,7 @@ export function NotificationRow({ notification }: { notification: Notification }
         </>
       }
       isHighlighted={!isRead}
-      hasChevron={href !== undefined}
+      hasChevron={false}
       onPress={href || !isRead ? openNotification : undefined}
     />
   );

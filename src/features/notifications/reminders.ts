@@ -1,7 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import i18next from 'i18next';
 
-import type { Challenge, Draw, RecurringFixture } from '@/api/generated';
+import type { Challenge, Draw, RecurringFixture, Tournament } from '@/api/generated';
 import { formatTime } from '@/format/dates';
 import { formatSideName } from '@/format/names';
 import type { Sport } from '@/scoring';
@@ -15,9 +15,11 @@ const FIXTURE_OCCURRENCE_COUNT = 4;
 /** iOS keeps 64 scheduled notifications for an app. */
 const MAX_REMINDER_COUNT = 60;
 
-type Booking = Pick<Reminder, 'body' | 'subject'> & { sport: Sport; startsAt: Date; leadMs?: number };
+type Schedule = Pick<Draw, 'entrants' | 'fixtures'> & { tournament: Pick<Tournament, 'id' | 'name' | 'sport'> };
 
-function buildReminder({ sport, startsAt, leadMs = DEFAULT_LEAD_MS, ...content }: Booking): Reminder {
+type Appointment = Pick<Reminder, 'body' | 'subject'> & { sport: Sport; startsAt: Date; leadMs?: number };
+
+function buildReminder({ sport, startsAt, leadMs = DEFAULT_LEAD_MS, ...content }: Appointment): Reminder {
   const title = i18next.t('reminders.title', {
     ns: 'notifications',
     sport: i18next.t(`sports.${sport}`),
@@ -55,7 +57,7 @@ export function getFixtureReminders(fixture: RecurringFixture, userId: string): 
   return fixture.next.matchId === null ? reminders : reminders.slice(1);
 }
 
-export function getTournamentReminders({ tournament, entrants, fixtures }: Draw, userId: string): Reminder[] {
+export function getTournamentReminders({ tournament, entrants, fixtures }: Schedule, userId: string): Reminder[] {
   const entrant = entrants.find(({ players }) => players.some((player) => player.userId === userId));
   if (!entrant || entrant.isWithdrawn) return [];
   return fixtures.flatMap(({ seedA, seedB, status, scheduledAt, court }) => {

@@ -21,7 +21,7 @@ export const notifications = {
     device: 'Reminders on this phone',
     deviceHint: 'Before each fixture, challenge and tournament match',
     deviceBlocked: 'Switched off in your phone’s settings. Tap to open them.',
-    categories: 'What about',
+    categories: 'What you hear about',
     categoriesHint: 'Anything that you switch off still reaches your inbox, quietly.',
   },
   categories: {

@@ -21,7 +21,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    removed: 'What is deleted',
+    removed: 'What goes for good',
     profile: 'Your name, photo, email address and settings',
     record: 'Your ratings, streak, achievements and personal bests',
     people: 'Your friends, challenges, notifications and places in clubs and ladders',
@@ -31,7 +31,8 @@ export const settings = {
     matches: 'Other players keep their matches and ratings, and see you as “Former player”',
     unconfirmed: 'Matches that you scored and that aren’t confirmed yet are abandoned',
     clubs: 'A club that you own passes to its longest-serving organiser or member',
-    subscription: 'This doesn’t stop a membership from renewing. Cancel it in the App Store or Google Play.',
+    subscription:
+      'Paying for a membership? Deleting your account won’t stop it renewing. Cancel it in the App Store or Google Play.',
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'Your profile, ratings and history go for good. This can’t be undone.',

@@ -11,7 +11,7 @@
 </form>
 {% include "pages/store_notice.html" %}
 <section class="card">
-  <h2>What is deleted</h2>
+  <h2>What goes for good</h2>
   <ul>
     <li>Your name, photo, email address and settings</li>
     <li>Your ratings, streak, achievements and personal bests</li>

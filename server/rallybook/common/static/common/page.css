@@ -64,6 +64,7 @@ main.column { display: flex; flex: 1; flex-direction: column; gap: 12px; padding
 
 label { font-size: 14px; font-weight: 600; }
 input { width: 100%; min-height: 48px; padding: 0 14px; border: 1px solid var(--muted); border-radius: 12px; background: var(--card); color: inherit; font: inherit; }
+input::placeholder { color: var(--muted); }
 input[aria-invalid='true'] { border: 2px solid var(--danger-text); }
 :focus-visible { outline: 2px solid var(--primary-text); outline-offset: 2px; }
 
