@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { ChallengesScreen } from '@/features/challenges/ChallengesScreen';
+import { InboxBell } from '@/features/notifications/InboxBell';
+import { RivalList } from '@/features/rivals/RivalList';
 
 export default function ChallengesRoute(): ReactElement {
-  return (
-    <Screen title="Challenges" isTab>
-      {null}
-    </Screen>
-  );
+  return <ChallengesScreen headerRight={<InboxBell />} rivals={<RivalList />} />;
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ClubsScreen } from '@/features/clubs/ClubsScreen';
+import { FixtureList } from '@/features/fixtures/FixtureList';
 import { FriendsButton } from '@/features/friends/FriendsButton';
+import { LadderList } from '@/features/ladders/LadderList';
 import { Leaderboard } from '@/features/leaderboards/Leaderboard';
 import { InboxBell } from '@/features/notifications/InboxBell';
 import { TournamentList } from '@/features/tournaments/TournamentList';
@@ -11,7 +13,7 @@ export default function ClubsRoute(): ReactElement {
     <ClubsScreen
       headerRight={<InboxBell />}
       headerLeft={<FriendsButton />}
-      sections={{ leaderboard: Leaderboard, tournaments: TournamentList }}
+      sections={{ leaderboard: Leaderboard, ladders: LadderList, tournaments: TournamentList, fixtures: FixtureList }}
     />
   );
 }

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { AcceptedChallengeRow } from '@/features/challenges/ChallengeRows';
+import { ChallengesToAnswer } from '@/features/challenges/ChallengesToAnswer';
+import { ComingUp } from '@/features/fixtures/ComingUp';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { MatchesInProgress } from '@/features/home/MatchesInProgress';
 import { RecentResults } from '@/features/home/RecentResults';
@@ -15,9 +18,11 @@ export default function HomeRoute(): ReactNode {
     <HomeScreen headerRight={<InboxBell />} heroTrailing={<StreakPill />}>
       <MatchesInProgress />
       <ResultsToConfirm />
+      <ChallengesToAnswer />
       <NextTournamentMatch />
       <LiveNow />
       <RatingCards />
+      <ComingUp ChallengeRow={AcceptedChallengeRow} />
       <RecentResults />
     </HomeScreen>
   );

@@ -9,7 +9,9 @@ from rallybook.ladders.notifications import publish_ladder_change
 from rallybook.notifications.services import NotificationKind, Subject, notify_user
 from rallybook.notifications.times import format_local_time
 
-RECEIVED = NotificationKind("challengeReceived", "New challenge", "{name} challenged you to {sport} on {time}.")
+RECEIVED = NotificationKind(
+    "challengeReceived", "New challenge", "{name} challenged you to {sport} on {time}.", needs_reply=True
+)
 ACCEPTED = NotificationKind("challengeAccepted", "Challenge accepted", "{name} will play you at {sport} on {time}.")
 DECLINED = NotificationKind("challengeDeclined", "Challenge declined", "{name} declined your {sport} challenge.")
 WITHDRAWN = NotificationKind("challengeWithdrawn", "Challenge withdrawn", "{name} withdrew the {sport} challenge.")
@@ -23,7 +25,7 @@ def notify_players(challenge: Challenge, kind: NotificationKind, user_ids: Itera
     for user_id in user_ids:
         opponent = challenge.get_opponent(user_id)
         params = {
-            "name": opponent.display_name,
+            "name": opponent,
             "sport": challenge.get_sport_display().lower(),
             "time": format_local_time(challenge.proposed_at, challenge.get_opponent(opponent.id).time_zone),
         }

@@ -10,6 +10,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 import { formatSideName } from '@/format/names';
 import { findUnavailablePlayers, isContextRefusal, type MatchView, type Refusal, useMatchActions } from '@/sync';
 
+import { FirstResult } from './FirstResult';
 import { IssueCard } from './IssueCard';
 
 function useRemedy(match: MatchView, refusal: Refusal): { message: string; action: ButtonAction } {
@@ -56,6 +57,7 @@ export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactEl
 
   return (
     <IssueCard icon="sync-alert" title={t('refusal.title')} message={message}>
+      {refusal.code === 'context_has_result' && <FirstResult match={match} />}
       <ButtonRow>
         <Button variant="secondary" label={t('refusal.discard')} onPress={discardDialog.open} />
         <Button {...action} />

@@ -56,4 +56,13 @@ export const errors = {
   next_match_started: 'The winner can’t change now, because their next match has started.',
   knockout_void: 'A knockout match needs a winner. Correct the result instead.',
   entrant_withdrawn: 'This walkover comes from a withdrawal, so it can’t change.',
+  ladder_closed: 'This ladder is closed.',
+  not_on_ladder: 'You both need to be on the ladder for this challenge.',
+  challenge_out_of_range: 'That player is out of your range. The ladder may have just moved.',
+  challenge_cooldown: 'You two have had a challenge on this ladder in the last 14 days.',
+  challenge_already_open: 'You already have a challenge open with this player.',
+  challenge_changed: 'This challenge has ended or already has a result.',
+  challenge_in_play: 'This match has started. Finish it, or delete it first.',
+  not_your_challenge_action: 'Only the other player can do that.',
+  fixture_ended: 'This fixture has ended.',
 } as const;

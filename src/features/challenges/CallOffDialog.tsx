@@ -1,0 +1,46 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/api/errors';
+import type { Challenge } from '@/api/generated';
+import { declineChallengeMutation, withdrawChallengeMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { INLINE_ERROR } from '@/api/queryClient';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { getFirstName } from '@/format/names';
+import { useCurrentUser } from '@/session/currentUser';
+
+import { getOpponent } from './challengeMatch';
+
+type Props = { challenge: Challenge; isOpen: boolean; onClose: () => void };
+
+/** Withdraws the challenge for its sender, and declines it for its recipient. */
+export function CallOffDialog({ challenge, isOpen, onClose }: Props): ReactElement {
+  const { t } = useTranslation('challenges');
+  const user = useCurrentUser();
+  const isSender = challenge.sender.id === user.id;
+  const action = isSender ? 'withdraw' : 'decline';
+  const mutation = useMutation({
+    ...(isSender ? withdrawChallengeMutation() : declineChallengeMutation()),
+    ...INLINE_ERROR,
+    onSuccess: onClose,
+  });
+  const name = getFirstName(getOpponent(challenge, user.id).displayName);
+  const withdrawKey = challenge.ladder ? 'withdraw.ladderMessage' : 'withdraw.message';
+  const declineKey = challenge.ladder?.hasForfeits ? 'decline.forfeitMessage' : 'decline.message';
+
+  return (
+    <ConfirmDialog
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t(`${action}.title`)}
+      message={t(isSender ? withdrawKey : declineKey, { name })}
+      confirmLabel={t(`actions.${action}`)}
+      cancelLabel={t('actions.keep')}
+      onConfirm={() => mutation.mutate({ path: { id: challenge.id } })}
+      isLoading={mutation.isPending}
+      error={mutation.error ? getErrorMessage(mutation.error) : undefined}
+      isDestructive
+    />
+  );
+}

@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Challenge } from '@/api/generated';
+import { Card } from '@/components/Card';
+import { Hero } from '@/components/Hero';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Contender } from '@/components/players/Contender';
+import { Row } from '@/components/Row';
+import { useOptionsSummary } from '@/components/scoringOptions/useOptionsSummary';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useDisclosure } from '@/components/useDisclosure';
+import { formatDayAndTime } from '@/format/dates';
+import { getFirstName } from '@/format/names';
+import { useCurrentUser } from '@/session/currentUser';
+
+import { CallOffDialog } from './CallOffDialog';
+import { getOpponent, needsReply, useChallengeMatch } from './challengeMatch';
+import { ChallengeStatusPill } from './ChallengeStatusPill';
+import { RescheduleSheet } from './RescheduleSheet';
+
+function StatusNotice({ challenge }: { challenge: Challenge }): ReactNode {
+  const { t } = useTranslation('challenges');
+  const user = useCurrentUser();
+  const { status, matchId, expiresAt, recipient } = challenge;
+  const params = { time: formatDayAndTime(expiresAt), name: getFirstName(recipient.displayName) };
+  switch (status) {
+    case 'pending': {
+      const key = needsReply(challenge, user.id) ? 'notices.toAnswer' : 'notices.waiting';
+      return <Notice icon="timer-sand" tone="warning" message={t(key, params)} />;
+    }
+    case 'accepted':
+      return (
+        <Notice icon="check" tone="primary" message={t(matchId ? 'notices.submitted' : 'notices.accepted', params)} />
+      );
+    case 'cancelled':
+      return <Notice icon="information-outline" tone="neutral" message={t('notices.cancelled')} />;
+    default:
+      return null;
+  }
+}
+
+export function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactElement {
+  const { t } = useTranslation(['challenges', 'common', 'arrangedMatch']);
+  const user = useCurrentUser();
+  const rescheduleSheet = useDisclosure();
+  const callOffDialog = useDisclosure();
+  const optionsSummary = useOptionsSummary(useChallengeMatch(challenge).setup.options);
+  const { status, sender, recipient, ladder, message } = challenge;
+  const opponent = getOpponent(challenge, user.id);
+  const isSender = sender.id === user.id;
+  const isChangeable = (status === 'pending' || status === 'accepted') && !challenge.matchId;
+  const stake = t(isSender ? 'stakes.sender' : 'stakes.recipient', { name: getFirstName(opponent.displayName) });
+
+  return (
+    <>
+      <Hero
+        overline={t(`common:sports.${challenge.sport}`)}
+        title={formatDayAndTime(challenge.proposedAt)}
+        trailing={<ChallengeStatusPill status={status} />}
+      >
+        <Row>
+          <Contender person={sender} />
+          <Text variant="heading" tone="primary">
+            {t('versus')}
+          </Text>
+          <Contender person={recipient} />
+        </Row>
+      </Hero>
+      <StatusNotice challenge={challenge} />
+      {message !== '' && (
+        <Card>
+          <Stack gap="xs">
+            <Text variant="overline" tone="muted">
+              {isSender ? t('common:you') : sender.displayName}
+            </Text>
+            <Text>“{message}”</Text>
+          </Stack>
+        </Card>
+      )}
+      <ListCard>
+        {ladder && (
+          <ListRow
+            icon="ladder"
+            title={ladder.name}
+            subtitle={isChangeable ? stake : undefined}
+            onPress={() => router.push(`/ladders/${ladder.id}`)}
+          />
+        )}
+        {isChangeable && <ListRow icon="tune-variant" title={t('arrangedMatch:scoring')} value={optionsSummary} />}
+        <ListRow icon="account" title={opponent.displayName} onPress={() => router.push(`/players/${opponent.id}`)} />
+        {isChangeable && (
+          <ListRow icon="calendar-edit" title={t('actions.reschedule')} onPress={rescheduleSheet.open} />
+        )}
+        {isChangeable && !needsReply(challenge, user.id) && (
+          <ListRow
+            icon="close"
+            title={t(isSender ? 'actions.withdraw' : 'actions.decline')}
+            onPress={callOffDialog.open}
+            hasChevron={false}
+            isDestructive
+          />
+        )}
+      </ListCard>
+      <RescheduleSheet challenge={challenge} isOpen={rescheduleSheet.isOpen} onClose={rescheduleSheet.close} />
+      <CallOffDialog challenge={challenge} isOpen={callOffDialog.isOpen} onClose={callOffDialog.close} />
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Ladder, listLadderEntries } from '@/api/generated';
+import { addLadderPlayersMutation, listClubMembersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, fetchAllRows } from '@/api/pagination';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { goBack } from '@/components/goBack';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { MessageCard } from '@/components/MessageCard';
+import { PagedList } from '@/components/PagedList';
+import { flattenPages } from '@/components/QueryList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { StatusPill } from '@/components/StatusPill';
+import { Text } from '@/components/Text';
+import { formatOrdinal } from '@/format/numbers';
+
+function useEntrantIds(id: string): Set<string> {
+  const { data: entries = [] } = useQuery({
+    queryKey: ['ladderEntrants', id],
+    queryFn: () => fetchAllRows(({ query }) => listLadderEntries({ path: { id }, query })),
+  });
+  return new Set(entries.map(({ player }) => player.id));
+}
+
+/** Members join in the order in which they are tapped, which brings an existing ladder in. */
+export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactElement {
+  const { t } = useTranslation('ladders');
+  const [search, setSearch] = useState('');
+  const [userIds, setUserIds] = useState<string[]>([]);
+  const entrantIds = useEntrantIds(ladder.id);
+  const query = useInfiniteQuery({
+    ...listClubMembersInfiniteOptions({ path: { id: ladder.groupId }, query: { search: search.trim() || undefined } }),
+    ...CURSOR_PAGINATION,
+    placeholderData: keepPreviousData,
+  });
+  const mutation = useMutation({ ...addLadderPlayersMutation(), onSuccess: goBack });
+  const candidates = flattenPages(query.data)
+    .map(({ user }) => user)
+    .filter(({ id }) => !entrantIds.has(id));
+
+  function togglePlayer(userId: string): void {
+    setUserIds(userIds.includes(userId) ? userIds.filter((id) => id !== userId) : [...userIds, userId]);
+  }
+
+  return (
+    <Screen
+      title={t('menu.addPlayers')}
+      isScrollable={false}
+      footer={
+        <Button
+          label={t('add.submit', { count: userIds.length })}
+          isDisabled={userIds.length === 0}
+          isLoading={mutation.isPending}
+          onPress={() => mutation.mutate({ path: { id: ladder.id }, body: { userIds } })}
+        />
+      }
+    >
+      <PagedList
+        isCard
+        query={query}
+        items={candidates}
+        keyExtractor={({ id }) => id}
+        header={
+          <>
+            <Text variant="bodySmall" tone="muted">
+              {t('add.hint')}
+            </Text>
+            <SearchField value={search} onChangeText={setSearch} placeholder={t('add.search')} />
+          </>
+        }
+        renderItem={({ id, displayName, photoUrl }) => {
+          const index = userIds.indexOf(id);
+          return (
+            <ListRow
+              role="checkbox"
+              aria-checked={index >= 0}
+              leading={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
+              title={displayName}
+              trailing={
+                index >= 0 ? (
+                  <StatusPill tone="primary" label={formatOrdinal(ladder.playerCount + index + 1)} />
+                ) : (
+                  <Icon name="plus-circle-outline" tone="muted" />
+                )
+              }
+              isHighlighted={index >= 0}
+              onPress={() => togglePlayer(id)}
+            />
+          );
+        }}
+        empty={<MessageCard icon="account-check" title={t('add.emptyTitle')} message={t('add.emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

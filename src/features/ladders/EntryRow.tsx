@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { LadderDetail, LadderEntry } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { ListRow } from '@/components/ListRow';
+import { OutcomeDots } from '@/components/OutcomeDots';
+import { Row } from '@/components/Row';
+import { StatusPill } from '@/components/StatusPill';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/format/dates';
+import { spacing } from '@/theme';
+
+import { getEligibility } from './eligibility';
+import { openChallengeForm } from './ladderRoutes';
+import { PositionChange } from './PositionChange';
+
+// Below this width, the avatar would leave no room for the form beside a button.
+const MIN_WIDTH_FOR_AVATAR = 350;
+
+type Props = { ladder: LadderDetail; entry: LadderEntry; onPress: () => void };
+
+export function EntryRow({ ladder, entry, onPress }: Props): ReactElement {
+  const { t } = useTranslation(['ladders', 'common']);
+  const { width, fontScale } = useWindowDimensions();
+  const { position, player, form } = entry;
+  const eligibility = getEligibility(ladder, entry);
+  const isOwn = eligibility.kind === 'own';
+  const challengeLabel = t('positions.challengeLabel', { name: player.displayName });
+
+  function renderControl(): ReactNode {
+    if (eligibility.kind === 'cooldown') {
+      const label = t('positions.availableFrom', { date: formatDate(eligibility.availableAt) });
+      return (
+        <View accessible role="button" aria-disabled aria-label={`${challengeLabel}: ${label}`}>
+          <StatusPill tone="warning" label={label} />
+        </View>
+      );
+    }
+    if (eligibility.kind !== 'available') return null;
+    return (
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('positions.challenge')}
+        aria-label={challengeLabel}
+        onPress={() => openChallengeForm(ladder, player.id)}
+      />
+    );
+  }
+
+  const control = renderControl();
+  const status =
+    eligibility.kind === 'open' ? (
+      <StatusPill tone="primary" label={t('positions.open')} />
+    ) : (
+      <PositionChange change={entry.recentChange} />
+    );
+
+  return (
+    <ListRow
+      leading={
+        <Row>
+          <Text variant="bodyStrong" isTabular style={styles.position}>
+            {position}
+          </Text>
+          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+            <Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />
+          )}
+        </Row>
+      }
+      title={isOwn ? t('common:you') : player.displayName}
+      subtitle={form.length > 0 ? <OutcomeDots form={form} /> : t('positions.noForm')}
+      trailing={!control && status}
+      control={control}
+      hasChevron={false}
+      isHighlighted={isOwn}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ position: { minWidth: spacing.xl + 2 } });

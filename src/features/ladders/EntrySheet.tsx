@@ -1,0 +1,102 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LadderDetail, LadderEntry } from '@/api/generated';
+import { moveLadderPlayerMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { Button } from '@/components/Button';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { Stepper } from '@/components/Stepper';
+import { formatDayAndTime } from '@/format/dates';
+import { getFirstName } from '@/format/names';
+import { formatOrdinal } from '@/format/numbers';
+
+import { type Eligibility, getEligibility } from './eligibility';
+import { openChallengeForm } from './ladderRoutes';
+
+type Props = { ladder: LadderDetail; entry: LadderEntry; isOpen: boolean; onClose: () => void; onRemove: () => void };
+
+function ReasonNotice({ eligibility, name }: { eligibility: Eligibility; name: string }): ReactNode {
+  const { t } = useTranslation('ladders');
+  if (eligibility.kind === 'available' || eligibility.kind === 'own') return null;
+  const message = t(`reasons.${eligibility.kind}`, {
+    name,
+    position: eligibility.kind === 'outOfRange' ? formatOrdinal(eligibility.requiredPosition) : '',
+    time: eligibility.kind === 'cooldown' ? formatDayAndTime(eligibility.availableAt) : '',
+  });
+  return <Notice tone="neutral" icon="information-outline" message={message} />;
+}
+
+function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpen'>): ReactElement {
+  const { t } = useTranslation('ladders');
+  const [position, setPosition] = useState(entry.position);
+  const move = useMutation({ ...moveLadderPlayerMutation(), onSuccess: onClose });
+  return (
+    <>
+      <ListCard>
+        <Stepper
+          label={t('player.position')}
+          value={position}
+          onChange={setPosition}
+          min={1}
+          max={ladder.playerCount}
+          formatValue={formatOrdinal}
+        />
+        <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} hasChevron={false} isDestructive />
+      </ListCard>
+      <Button
+        label={t('player.move', { position: formatOrdinal(position) })}
+        isDisabled={position === entry.position}
+        isLoading={move.isPending}
+        onPress={() => move.mutate({ path: { id: ladder.id, user_id: entry.player.id }, body: { position } })}
+      />
+    </>
+  );
+}
+
+/** What the user can do about one player, or why not. */
+export function EntrySheet({ isOpen, ...props }: Props): ReactElement {
+  const { t } = useTranslation('ladders');
+  const { ladder, entry, onClose } = props;
+  const { id, displayName } = entry.player;
+  const eligibility = getEligibility(ladder, entry);
+
+  function closeThen(navigate: () => void): () => void {
+    return () => {
+      onClose();
+      navigate();
+    };
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('player.title', { position: formatOrdinal(entry.position), name: displayName })}
+    >
+      <ReasonNotice eligibility={eligibility} name={getFirstName(displayName)} />
+      <ListCard>
+        {eligibility.kind === 'available' && (
+          <ListRow
+            icon="sword-cross"
+            title={t('positions.challenge')}
+            onPress={closeThen(() => openChallengeForm(ladder, id))}
+          />
+        )}
+        {eligibility.kind === 'open' && (
+          <ListRow
+            icon="sword-cross"
+            title={t('player.seeChallenge')}
+            onPress={closeThen(() => router.push(`/challenges/${eligibility.challengeId}`))}
+          />
+        )}
+        <ListRow icon="account" title={t('player.profile')} onPress={closeThen(() => router.push(`/players/${id}`))} />
+      </ListCard>
+      {ladder.canManage && !ladder.isClosed && <OrganiserTools key={id} {...props} />}
+    </Sheet>
+  );
+}

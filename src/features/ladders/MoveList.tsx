@@ -1,0 +1,52 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LadderMove } from '@/api/generated';
+import { listLadderMovesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION } from '@/api/pagination';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import { joinCaption } from '@/components/match/matchCaptions';
+import { MessageCard } from '@/components/MessageCard';
+import { QueryList } from '@/components/QueryList';
+import { formatRelativeDay } from '@/format/dates';
+import { formatOrdinal } from '@/format/numbers';
+
+import { PositionChange } from './PositionChange';
+
+function MoveRow({ move }: { move: LadderMove }): ReactElement {
+  const { t } = useTranslation('ladders');
+  const { player, opponentName, fromPosition, toPosition, matchId } = move;
+  return (
+    <ListRow
+      leading={<Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />}
+      title={t(`moves.${move.reason}`, { name: player.displayName, opponent: opponentName ?? t('moves.formerPlayer') })}
+      subtitle={joinCaption(
+        t('moves.positions', { from: formatOrdinal(fromPosition), to: formatOrdinal(toPosition) }),
+        formatRelativeDay(move.movedAt),
+      )}
+      trailing={<PositionChange change={fromPosition - toPosition} />}
+      onPress={matchId ? () => router.push(`/matches/${matchId}`) : undefined}
+    />
+  );
+}
+
+export function MoveList({ ladderId, header }: { ladderId: string; header: ReactNode }): ReactElement {
+  const { t } = useTranslation('ladders');
+  const query = useInfiniteQuery({
+    ...listLadderMovesInfiniteOptions({ path: { id: ladderId } }),
+    ...CURSOR_PAGINATION,
+  });
+  return (
+    <QueryList
+      isCard
+      query={query}
+      header={header}
+      keyExtractor={({ id }) => id}
+      renderItem={(move) => <MoveRow move={move} />}
+      empty={<MessageCard icon="swap-vertical" title={t('moves.emptyTitle')} message={t('moves.emptyMessage')} />}
+    />
+  );
+}

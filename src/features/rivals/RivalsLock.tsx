@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberOnlyCard } from '@/components/MemberOnlyCard';
+
+export function RivalsLock(): ReactElement {
+  const { t } = useTranslation('rivals');
+  return <MemberOnlyCard icon="fire" title={t('memberOnly.title')} message={t('memberOnly.message')} />;
+}

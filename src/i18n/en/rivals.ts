@@ -1,0 +1,21 @@
+export const rivals = {
+  title: 'Head-to-head',
+  memberOnly: {
+    title: 'Keep score with your rivals',
+    message: 'Choose the players you most want to beat and see your record against each, overall and by sport.',
+  },
+  add: 'Add a rival',
+  emptyTitle: 'No rivals yet',
+  emptyMessage: 'Choose the players you most want to beat. They aren’t told.',
+  standing: { ahead: 'You lead', behind: '{{name}} leads', level: 'All square', unplayed: 'Yet to meet' },
+  matchCount_one: '{{count}} match',
+  matchCount_other: '{{count}} matches',
+  winShare: 'Your share of the wins',
+  bySport: 'By sport',
+  recent: 'Recent matches',
+  noMatchesTitle: 'No results yet',
+  noMatchesMessage: 'Confirmed matches between you and {{name}} count here.',
+  challenge: 'Challenge {{name}}',
+  follow: 'Add to rivals',
+  unfollow: 'Remove from rivals',
+} as const;
