@@ -3588,6 +3588,9 @@ components:
           type: string
           format: uuid
           nullable: true
+        timeZone:
+          type: string
+          description: Defaults to the caller's.
       required:
       - cadence
       - format
