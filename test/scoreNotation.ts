@@ -1,4 +1,4 @@
-import type { PointValue, ScoreAction, ScoringOptions, SetScore, Side } from '@/scoring';
+import type { PointValue, ScoreAction, ScoreEvent, ScoringOptions, SetScore, Side } from '@/scoring';
 
 const BASKET_VALUES: Record<string, PointValue> = { 2: 2, 3: 3 };
 
@@ -30,6 +30,11 @@ export function parseLog(log: string): ScoreAction[] {
     const [token = '', count = '1'] = word.split('*');
     return Array.from({ length: Number(count) }, () => parseToken(token)).flat();
   });
+}
+
+/** The events that `device` would have recorded for `log`. Equal arguments give equal events. */
+export function buildLog(log: string, device: ScoreEvent['device'] = 'phone'): ScoreEvent[] {
+  return parseLog(log).map((action, index) => ({ ...action, seq: index + 1, device, at: '2027-01-11T10:00:00Z' }));
 }
 
 /** Parses a score such as "6-4 7-6(7-5)". */

@@ -18,6 +18,4 @@ def notify_entrant(ladder: Ladder, entry: LadderEntry, kind: NotificationKind) -
 
 
 def publish_ladder_change(ladder: Ladder) -> None:
-    """Tell the followers of the ladder, and the club, whose list shows it."""
-    for topic in (build_topic("ladder", ladder.id), build_topic("club", ladder.club_id)):
-        publish_change(topic, "ladders", {"ladderId": str(ladder.id)})
+    publish_change(build_topic("club", ladder.club_id), "ladders", {"ladderId": str(ladder.id)})

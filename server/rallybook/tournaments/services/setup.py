@@ -9,7 +9,6 @@ from django.db import transaction
 from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_managed_club
 from rallybook.common.errors import InvalidInputError
-from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.sync_request import PlayerRef
 from rallybook.notifications.models import Notification
 from rallybook.tournaments.errors import DrawPublishedError
@@ -68,7 +67,6 @@ def revoke_public_link(*, user: User, tournament_id: UUID) -> None:
     tournament = lock_managed_tournament(user=user, tournament_id=tournament_id)
     tournament.public_token = None
     _save_tournament(tournament)
-    publish_change(build_topic("tournament", tournament.id), "publicLinkRevoked")
 
 
 @transaction.atomic
