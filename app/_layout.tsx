@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 
 import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
 import { PurchaseCompletion } from '@/features/membership/PurchaseCompletion';
+import { DeviceNotificationCleanup, DeviceNotificationSync } from '@/features/notifications/DeviceNotificationSync';
 import { TimeZoneSync } from '@/features/settings/TimeZoneSync';
 import { AppShell } from '@/features/shell/AppShell';
 import { SignInScreen } from '@/features/signIn/SignInScreen';
 import { WelcomeScreen } from '@/features/signIn/WelcomeScreen';
 import { SyncNotices } from '@/features/syncStatus/SyncNotices';
+import { useRunningDraws } from '@/features/tournaments/drawQueries';
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
@@ -16,12 +18,25 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement {
   return (
-    <AppShell signInScreen={<SignInScreen />} welcomeScreen={<WelcomeScreen />}>
+    <AppShell
+      signInScreen={
+        <>
+          <SignInScreen />
+          <DeviceNotificationCleanup />
+        </>
+      }
+      welcomeScreen={<WelcomeScreen />}
+    >
       <ScreenNoticeContext value={<SyncNotices />}>
         <Stack screenOptions={{ headerShown: false }} />
       </ScreenNoticeContext>
       <PurchaseCompletion />
       <TimeZoneSync />
+      <Reminders />
     </AppShell>
   );
+}
+
+function Reminders(): ReactElement {
+  return <DeviceNotificationSync draws={useRunningDraws()} />;
 }

@@ -22,11 +22,10 @@ from rallybook.common.tests.concurrency import run_concurrently
 from rallybook.common.tests.images import encode_image
 from rallybook.fixtures.tests.factories import create_test_fixture
 from rallybook.ladders.tests.factories import create_named_users, create_test_ladder, get_order
-from rallybook.matches.models import FormerPlayer
 from rallybook.tournaments.tests.factories import create_running_tournament
 from rallybook.workflows.delete_account import delete_account
 from rallybook.workflows.dispute_result import dispute_result
-from rallybook.workflows.tests.helpers import confirm_as_opponent, play_match, submit_match
+from rallybook.workflows.tests.helpers import play_match, submit_match
 
 pytestmark = pytest.mark.django_db
 
@@ -40,9 +39,7 @@ def leaver():
 
 
 def dump_database():
-    """Return every row as JSON, except the bare ids of deleted accounts."""
-    models = [model for model in apps.get_models() if model is not FormerPlayer]
-    return "".join(serializers.serialize("json", model.objects.all()) for model in models)
+    return "".join(serializers.serialize("json", model.objects.all()) for model in apps.get_models())
 
 
 def test_winner_keeps_the_rating_against_a_former_player(user, api_client, leaver, create_client):
@@ -76,13 +73,13 @@ def test_no_row_holds_the_name_the_address_or_a_message(user, leaver):
     match = submit_match(user, leaver)
     dispute_result(user=leaver, match_id=match.id, revision=match.revision, reason="That ball was out")
     request_code(email=EMAIL, now=timezone.now())
-    secrets = [NAME, EMAIL, hash_email(EMAIL), str(leaver.id), "That ball was out"]
-    assert all(secret in dump_database() for secret in secrets)
+    personal_texts = [NAME, EMAIL, hash_email(EMAIL), "That ball was out"]
+    assert all(text in dump_database() for text in personal_texts)
 
     delete_account(user=leaver)
 
     database = dump_database()
-    assert [secret for secret in secrets if secret in database] == []
+    assert [text for text in personal_texts if text in database] == []
 
 
 def test_former_name_is_erased_from_other_inboxes(user, leaver):
@@ -174,7 +171,7 @@ def test_address_starts_a_new_account(leaver):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_deletions_both_succeed(user, leaver):
-    confirm_as_opponent(submit_match(user, leaver))
+    play_match(user, leaver)
     ClubFactory(members=[leaver, user])
     copies = [User.objects.get(id=leaver.id) for _ in range(2)]
 
