@@ -8,7 +8,7 @@ import type { IconName } from '../Icon';
 import { StatusPill } from '../StatusPill';
 import type { FillTone } from '../tones';
 
-type DisplayStatus = MatchStatus | 'unsynced' | 'blocked';
+type DisplayStatus = MatchStatus | 'unsynced' | 'blocked' | 'voided';
 
 const PILL_STYLES: Record<DisplayStatus, { tone: FillTone; icon: IconName }> = {
   draft: { tone: 'neutral', icon: 'calendar-blank-outline' },
@@ -18,6 +18,7 @@ const PILL_STYLES: Record<DisplayStatus, { tone: FillTone; icon: IconName }> = {
   confirmed: { tone: 'primary', icon: 'check' },
   disputed: { tone: 'danger', icon: 'flag-outline' },
   abandoned: { tone: 'neutral', icon: 'close' },
+  voided: { tone: 'neutral', icon: 'cancel' },
   unsynced: { tone: 'neutral', icon: 'cloud-off-outline' },
   blocked: { tone: 'danger', icon: 'sync-alert' },
 };
@@ -25,6 +26,8 @@ const PILL_STYLES: Record<DisplayStatus, { tone: FillTone; icon: IconName }> = {
 /** A running match is unsynced for a moment after every tap, so only a finished one is marked as such. */
 export function getDisplayStatus(match: MatchView): DisplayStatus {
   if (isBlocked(match)) return 'blocked';
+  // Only an organiser's void makes a confirmed match abandoned.
+  if (match.status === 'abandoned' && match.serverMatch?.confirmedAt) return 'voided';
   return match.isUnsynced && !isInProgress(match) ? 'unsynced' : match.status;
 }
 

@@ -20,15 +20,22 @@ import { ResultsSection } from './ResultsSection';
 const SECTION_NAMES = ['leaderboard', 'ladders', 'tournaments', 'fixtures', 'members', 'results'] as const;
 
 type SectionName = (typeof SECTION_NAMES)[number];
+type SectionComponent = ComponentType<{ clubId: string; canManage: boolean }>;
 
 /** Other features' sections. Each fills the area below the chips and scrolls itself. */
-type Sections = Partial<Record<SectionName, ComponentType<{ clubId: string; canManage: boolean }>>>;
+type Sections = Record<Exclude<SectionName, 'members' | 'results'>, SectionComponent>;
+
+function renderSection(name: SectionName, club: Club, sections: Sections): ReactNode {
+  if (name === 'members') return <MembersSection club={club} />;
+  if (name === 'results') return <ResultsSection clubId={club.id} />;
+  const Section = sections[name];
+  return <Section clubId={club.id} canManage={canManageClub(club)} />;
+}
 
 function ClubSections({ club, sections }: { club: Club; sections: Sections }): ReactNode {
   const { t } = useTranslation('clubs');
   const params = useLocalSearchParams<{ section?: string }>();
   const selectedName = SECTION_NAMES.find((name) => name === params.section) ?? 'leaderboard';
-  const Section = sections[selectedName];
 
   return (
     <>
@@ -44,14 +51,12 @@ function ClubSections({ club, sections }: { club: Club; sections: Sections }): R
           ))}
         </ChipRow>
       </View>
-      {selectedName === 'members' && <MembersSection club={club} />}
-      {selectedName === 'results' && <ResultsSection clubId={club.id} />}
-      {Section && <Section clubId={club.id} canManage={canManageClub(club)} />}
+      {renderSection(selectedName, club, sections)}
     </>
   );
 }
 
-type Props = { sections: Sections; headerLeft: ReactNode; headerRight?: ReactNode };
+type Props = { sections: Sections; headerLeft: ReactNode; headerRight: ReactNode };
 
 export function ClubsScreen({ sections, headerLeft, headerRight }: Props): ReactNode {
   const { t } = useTranslation();

@@ -41,8 +41,10 @@ function EmptyLeaderboard({ clubId, isAlone }: { clubId?: string; isAlone: boole
     label: t('score'),
     onPress: () => router.push({ pathname: '/matches/new', params: { groupId: clubId } }),
   };
-  return (
-    <MessageCard icon="podium" title={t('emptyTitle')} message={t('emptyMessage')} action={isAlone ? invite : score} />
+  return isAlone ? (
+    <MessageCard icon="account-plus-outline" title={t('aloneTitle')} message={t('aloneMessage')} action={invite} />
+  ) : (
+    <MessageCard icon="podium" title={t('emptyTitle')} message={t('emptyMessage')} action={score} />
   );
 }
 
@@ -63,6 +65,7 @@ export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
   const rows = useMemo(() => flattenPages(query.data), [query.data]);
   const firstPage = query.data?.pages[0];
   const hasRanking = firstPage !== undefined && firstPage.rankedCount > 0;
+  const isAlone = rows.length === 1;
   const listRows = useMemo(() => (hasRanking ? rows.filter((row) => !isOnPodium(row)) : []), [hasRanking, rows]);
 
   return (
@@ -94,7 +97,7 @@ export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
           </>
         )}
         onVisibleItemsChange={setVisibleRows}
-        empty={!hasRanking && <EmptyLeaderboard clubId={clubId} isAlone={rows.length === 1} />}
+        empty={(isAlone || !hasRanking) && <EmptyLeaderboard clubId={clubId} isAlone={isAlone} />}
       />
       {hasRanking && !isRowInView(firstPage.ownRow, listRows, visibleRows) && (
         <View testID="pinnedOwnRow" style={styles.pinnedRow}>

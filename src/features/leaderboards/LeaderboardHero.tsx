@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -18,6 +19,9 @@ import { palette, spacing } from '@/theme';
 
 import { type LeaderboardFilter, PERIODS, SORTS } from './leaderboardFilter';
 
+/** On a narrower screen the filter's full label does not fit beside the sport. */
+const MIN_FULL_LABEL_WIDTH = 375;
+
 type Props = {
   sports: readonly Sport[];
   sport: Sport;
@@ -32,7 +36,13 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
   const { t } = useTranslation(['leaderboards', 'common']);
   const { isMember } = useCurrentUser();
   const sportSheet = useDisclosure();
-  const filterPanel = useDisclosure();
+  const filterSheet = useDisclosure();
+  // A sheet is drawn above every screen, so it must give way to Membership.
+  const isFilterSheetOpen = useIsFocused() && filterSheet.isOpen;
+  const labels = { period: t(`periods.${filter.period}`), sort: t(`sorts.${filter.sort}`) };
+  const fullLabel = t('filter.label', labels);
+  const shortLabel = filter.period === 'allTime' ? labels.sort : labels.period;
+  const hasFullLabel = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
 
   return (
     <>
@@ -46,15 +56,16 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
           />
           <Chip
             isDropdown
-            label={t('filter.label', { period: t(`periods.${filter.period}`), sort: t(`sorts.${filter.sort}`) })}
-            onPress={filterPanel.isOpen ? filterPanel.close : filterPanel.open}
+            label={hasFullLabel ? fullLabel : shortLabel}
+            aria-label={fullLabel}
+            onPress={filterSheet.open}
           />
         </Row>
         {children}
       </Hero>
-      {filterPanel.isOpen && !isMember && (
+      <Sheet isOpen={isFilterSheetOpen && !isMember} onClose={filterSheet.close} title={t('filter.title')}>
         <MemberOnlyCard title={t('memberOnly.title')} message={t('memberOnly.message')} />
-      )}
+      </Sheet>
       <OptionSheet
         isOpen={sportSheet.isOpen}
         onClose={sportSheet.close}
@@ -68,10 +79,10 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
         onChange={onSportChange}
       />
       <Sheet
-        isOpen={filterPanel.isOpen && isMember}
-        onClose={filterPanel.close}
+        isOpen={isFilterSheetOpen && isMember}
+        onClose={filterSheet.close}
         title={t('filter.title')}
-        footer={<Button label={t('common:actions.done')} onPress={filterPanel.close} />}
+        footer={<Button label={t('common:actions.done')} onPress={filterSheet.close} />}
       >
         <ChipChoice
           label={t('filter.period')}

@@ -38,7 +38,7 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
       subtitle={getSubtitle()}
       trailing={
         row.rank !== null && (
-          <Row>
+          <Row gap="xs">
             {row.tier && <TierBadge tier={row.tier} size={20} />}
             <Text variant="bodyStrong" align="right" isTabular style={styles.value}>
               {formatSortValue(row, sort)}
@@ -53,4 +53,4 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 20 }, value: { minWidth: 48 } });
+const styles = StyleSheet.create({ rank: { minWidth: 20 }, value: { minWidth: 42 } });

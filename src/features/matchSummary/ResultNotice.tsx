@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findUserSide, getSideNames } from '@/components/match/matchSides';
+import { getDisplayStatus } from '@/components/match/MatchStatusPill';
 import { Notice } from '@/components/Notice';
 import { formatTimeFromNow } from '@/format/dates';
 import { getOpponent } from '@/scoring';
@@ -25,7 +26,7 @@ function getConfirmerName(match: MatchView): string {
 export function ResultNotice({ match }: { match: MatchView }): ReactElement | null {
   const { t } = useTranslation('matchSummary');
   const { serverMatch } = match;
-  if (isInProgress(match)) return null;
+  if (isInProgress(match) || getDisplayStatus(match) === 'voided') return null;
   if (match.isUnsynced) return <Notice tone="neutral" icon="cellphone-check" message={t('notes.unsynced')} />;
 
   if (serverMatch?.status === 'awaitingConfirm' && serverMatch.autoConfirmAt) {

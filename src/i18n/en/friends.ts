@@ -8,7 +8,7 @@ export const friends = {
   topRating: '{{sport}} · {{tier}} · {{rating}}',
   requests: {
     title: 'Requests',
-    incoming: 'Wants to be friends',
+    incoming: 'Friend request',
     outgoing: 'Request sent',
     acceptLabel: 'Accept {{name}}',
     declineLabel: 'Decline {{name}}',

@@ -12,6 +12,8 @@ export const leaderboards = {
   ownUnranked: 'Play a rated match to be ranked',
   emptyTitle: 'The podium is open',
   emptyMessage: 'The first rated match puts its players on the board.',
+  aloneTitle: 'Just you so far',
+  aloneMessage: 'Bring in the people you play with to see how you compare.',
   score: 'Score a match',
   invite: 'Invite players',
   addFriend: 'Add a friend',

@@ -7,6 +7,7 @@ export const matches = {
     confirmed: 'Confirmed',
     disputed: 'Disputed',
     abandoned: 'Abandoned',
+    voided: 'Voided',
     unsynced: 'Not synced',
     blocked: 'Needs attention',
   },

@@ -63,7 +63,7 @@ test('a free user who taps the filter is shown what membership adds', async () =
 
   fireEvent.press(await screen.findByRole('button', { name: 'All time · Rating' }));
 
-  expect(screen.getByText('Advanced leaderboards')).toBeTruthy();
+  expect(await screen.findByText('Advanced leaderboards')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Season' })).toBeNull();
 });
 

@@ -13,7 +13,8 @@ async function renderSummary(status: MatchStatus, review: Partial<OrganiserRevie
   const tom = server.addUser({ displayName: 'Tom Hartley' });
   const club = server.addClub({ members: [user, ana, tom] });
   const sets = parseScore(getDefaultOptions('tennis'), '6-3 6-4');
-  const id = server.addMatch({ creator: user, sideA: [ana], sideB: [tom], clubId: club.id, status, sets, revision: 1 });
+  const fields = { clubId: club.id, status, sets, revision: 1, confirmedAt: review.actedAt ?? null };
+  const id = server.addMatch({ creator: user, sideA: [ana], sideB: [tom], ...fields });
   server.addRoute('GET', '/matches/:id/organiser-review', () => ({
     body: { lastAction: null, organiserName: null, actedAt: null, availableActions: [], ...review },
   }));
@@ -31,6 +32,13 @@ test('a player sees who corrected the match, and no tools', async () => {
 
   expect(await screen.findByText(/^Corrected by Priya Nair on/)).toBeTruthy();
   expect(screen.queryByText('Organiser’s tools')).toBeNull();
+});
+
+test('a voided match is labelled as voided, not as ended early', async () => {
+  await renderSummary('abandoned', { lastAction: 'voided', actedAt: new Date().toISOString() });
+
+  expect(await screen.findByText(/^Voided by an organiser on/)).toBeTruthy();
+  expect(screen.queryByText(/Abandoned|ended early/)).toBeNull();
 });
 
 test('an organiser corrects a score, starting from the stored one', async () => {

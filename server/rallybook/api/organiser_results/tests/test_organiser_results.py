@@ -179,6 +179,7 @@ def test_void_reverses_the_ratings_and_the_record(confirmed_match, post_action, 
     reply = post_action("void", confirmed_match)
 
     assert (reply["status"], reply["winner"], reply["rated"]) == ("abandoned", None, False)
+    assert reply["confirmedAt"] is not None
     assert (get_ratings(ana, ben), RatingChange.objects.count()) == ([None, None], 0)
     assert ana.participations.get().outcome == ""
 
