@@ -42,6 +42,16 @@ test('basketball scores 1, 2 and 3, and ends a period', async () => {
   ]);
 });
 
+test.each([
+  ['tennis', 'A*24 B*4', '6–0 0–1'],
+  ['tableTennis', 'A*11 B*11 A*11', 'Game 4 · 2–1'],
+  ['pickleball', 'AA', '2-0-2'],
+] as const)('in %s, the strip after %s shows %s', async (sport, log, expectedText) => {
+  await openPhoneMatch({ sport, log });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('two taps 150 ms apart score one point', async () => {
   await openPhoneMatch();
 

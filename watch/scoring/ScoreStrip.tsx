@@ -1,7 +1,9 @@
+import i18next from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatScorePair } from '@/format/numbers';
 import { formatServe, formatServeCall, formatSetName, formatSituation, formatStakeCall } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo } from '@/scoring';
@@ -9,16 +11,26 @@ import { radii, spacing } from '@/theme/metrics';
 
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { formatShortScore } from '../matchText';
+import { formatShortScore, orderSides } from '../matchText';
 import { SYNC_STATE_COLORS, useSyncState } from '../syncIssues/useSyncState';
 import { colors } from '../theme';
 
 type Props = { model: LiveMatchModel; userId: string; onPress(): void };
 
-/** The games of each set in tennis and padel, else the finished games, else the name of the game or period. */
+/** The most tennis sets whose scores fit the strip. */
+const MAX_LISTED_SET_COUNT = 3;
+
+/** "6–4  5–3" in tennis and padel, "Quarter 2" in basketball, and otherwise "Game 3 · 1–1". */
 function formatProgress({ match, state }: LiveMatchModel, userId: string): string {
-  const setCount = { sets: state.sets.length, points: state.sets.length - 1, periods: 0 }[match.options.kind];
-  return formatShortScore(match, state.sets.slice(0, setCount), userId) || formatSetName(state);
+  const { kind } = match.options;
+  const { sets, setsWon } = state;
+  if (kind === 'sets' && sets.length <= MAX_LISTED_SET_COUNT) return formatShortScore(match, sets, userId);
+  if (kind === 'periods' || sets.length === 1) return formatSetName(state);
+  const [firstSide, secondSide] = orderSides(match, userId);
+  const score = formatScorePair(setsWon[firstSide], setsWon[secondSide]);
+  return kind === 'sets'
+    ? i18next.t('setsAndGames', { ns: 'watch', sets: score, games: formatShortScore(match, sets.slice(-1), userId) })
+    : `${formatSetName(state)} · ${score}`;
 }
 
 function useCue(model: LiveMatchModel): string | null {
@@ -58,14 +70,7 @@ export function ScoreStrip({ model, userId, onPress }: Props): ReactNode {
         />
       </View>
       <View style={styles.text}>
-        <Text
-          variant="label"
-          color={colors.accent}
-          numberOfLines={1}
-          ellipsizeMode="head"
-          allowFontScaling={false}
-          style={styles.headline}
-        >
+        <Text variant="label" color={colors.accent} numberOfLines={1} allowFontScaling={false} style={styles.headline}>
           {headline}
         </Text>
         <Text

@@ -2,6 +2,7 @@
 export const watch = {
   sessionUnreadable: 'We couldn’t open your account. Your matches are safe.',
   versus: '{{first}} v {{second}}',
+  setsAndGames: 'Sets {{sets}} · {{games}}',
   whoServes: 'Who serves?',
   holdToUndo: 'Hold to undo',
   pairing: {
