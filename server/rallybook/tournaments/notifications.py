@@ -1,12 +1,11 @@
 """Inbox notifications and live updates about a tournament."""
 
 from collections.abc import Iterable
-from datetime import datetime
-from zoneinfo import ZoneInfo
 
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.models import Match
 from rallybook.notifications.services import Mention, NotificationKind, Param, Subject, notify_user
+from rallybook.notifications.times import format_local_time
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
 
 ENTERED = NotificationKind("tournamentEntered", "You’re entered", "{name} entered you in {tournament}.")
@@ -38,9 +37,9 @@ def mention_entrant(entrant: Entrant) -> Mention:
 
 def describe_slot(tournament: Tournament, fixture: TournamentFixture) -> dict[str, str | int]:
     """Return the `time` and `court` params, with the time local to the tournament."""
-    scheduled_at: datetime = fixture.scheduled_at or tournament.starts_at
-    local_time = scheduled_at.astimezone(ZoneInfo(tournament.time_zone))
-    return {"time": f"{local_time:%a} {local_time.day} {local_time:%b %H:%M}", "court": fixture.court or 1}
+    if fixture.scheduled_at is None or fixture.court is None:
+        raise ValueError(f"Fixture {fixture.id} is a bye and has no slot.")
+    return {"time": format_local_time(fixture.scheduled_at, tournament.time_zone), "court": fixture.court}
 
 
 def publish_tournament_change(tournament: Tournament) -> None:

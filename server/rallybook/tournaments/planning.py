@@ -1,7 +1,7 @@
 """Turns a tournament's setup into unsaved fixtures, for the preview and for publishing."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from rallybook.common.choices import Side
@@ -15,6 +15,7 @@ from rallybook.tournaments.scheduling import CourtSlot, Timetable, build_schedul
 class DrawPlan:
     fixtures: list[TournamentFixture]
     ends_at: datetime
+    last_day: date
     fits_dates: bool
 
 
@@ -33,10 +34,12 @@ def plan_draw(tournament: Tournament, entrant_count: int) -> DrawPlan:
     pairings = build_knockout(entrant_count) if tournament.is_knockout else build_round_robin(entrant_count)
     schedule = build_schedule(pairings, timetable, is_knockout=tournament.is_knockout)
     last_start = max(slot.starts_at for slot in schedule.values())
+    last_day = last_start.astimezone(time_zone).date()
     return DrawPlan(
         fixtures=[_build_fixture(tournament, pairing, schedule.get(pairing)) for pairing in pairings],
         ends_at=last_start + tournament.slot_duration,
-        fits_dates=tournament.ends_on is None or last_start.astimezone(time_zone).date() <= tournament.ends_on,
+        last_day=last_day,
+        fits_dates=tournament.ends_on is None or last_day <= tournament.ends_on,
     )
 
 

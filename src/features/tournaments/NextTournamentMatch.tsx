@@ -47,7 +47,7 @@ export function NextTournamentMatch(): ReactNode {
 
   return (
     <>
-      <SectionHeader icon="tournament" title={t('home.title')} />
+      <SectionHeader icon="tournament" title={t('home.title', { count: drawsByFixture.size })} />
       {getSchedule([...drawsByFixture.keys()]).map((fixture) => {
         const draw = drawsByFixture.get(fixture);
         return draw && <NextFixtureCard key={fixture.id} draw={draw} fixture={fixture} />;

@@ -1,6 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 
+import { hasErrorCode } from '@/api/errors';
 import type { Draw } from '@/api/generated';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -18,7 +19,9 @@ export function TournamentScreen({ tournamentId }: { tournamentId: string }): Re
   const t = useTournamentText();
   const query = useDraw(tournamentId);
 
-  if (query.data) return <LoadedTournament data={query.data} onRefresh={query.refetch} />;
+  // A stored draw outlives a failed refetch, but not the tournament's deletion or the user's removal from the club.
+  const isGone = hasErrorCode(query.error, 'not_found');
+  if (query.data && !isGone) return <LoadedTournament data={query.data} onRefresh={query.refetch} />;
   return (
     <Screen title={t('title')}>
       <QueryFallback query={query} skeleton={<CardSkeleton height={320} />} />

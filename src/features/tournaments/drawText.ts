@@ -21,8 +21,11 @@ export function formatDiscipline(t: Translate, { sport, format }: TournamentSumm
   return t(`discipline.${format}`, { sport: t(`common:sports.${sport}`) });
 }
 
+/** With non-breaking spaces and word joiners, so that a caption never wraps inside the dates. */
 export function formatDates({ startsAt, endsOn }: TournamentSummary): string {
-  return formatDateRange(startsAt, endsOn ?? startsAt);
+  return formatDateRange(startsAt, endsOn ?? startsAt)
+    .replace(/ /g, '\u00a0')
+    .replace('–', '–\u2060');
 }
 
 /** "Semi-final" for one fixture, or "Semi-finals" for the whole round. */

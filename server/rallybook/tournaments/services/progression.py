@@ -2,6 +2,8 @@
 
 from collections.abc import Collection
 
+from django.db.models import Case, Value, When
+
 from rallybook.common.choices import Side
 from rallybook.tournaments.draws import get_draw, get_live_matches
 from rallybook.tournaments.errors import NextMatchStartedError
@@ -71,9 +73,16 @@ def apply_withdrawal(tournament: Tournament, entrant: Entrant) -> None:
     """A submitted result still stands. A fixture whose opponent is unknown is awarded once they are known."""
     entrant.is_withdrawn = True
     entrant.save()
-    for fixture in tournament.fixtures.filter(build_seed_filter([entrant.seed]), winner="", match=None):
-        if fixture.has_both_sides:
+    remaining = tournament.fixtures.filter(build_seed_filter([entrant.seed]), winner="", match=None)
+    if tournament.is_knockout:
+        if fixture := remaining.filter(seed_a__isnull=False, seed_b__isnull=False).first():
             award_withdrawal_walkover(tournament, fixture)
+    else:
+        # No round-robin fixture depends on another, so up to 63 are awarded in one query.
+        opponent_seeds = {seed for fixture in remaining for seed in fixture.seeds} - {entrant.seed}
+        remaining.update(winner=Case(When(seed_a=entrant.seed, then=Value(Side.B)), default=Value(Side.A)))
+        opponents = get_entrants(tournament, opponent_seeds)
+        notify_entrants(tournament, opponents, WALKOVER_WON, name=mention_entrant(entrant))
     finish_change(tournament)
 
 

@@ -32,6 +32,7 @@ def publish_draw(*, user: User, tournament_id: UUID, entrant_ids: Sequence[UUID]
     Entrant.objects.bulk_update(entrants, ["seed"])
     TournamentFixture.objects.bulk_create(plan.fixtures)
     tournament.status = TournamentStatus.RUNNING
+    tournament.ends_on = tournament.ends_on or plan.last_day
     tournament.save()
     notify_entrants(tournament, entrants, DRAW_PUBLISHED)
     publish_tournament_change(tournament)

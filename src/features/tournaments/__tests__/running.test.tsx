@@ -32,7 +32,7 @@ test('the bracket names who may reach an undecided match', async () => {
 test('the bracket opens at the round of the user’s own match', async () => {
   const { server, maya, draw } = createKnockoutWorld();
   draw.fixtures[0] = buildFixture(1, 0, { seedA: 1, seedB: 4, ...WON_BY_A });
-  draw.fixtures[2] = buildFixture(2, 0, { seedA: 1 });
+  draw.fixtures[2] = buildFixture(2, 0, { seedA: 1, seedB: 2 });
 
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 

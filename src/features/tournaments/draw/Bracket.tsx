@@ -8,19 +8,30 @@ import { formatCourt, formatSlot, formatState, joinCaption, useTournamentText } 
 import { FixtureCard, type FixtureViewProps, useCardMetrics } from './FixtureCard';
 import { RoundPicker } from './RoundPicker';
 
-const CARD_WIDTH = 216;
+const CARD_WIDTH = 224;
 const WIDTH_PER_EXTRA_SET = 20;
 /** How much of the next round stays in view, to show that the bracket scrolls sideways. */
-const MIN_PEEK_WIDTH = 76;
+const MIN_PEEK_WIDTH = 52;
 const CONNECTOR_WIDTH = 28;
 const CARD_GAP = spacing.lg;
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
-/** The user's latest fixture. For anyone else, the first that is still to be decided, or the final. */
-export function findOpeningFixture(draw: DrawModel): Fixture | undefined {
+/**
+ * Opens at the user's latest fixture; for anyone else, at the first that is undecided, or the final. `anchor` is its
+ * position as a fraction of the bracket's height.
+ */
+function getOpeningView(draw: DrawModel): { round: number; anchor: number } {
   const ownFixture = draw.fixtures.filter((fixture) => findEntrantSide(fixture, draw.ownEntrant)).at(-1);
-  return ownFixture ?? draw.fixtures.find(({ winner }) => winner === null) ?? draw.fixtures.at(-1);
+  const fixture = ownFixture ?? draw.fixtures.find(({ winner }) => winner === null) ?? draw.fixtures.at(-1);
+  if (!fixture) return { round: 1, anchor: 0 };
+  // A fixture that is waiting for a side, and a finished final, are shown with the round that leads to them.
+  const isWaiting = fixture.seedA === null || fixture.seedB === null;
+  const isFinishedFinal = fixture.round === draw.roundCount && fixture.winner !== null;
+  return {
+    round: isWaiting || isFinishedFinal ? Math.max(fixture.round - 1, 1) : fixture.round,
+    anchor: (fixture.position + 0.5) / 2 ** (draw.roundCount - fixture.round),
+  };
 }
 
 /**
@@ -31,25 +42,24 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
   const styles = useStyles();
   const { width: windowWidth } = useWindowDimensions();
   const metrics = useCardMetrics();
-  const countFixtures = (round: number): number => 2 ** (draw.roundCount - round);
 
-  const [{ round: openingRound, position: openingPosition }] = useState(
-    () => findOpeningFixture(draw) ?? { round: 1, position: 0 },
-  );
-  const [leftRound, setLeftRound] = useState(openingRound);
+  const [openingView] = useState(() => getOpeningView(draw));
+  const [leftRound, setLeftRound] = useState(openingView.round);
   const verticalScroller = useRef<ScrollView>(null);
   const horizontalScroller = useRef<ScrollView>(null);
   const viewportHeight = useRef(0);
+  const contentWidth = useRef(0);
   // The point in view, as a fraction of the bracket's height. It stays in view when the height changes.
-  const anchor = useRef((openingPosition + 0.5) / countFixtures(openingRound));
+  const anchor = useRef(openingView.anchor);
 
   const { options } = draw.tournament;
   const extraSetCount = options.kind === 'points' ? options.bestOf - 1 : 0;
   const preferredWidth = (CARD_WIDTH + extraSetCount * WIDTH_PER_EXTRA_SET) * metrics.scale;
   const cardWidth = Math.min(preferredWidth, windowWidth - spacing.lg - MIN_PEEK_WIDTH);
   const columnWidth = cardWidth + CONNECTOR_WIDTH;
+  const finalWidth = windowWidth - 2 * spacing.lg;
   const rowHeight = metrics.height + CARD_GAP;
-  const height = countFixtures(leftRound) * rowHeight;
+  const height = 2 ** (draw.roundCount - leftRound) * rowHeight;
   const rounds = Array.from({ length: draw.roundCount }, (_, index) => index + 1);
 
   function scrollToAnchor(): void {
@@ -64,6 +74,12 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
   function showRound(round: number): void {
     setLeftRound(round);
     horizontalScroller.current?.scrollTo({ x: (round - 1) * columnWidth, animated: false });
+  }
+
+  /** Only the first layout and a rotation change the width. The height also changes in the middle of a swipe. */
+  function restoreLeftRound(width: number): void {
+    if (width !== contentWidth.current) showRound(leftRound);
+    contentWidth.current = width;
   }
 
   function updateLeftRound({ nativeEvent }: ScrollEvent): void {
@@ -94,11 +110,14 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
           onScroll={updateLeftRound}
-          onContentSizeChange={(width) => width > 0 && showRound(leftRound)}
-          contentContainerStyle={{ paddingLeft: spacing.lg, paddingRight: windowWidth - spacing.lg - columnWidth }}
+          onContentSizeChange={restoreLeftRound}
+          contentContainerStyle={styles.horizontalContent}
         >
           {rounds.map((round) => (
-            <View key={round} style={[styles.column, { width: columnWidth, height }]}>
+            <View
+              key={round}
+              style={[styles.column, { width: round < draw.roundCount ? columnWidth : finalWidth, height }]}
+            >
               {round >= leftRound - 1 &&
                 draw.fixtures
                   .filter((fixture) => fixture.round === round)
@@ -138,7 +157,7 @@ function BracketCell({ draw, fixture, height, hasConnector, onSelect }: CellProp
   const top = captionHeight / 2 + (isUpper ? height / 2 : 0);
 
   return (
-    <View style={[styles.cell, { height }]}>
+    <View style={[styles.cell, { height, paddingRight: fixture.round < draw.roundCount ? CONNECTOR_WIDTH : 0 }]}>
       <FixtureCard draw={draw} fixture={fixture} caption={caption ?? formatSlot(t, fixture)} onSelect={onSelect} />
       {hasConnector && (
         <View style={[styles.elbow, isUpper ? styles.upperElbow : styles.lowerElbow, { top, height: height / 2 }]} />
@@ -152,8 +171,9 @@ const LINE_WIDTH = 1.5;
 
 const useStyles = createStyles(({ colors }) => ({
   verticalContent: { paddingBottom: spacing.lg },
+  horizontalContent: { paddingHorizontal: spacing.lg },
   column: { overflow: 'hidden' },
-  cell: { justifyContent: 'center', paddingRight: CONNECTOR_WIDTH },
+  cell: { justifyContent: 'center' },
   elbow: {
     position: 'absolute',
     right: CONNECTOR_WIDTH / 2,

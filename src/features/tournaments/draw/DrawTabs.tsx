@@ -48,7 +48,7 @@ export const DrawTabs = memo(function DrawTabs({ draw, onRefresh, isPreview = fa
       <Stack gap="sm" style={styles.header}>
         <Row gap="xs">
           <SportGlyph sport={tournament.sport} size={16} color={colors.textMuted} />
-          <Text variant="bodySmall" tone="muted" isFlexible>
+          <Text variant="caption" tone="muted" isFlexible>
             {joinCaption(
               formatDiscipline(t, tournament),
               t('entrantCount', { count: draw.entrants.length }),

@@ -15,6 +15,13 @@ import { formatRound, formatSide, joinCaption, useTournamentText } from '../draw
 
 const CAPTION_HEIGHT = 20;
 const LINE_HEIGHT = 38;
+const SEED_WIDTH = 22;
+/** With more sets than this, the scores are set smaller to leave room for the name. */
+const MAX_SPACIOUS_SET_COUNT = 3;
+const SCORE_METRICS = {
+  spacious: { digitWidth: 9, gap: 7, leading: 'label', trailing: 'bodySmall' },
+  dense: { digitWidth: 8, gap: 5, leading: 'captionStrong', trailing: 'caption' },
+} as const;
 // The card's top and bottom borders and the divider between its lines.
 const BORDER_HEIGHT = 3;
 
@@ -99,11 +106,12 @@ function SideLine({ draw, fixture, side, columns }: SideLineProps): ReactNode {
   const isOut = seed === null || (fixture.winner !== null && fixture.winner !== side);
   const isOwn = findEntrantSide(fixture, draw.ownEntrant) === side;
   const isAwarded = fixture.winner === side && fixture.status === 'finished' && fixture.endReason !== 'completed';
+  const score = SCORE_METRICS[columns.length > MAX_SPACIOUS_SET_COUNT ? 'dense' : 'spacious'];
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE };
 
   return (
     <Row gap="none" style={[styles.line, isOwn && styles.ownLine, { height: lineHeight }]}>
-      <Text {...textProps} variant="caption" tone="muted" isTabular style={{ width: spacing.xl * scale }}>
+      <Text {...textProps} variant="caption" tone="muted" isTabular style={{ width: SEED_WIDTH * scale }}>
         {seed}
       </Text>
       <Text {...textProps} variant={isOut ? 'bodySmall' : 'label'} tone={isOut ? 'muted' : 'default'} isFlexible>
@@ -114,11 +122,14 @@ function SideLine({ draw, fixture, side, columns }: SideLineProps): ReactNode {
         <Text
           key={index}
           {...textProps}
-          variant={leader === side ? 'label' : 'bodySmall'}
+          variant={leader === side ? score.leading : score.trailing}
           tone={leader === side ? 'default' : 'muted'}
           align="right"
           isTabular
-          style={[styles.score, { minWidth: (Math.max(scores.A, scores.B) > 9 ? 23 : 17) * scale }]}
+          style={[
+            styles.score,
+            { minWidth: (score.gap + score.digitWidth * String(Math.max(scores.A, scores.B)).length) * scale },
+          ]}
         >
           {scores[side]}
         </Text>

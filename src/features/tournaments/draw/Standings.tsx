@@ -107,9 +107,9 @@ type FiguresProps = { won: string; lost: string; tally: string; isHeader?: boole
 function Figures({ won, lost, tally, isHeader }: FiguresProps): ReactNode {
   const { scale } = useCardMetrics();
   const cells = [
-    { text: won, width: 28, variant: 'bodyStrong' },
+    { text: won, width: 24, variant: 'bodyStrong' },
     { text: lost, width: 28, variant: 'bodySmall' },
-    { text: tally, width: 68, variant: 'bodySmall' },
+    { text: tally, width: 60, variant: 'bodySmall' },
   ] as const;
 
   return cells.map(({ text, width, variant }, index) => (

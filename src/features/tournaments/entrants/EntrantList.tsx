@@ -77,6 +77,7 @@ export function EntrantList({ draw }: { draw: DrawModel }): ReactNode {
             subtitle={formatSubtitle(t, entrant)}
             value={entrant.rating?.toString()}
             isValueStrong
+            hasChevron={false}
             trailing={entrant.isWithdrawn && <StatusPill label={t('entrants.withdrawn')} tone="neutral" />}
             isHighlighted={entrant === draw.ownEntrant}
             onPress={

@@ -12,12 +12,12 @@ import { Row } from '@/components/Row';
 import { useOptionsSummary } from '@/components/scoringOptions/useOptionsSummary';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Stack } from '@/components/Stack';
+import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useDisclosure } from '@/components/useDisclosure';
 
 import { type DrawModel, MAX_ENTRANT_COUNT } from '../drawModel';
 import { formatDates, formatDiscipline, joinCaption, useTournamentText } from '../drawText';
-import { TournamentStatusPill } from '../TournamentStatusPill';
 import { AddEntrantSheet } from './AddEntrantSheet';
 import { EntrantList } from './EntrantList';
 import { PasteSheet } from './PasteSheet';
@@ -101,7 +101,7 @@ function SetupHero({ tournament }: { tournament: Tournament }): ReactNode {
     <Hero
       overline={t(`types.${type}`)}
       title={formatDiscipline(t, tournament)}
-      trailing={<TournamentStatusPill status={status} />}
+      trailing={<StatusPill label={t(`statuses.${status}`)} tone="accent" />}
     >
       <Stack gap="xs">
         {details.map(([icon, text]) => (
