@@ -1,10 +1,11 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 
-import { createTapGuard, type ScoreAction } from '@/scoring';
+import type { ScoreAction } from '@/scoring';
 import type { LocalMatch } from '@/sync';
 import { useMatchActions } from '@/sync/storeHooks';
 
 import { type ScoreModel, useScoreModel } from './useScoreModel';
+import { useTapGuard } from './useTapGuard';
 
 export type LiveMatchModel = ScoreModel & {
   match: LocalMatch;
@@ -15,17 +16,15 @@ export type LiveMatchModel = ScoreModel & {
 export function useLiveMatch(match: LocalMatch): LiveMatchModel {
   const { id } = match;
   const { appendEvent, retrySync } = useMatchActions();
-  const [acceptTap] = useState(createTapGuard);
+  const runGuarded = useTapGuard();
   const scoreModel = useScoreModel(match);
 
   // The watch may have scored further since this device last saw the match.
   useEffect(() => retrySync(), [retrySync]);
 
   const recordTap = useCallback(
-    (action: ScoreAction) => {
-      if (acceptTap(Date.now())) appendEvent(id, action);
-    },
-    [acceptTap, appendEvent, id],
+    (action: ScoreAction) => runGuarded(() => appendEvent(id, action)),
+    [runGuarded, appendEvent, id],
   );
 
   return { ...scoreModel, match, recordTap };

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/Button';
@@ -6,7 +6,8 @@ import { ControlLabel } from '@/components/ControlLabel';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Touchable } from '@/components/Touchable';
-import { createTapGuard, type ScoreAction, type Side } from '@/scoring';
+import { useTapGuard } from '@/liveMatch/useTapGuard';
+import type { ScoreAction, Side } from '@/scoring';
 import { useMatchActions } from '@/sync';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
@@ -24,12 +25,8 @@ export const ControlBar = memo(function ControlBar(props: ControlBarProps): Reac
   const { matchId, winner, canUndo, isPaused, hasPeriods, onTap, onOpenMenu } = props;
   const { t } = useTranslation('liveScoring');
   const { undo, pauseMatch, resumeMatch, submitMatch } = useMatchActions();
-  const [acceptTap] = useState(createTapGuard);
-
   // A double tap must neither undo two points nor reach Confirm result, which appears where End period was.
-  function runGuarded(action: () => void): void {
-    if (acceptTap(Date.now())) action();
-  }
+  const runGuarded = useTapGuard();
 
   function getPlayControl(): ControlProps {
     if (isPaused)
