@@ -33,6 +33,7 @@ class StandingRow:
 
 def build_page_context(draw: Draw) -> dict[str, object]:
     tournament = draw.tournament
+    live = sorted(_list_by_time(draw, TournamentFixtureStatus.LIVE), key=lambda fixture: fixture.court or 0)
     upcoming = _list_by_time(draw, TournamentFixtureStatus.SCHEDULED)
     results = _list_by_time(draw, *_RESULT_STATUSES)[::-1]
     return {
@@ -47,7 +48,7 @@ def build_page_context(draw: Draw) -> dict[str, object]:
         "entrant_names": sorted((entrant.name for entrant in draw.entrants), key=str.casefold),
         "rounds": _build_bracket(draw) if tournament.is_knockout else [],
         "standing_rows": [_build_standing_row(draw, standing) for standing in draw.standings],
-        "live_cards": _build_cards(draw, _list_by_time(draw, TournamentFixtureStatus.LIVE)),
+        "live_cards": _build_cards(draw, live),
         "upcoming_cards": _build_cards(draw, upcoming[:MAX_LISTED_FIXTURE_COUNT]),
         "later_fixture_count": len(upcoming[MAX_LISTED_FIXTURE_COUNT:]),
         "result_cards": _build_cards(draw, results[:MAX_LISTED_FIXTURE_COUNT]),

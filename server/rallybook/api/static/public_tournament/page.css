@@ -2,7 +2,10 @@
 
 body { font-size: 1rem; font-variant-numeric: tabular-nums; }
 main.column { gap: 1.25rem; }
+h1 { font-size: 1.5rem; }
 h2 { font-size: 1.125rem; }
+.hero { padding-bottom: 1.25rem; }
+.brand { margin-bottom: 0.25rem; }
 section > h2 { margin-bottom: 0.6rem; }
 .muted { margin-top: 0.6rem; font-size: 0.875rem; }
 .overline { font-size: 0.75rem; }
@@ -31,7 +34,7 @@ section > h2 { margin-bottom: 0.6rem; }
 .fixture { min-width: 0; padding: 0.5rem 0.75rem; border: 1px solid var(--border); border-radius: 0.875rem; background: var(--card); }
 .fixture header { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 0.5rem; color: var(--muted); font-size: 0.75rem; }
 .fixture header b { color: var(--warning-text); }
-.fixture.bye { border-style: dashed; background: none; }
+.fixture.bye { border: 1px dashed var(--connector); background: none; }
 .fixture.live { --text: #ffffff; --muted: #cfe6d8; border-color: transparent; background: linear-gradient(135deg, #05301d, #08693b) border-box; color: var(--text); }
 .fixture.live header b { color: var(--accent); letter-spacing: 0.06em; text-transform: uppercase; }
 .fixture.live header b::before { content: '● '; }
@@ -45,13 +48,13 @@ section > h2 { margin-bottom: 0.6rem; }
 .tick { flex: none; width: 0.35em; height: 0.7em; margin: 0 0.25em 0.15em; border: solid var(--primary-text); border-width: 0 0.14em 0.14em 0; rotate: 45deg; }
 .score { flex: none; min-width: 1.4em; text-align: center; white-space: nowrap; }
 .score sup { font-size: 0.6em; line-height: 0; }
-#live .side { font-size: 1.125rem; font-weight: 600; }
-#live .score:last-child { font-size: 1.4em; line-height: 1; }
+#live .side { font-weight: 600; }
+#live .score:last-child { font-size: 1.5em; line-height: 1; }
 
 /* Bracket */
 
 #draw:has(.bracket) { margin: 0 -16px; overflow-x: auto; scroll-padding: 16px; scroll-snap-type: x proximity; }
-.bracket { --gap: 1.5rem; display: grid; grid-auto-columns: minmax(16rem, 1fr); grid-auto-flow: column; gap: var(--gap); width: min-content; min-width: 100%; padding: 0 16px; font-size: 0.9375rem; }
+.bracket { --gap: 1.5rem; display: grid; grid-auto-columns: minmax(min(19rem, 82vw), 1fr); grid-auto-flow: column; gap: var(--gap); width: min-content; min-width: 100%; padding: 0 16px; font-size: 0.9375rem; }
 .round { display: grid; grid-template-rows: auto; grid-auto-rows: 1fr; scroll-snap-align: start; }
 .round h2 { padding-bottom: 0.35rem; }
 .slot { position: relative; display: grid; align-items: center; padding: 0.25rem 0; }
@@ -67,10 +70,12 @@ section > h2 { margin-bottom: 0.6rem; }
 .standings :is(th, td) { width: 1%; padding: 0.65em 0.55em; color: var(--muted); text-align: center; white-space: nowrap; }
 .standings thead th { font-size: 0.75rem; font-weight: 600; }
 .standings tbody :is(th, td) { border-top: 1px solid var(--border); }
-.standings :is(th):nth-child(2) { width: auto; line-height: 1.25; text-align: left; white-space: normal; }
+.standings th:nth-child(2) { width: auto; line-height: 1.25; text-align: left; white-space: normal; }
 .standings tbody :is(th, .wins) { color: var(--text); font-weight: 600; }
 .standings small { display: block; color: var(--muted); font-weight: 400; }
 
 @media (max-width: 480px) {
+  .standings { font-size: 0.875rem; }
+  .standings :is(th, td) { padding-inline: 0.45em; }
   .standings .detail + .detail { display: none; }
 }

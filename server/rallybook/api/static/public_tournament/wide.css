@@ -10,8 +10,8 @@ footer, #shortcuts:not(:empty) { display: none; }
 .hero .column { display: flex; align-items: center; gap: 1.5rem; }
 .brand { order: 1; gap: 0.5rem; margin: 0; font-size: 1.125rem; }
 .brand img { width: 2rem; height: 2rem; }
-#heading { flex: 1; }
-h1 { font-size: 2rem; }
+#heading { flex: 1; min-width: 0; }
+h1 { overflow: hidden; font-size: 1.75rem; text-overflow: ellipsis; white-space: nowrap; }
 
 main.column { display: grid; grid-template: 'draw live' auto 'draw fixtures' minmax(0, 1fr) / minmax(0, 1fr) auto; gap: 0; min-height: 0; padding-top: 1rem; }
 main [data-refreshed] { overflow: auto; scrollbar-width: thin; scrollbar-color: var(--border) transparent; }
@@ -20,10 +20,22 @@ main [data-refreshed] { overflow: auto; scrollbar-width: thin; scrollbar-color: 
 #fixtures { grid-area: fixtures; padding-bottom: 1rem; }
 #draw, #draw:has(.bracket) { grid-area: draw; margin: 0; padding-bottom: 1rem; scroll-padding: 0; }
 
-.bracket { min-height: 100%; padding: 0; }
+/* With four or more courts in play, their scores take the whole width. */
+main:has(#live .fixture:nth-child(4)) { grid-template-areas: 'live live' 'draw fixtures'; }
+#live:has(.fixture:nth-child(4)) { width: auto; max-height: 36vh; margin-left: 0; }
+
+/* Three rounds fill the width. In a larger bracket one wrapped name would heighten every slot. */
+.bracket { grid-auto-columns: calc((100% - 2 * var(--gap)) / 3); width: 100%; min-height: 100%; padding: 0; }
+.bracket:has(.round:nth-child(2):last-child) { grid-auto-columns: 1fr; }
+:is(.bracket:has(.round:nth-child(4)), #live:has(.fixture:nth-child(4))) .name { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
+.slot { grid-template-columns: minmax(0, 1fr); }
+.round { grid-template-columns: minmax(0, 1fr); }
 .round h2 { position: sticky; top: -1px; z-index: 1; margin-right: calc(var(--gap) * -1); background: var(--page); }
 .round:last-child h2 { margin-right: 0; }
 .standings { font-size: 1.375rem; }
+.standings:has(tr:nth-child(9)) { font-size: 1rem; line-height: 1.25; }
+.standings thead th { position: sticky; top: -1px; border-radius: 0.875rem; background: var(--card); }
+.entrants { columns: 18rem; font-size: 1.125rem; }
 .standings :is(th, td) { padding: 0.5em 1.2rem; }
 .card { padding: 1.25rem; }
 

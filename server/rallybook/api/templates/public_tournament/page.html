@@ -12,7 +12,7 @@
 
 {% block hero %}
 <div id="heading" data-refreshed>
-  <p class="overline">{{ sport }} · {{ is_knockout|yesno:"Knockout,Round robin" }} · {{ starts_at|date:"j M Y" }}</p>
+  <p class="overline">{{ sport }} · {{ is_knockout|yesno:"Knockout,Round robin" }} · {{ starts_at|date:"j M" }}</p>
   <h1><bdi>{{ name }}</bdi></h1>
 </div>
 <p id="connection" role="status"><span class="when-online">Updates by itself</span><span class="when-offline">Reconnecting…</span></p>
