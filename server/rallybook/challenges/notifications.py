@@ -6,7 +6,7 @@ from uuid import UUID
 from rallybook.challenges.models import Challenge
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.ladders.notifications import publish_ladder_change
-from rallybook.notifications.services import NotificationKind, Subject, notify_user
+from rallybook.notifications.services import NotificationKind, Param, Subject, notify_user
 from rallybook.notifications.times import format_local_time
 
 RECEIVED = NotificationKind(
@@ -24,7 +24,7 @@ def notify_players(challenge: Challenge, kind: NotificationKind, user_ids: Itera
     """Each recipient reads the other player's name, and the time in the recipient's own zone."""
     for user_id in user_ids:
         opponent = challenge.get_opponent(user_id)
-        params = {
+        params: dict[str, Param] = {
             "name": opponent,
             "sport": challenge.get_sport_display().lower(),
             "time": format_local_time(challenge.proposed_at, challenge.get_opponent(opponent.id).time_zone),

@@ -7,6 +7,7 @@ import { OFFLINE_CACHE } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { Celebration } from '@/components/Celebration';
+import { LegalLinks } from '@/components/LegalLinks';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -15,7 +16,7 @@ import { Text } from '@/components/Text';
 import { useServices } from '@/services/context';
 
 import { ExtrasCard } from './ExtrasCard';
-import { LegalLinks, ManageSubscriptionButton } from './MembershipLinks';
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { OfferPicker } from './OfferPicker';
 import { OutcomeNotice } from './OutcomeNotice';
 import { StatusHero } from './StatusHero';

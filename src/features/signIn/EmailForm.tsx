@@ -10,6 +10,7 @@ import { requestCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
+import { LegalLinks } from '@/components/LegalLinks';
 import { Text } from '@/components/Text';
 
 type Props = { initialEmail: string; onCodeSent(email: string): void };
@@ -53,6 +54,7 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
       <Text variant="caption" tone="muted" align="center">
         {t('email.footnote')}
       </Text>
+      <LegalLinks />
     </>
   );
 }

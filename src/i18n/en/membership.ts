@@ -38,6 +38,4 @@ export const membership = {
   },
   restore: 'Restore purchase',
   manage: 'Manage subscription',
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
 } as const;

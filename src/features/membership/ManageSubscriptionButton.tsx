@@ -4,8 +4,6 @@ import { Linking } from 'react-native';
 
 import type { Store } from '@/api/generated';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
-import { useServices } from '@/services/context';
 
 const SUBSCRIPTION_PAGE_URLS: Record<Store, string> = {
   appStore: 'https://apps.apple.com/account/subscriptions',
@@ -21,16 +19,5 @@ export function ManageSubscriptionButton({ store }: { store: Store }): ReactElem
       label={t('manage')}
       onPress={() => Linking.openURL(SUBSCRIPTION_PAGE_URLS[store])}
     />
-  );
-}
-
-export function LegalLinks(): ReactElement {
-  const { t } = useTranslation('membership');
-  const { apiUrl } = useServices();
-  return (
-    <Row justify="center" gap="lg" isWrapping>
-      <Button variant="text" size="small" label={t('terms')} onPress={() => Linking.openURL(`${apiUrl}/terms`)} />
-      <Button variant="text" size="small" label={t('privacy')} onPress={() => Linking.openURL(`${apiUrl}/privacy`)} />
-    </Row>
   );
 }
