@@ -92,8 +92,8 @@ class Entrant(UUIDModel):
 
     @cached_property
     def players(self) -> list["EntrantPlayer"]:
-        """`selectors.get_entrants` fills this for a whole tournament."""
-        return list(self.roster.select_related("user").order_by("position"))
+        """`selectors.get_entrants` prefetches these for a whole tournament."""
+        return sorted(self.roster.all(), key=lambda player: player.position)
 
     @property
     def user_ids(self) -> set[UUID]:

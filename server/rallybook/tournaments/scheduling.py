@@ -9,6 +9,9 @@ from zoneinfo import ZoneInfo
 
 from rallybook.tournaments.pairings import Pairing, get_feeder_keys
 
+# What a match waits for: a seed to be free, or the winner of the feeder at a (round, position) to be known.
+_Dependency = int | tuple[int, int]
+
 
 @dataclass(frozen=True)
 class Timetable:
@@ -34,15 +37,16 @@ def build_schedule(pairings: Sequence[Pairing], timetable: Timetable, *, is_knoc
     Byes get no slot. Courts are numbered from 1.
     """
     used_courts: Counter[int] = Counter()
-    # The first slot index at which a seed is free, or the winner of a (round, position) is known.
-    ready_slots: dict[int | tuple[int, int], int] = {}
+    # The first slot index at which each dependency is met.
+    ready_slots: dict[_Dependency, int] = {}
     assignments: dict[Pairing, tuple[int, int]] = {}
     for pairing in pairings:
         if pairing.is_bye:
             continue
         seeds = [seed for seed in (pairing.seed_a, pairing.seed_b) if seed is not None]
         feeders = get_feeder_keys(pairing.round, pairing.position) if is_knockout else []
-        slot_index = max(ready_slots.get(dependency, 0) for dependency in (*seeds, *feeders))
+        dependencies: list[_Dependency] = [*seeds, *feeders]
+        slot_index = max(ready_slots.get(dependency, 0) for dependency in dependencies)
         while used_courts[slot_index] == timetable.court_count:
             slot_index += 1
         used_courts[slot_index] += 1

@@ -57,9 +57,9 @@ def get_running_tournaments(user: User) -> QuerySet[Tournament]:
 
 def get_entrants(tournament: Tournament, seeds: Collection[int] | None = None) -> list[Entrant]:
     """Return the entrants, or those with one of `seeds`, by stored seed and with their players."""
-    players = EntrantPlayer.objects.select_related("user").order_by("position")
+    players = EntrantPlayer.objects.select_related("user")
     entrants = tournament.entrants.all() if seeds is None else tournament.entrants.filter(seed__in=seeds)
-    return list(entrants.prefetch_related(Prefetch("roster", players, to_attr="players")).order_by("seed"))
+    return list(entrants.prefetch_related(Prefetch("roster", players)).order_by("seed"))
 
 
 def _get_summaries(user: User) -> QuerySet[Tournament]:

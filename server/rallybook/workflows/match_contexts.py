@@ -20,7 +20,7 @@ def resolve_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
             if ClubMembership.objects.filter(club_id=setup.context_id, user=scorer).exists():
                 return MatchContext(club_id=setup.context_id)
         case ContextType.TOURNAMENT:
-            return resolve_tournament_context(scorer=scorer, setup=setup)
+            return resolve_tournament_context(scorer=scorer, fixture_id=setup.context_id, setup=setup)
         case ContextType.CHALLENGE:
             return resolve_challenge_context(scorer=scorer, setup=setup)
         case ContextType.FIXTURE:

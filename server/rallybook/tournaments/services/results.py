@@ -1,6 +1,7 @@
 """Keeps a fixture in step with its match. Workflows call these with the match locked; other matches are ignored."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from rallybook.accounts.models import User
 from rallybook.matches.choices import ContextType, MatchStatus
@@ -23,9 +24,9 @@ from rallybook.tournaments.services.progression import (
 _RESULT_STATUSES = (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
 
 
-def resolve_tournament_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
+def resolve_tournament_context(*, scorer: User, fixture_id: UUID, setup: MatchSetup) -> MatchContext:
     """Any member of the club may score a fixture, with its own sides, sport, format and options."""
-    fixtures = TournamentFixture.objects.filter(id=setup.context_id, tournament__club__memberships__user=scorer)
+    fixtures = TournamentFixture.objects.filter(id=fixture_id, tournament__club__memberships__user=scorer)
     fixture = fixtures.select_related("tournament").first()
     if fixture is None:
         raise ContextUnavailableError
