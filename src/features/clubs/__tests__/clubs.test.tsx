@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -18,6 +18,7 @@ function setUpClub() {
 
 async function pressButton(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(0);
 }
 
 test('a user without a club is offered to join or start one', async () => {
