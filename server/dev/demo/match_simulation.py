@@ -92,7 +92,7 @@ def submit_demo_match(
         context_id=context_id,
     )
     edge = {"A": 6.0, "B": -6.0}[winner] if winner else _get_skill(side_a) - _get_skill(side_b)
-    actions = _simulate_match(world.random, setup, 0.5 + edge / 100, winner)[:live_event_count]
+    actions = simulate_match(world.random, setup, 0.5 + edge / 100, winner)[:live_event_count]
     ended_at = started_at + len(actions) * _RALLY_DURATION
     request = SyncRequest(
         match_id=UUID(int=world.random.getrandbits(128), version=4),
@@ -100,7 +100,7 @@ def submit_demo_match(
         status=MatchStatus.LIVE if live_event_count else MatchStatus.AWAITING_CONFIRM,
         started_at=started_at,
         ended_at=ended_at,
-        events=_build_log(actions, started_at),
+        events=build_log(actions, started_at),
     )
     with time_machine.travel(ended_at):
         return sync_match(scorer=scorer or world.users[side_a[0]], request=request, now=ended_at)
@@ -124,7 +124,7 @@ def _get_skill(side: list[str]) -> float:
     return sum(_SKILLS.get(name, 0) for name in side) / len(side)
 
 
-def _simulate_match(random: Random, setup: MatchSetup, probability: float, winner: Side | None) -> list[ScoreEvent]:
+def simulate_match(random: Random, setup: MatchSetup, probability: float, winner: Side | None) -> list[ScoreEvent]:
     """Return the events of a finished match in which side A wins each rally with `probability`."""
 
     def find_winner(events: list[ScoreEvent]) -> Side | None:
@@ -150,7 +150,7 @@ def _draw_events(random: Random, sport: str, probability: float) -> list[ScoreEv
     return events
 
 
-def _build_log(actions: list[ScoreEvent], started_at: datetime) -> Log:
+def build_log(actions: list[ScoreEvent], started_at: datetime) -> Log:
     start = started_at.astimezone(UTC)
     return [
         {**action, "seq": seq, "device": "phone", "at": f"{start + seq * _RALLY_DURATION:%Y-%m-%dT%H:%M:%S}.000Z"}
