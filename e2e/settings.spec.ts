@@ -34,7 +34,7 @@ test('a player reads the inbox, adds a photo, exports and deletes the account', 
   await page.getByRole('button', { name: 'Delete my account' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
-  await expect(page.getByText('Sign in or create your account')).toBeVisible();
+  await expect(page.getByText('Sign in or join for free')).toBeVisible();
   await expect(page).toHaveURL('/');
   await expect(getMe({ client: zoe.client })).rejects.toMatchObject({ status: 401 });
   expect(await readInbox()).toEqual([]);

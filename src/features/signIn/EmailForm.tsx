@@ -51,9 +51,6 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
         onSubmitEditing={submitForm}
       />
       <Button label={t('email.submit')} isLoading={codeRequest.isPending} onPress={submitForm} />
-      <Text variant="caption" tone="muted" align="center">
-        {t('email.footnote')}
-      </Text>
       <LegalLinks />
     </>
   );

@@ -1,13 +1,12 @@
 export const signIn = {
   tagline: 'Score every point.\nFind out where you stand.',
   email: {
-    title: 'Sign in or create your account',
+    title: 'Sign in or join for free',
     message: 'We’ll email you a six-digit code.',
     label: 'Email address',
     placeholder: 'you@example.com',
     invalid: 'Enter an email address, like you@example.com',
     submit: 'Email me a code',
-    footnote: 'Scoring and ratings are free, for good.',
   },
   code: {
     title: 'Check your email',

@@ -103,7 +103,7 @@ test('reminders are cancelled on sign-out', async () => {
 
   fireEvent.press(screen.getByText('Sign out'));
   fireEvent.press(within(screen.getByLabelText('Sign out?')).getByText('Sign out'));
-  await screen.findByText('Sign in or create your account');
+  await screen.findByText('Sign in or join for free');
 
   expect(notifications.reminders).toEqual([]);
 });

@@ -10,7 +10,7 @@ import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
-const SIGN_IN_TITLE = 'Sign in or create your account';
+const SIGN_IN_TITLE = 'Sign in or join for free';
 
 type Options = { url?: string; profile?: Partial<Me>; hasUnsyncedMatch?: boolean };
 
