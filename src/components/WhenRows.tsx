@@ -1,4 +1,6 @@
 import { addYears } from 'date-fns/addYears';
+import { setHours } from 'date-fns/setHours';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,6 +10,12 @@ import { FieldError } from './FieldError';
 import { ListCard } from './ListCard';
 
 const MAX_LATENESS_MS = 60 * 60 * 1000;
+const DEFAULT_HOUR = 18;
+
+/** Tomorrow evening. */
+export function getDefaultTime(): Date {
+  return setHours(startOfTomorrow(), DEFAULT_HOUR);
+}
 
 /** Allows a time within the last hour, for players who are already on court. */
 export const upcomingTimeSchema = z.date().refine((time) => time.getTime() > Date.now() - MAX_LATENESS_MS);

@@ -13,7 +13,7 @@ from rallybook.clubs.selectors import get_available_player_ids, get_known_player
 from rallybook.common.errors import MembershipRequiredError, NotFoundError
 from rallybook.ladders.selectors import FORM_LENGTH
 from rallybook.matches.choices import Outcome
-from rallybook.matches.models import Match, Participant
+from rallybook.matches.models import Participant
 
 RECENT_MATCH_COUNT = 10
 
@@ -49,7 +49,7 @@ class HeadToHead:
     is_rival: bool
     overall: Record
     sports: list[SportRecord]
-    recent_matches: QuerySet[Match]
+    recent_match_ids: list[UUID]
 
 
 def get_rivals(user: User) -> QuerySet[User]:
@@ -66,18 +66,17 @@ def get_head_to_head(user: User, opponent_id: UUID) -> HeadToHead:
     opponent = rival or get_known_players(user).exclude(id=user.id).filter(id=opponent_id).first()
     if opponent is None:
         raise NotFoundError
-    results = list(_get_results(user, opponent_id).values_list("sport", "outcome", "match_id", named=True))
+    results = list(_get_results(user, opponent_id).only("sport", "outcome", "match_id"))
     sports = [
         SportRecord(sport, Record([result.outcome for result in results if result.sport == sport]))
         for sport in dict.fromkeys(result.sport for result in results)
     ]
-    recent_ids = [result.match_id for result in results[:RECENT_MATCH_COUNT]]
     return HeadToHead(
         opponent=opponent,
         is_rival=rival is not None,
         overall=Record([result.outcome for result in results]),
         sports=sorted(sports, key=lambda entry: -len(entry.record.outcomes)),
-        recent_matches=Match.objects.filter(id__in=recent_ids).order_by("-started_at"),
+        recent_match_ids=[result.match_id for result in results[:RECENT_MATCH_COUNT]],
     )
 
 

@@ -7,12 +7,14 @@ from django.db.models import Q
 
 from rallybook.accounts.models import User
 from rallybook.challenges import selectors as challenge_selectors
+from rallybook.challenges.models import Challenge
 from rallybook.challenges.notifications import publish_challenge_change
 from rallybook.challenges.services.endings import cancel_challenges
 from rallybook.clubs import moderation
 from rallybook.clubs.models import Club, ClubMembership
 from rallybook.fixtures import selectors as fixture_selectors
 from rallybook.fixtures.services.lifecycle import end_fixtures
+from rallybook.notifications.models import Notification
 from rallybook.workflows.manage_ladder import remove_entrant
 
 
@@ -29,9 +31,11 @@ def end_club_fixtures(club: Club) -> None:
 
 
 def end_arrangements(*, user: User) -> None:
-    """Run before an account is deleted. Its challenges are deleted with it, so only the opponents' screens are told."""
-    for challenge in challenge_selectors.get_challenges(user, is_open=True):
-        publish_challenge_change(challenge)
+    """Run before an account is deleted. Its challenges go with it, so no notification may open one."""
+    for challenge in Challenge.objects.filter(challenge_selectors.involves_user(user.id)).select_related("ladder"):
+        Notification.objects.filter(user_id__in=challenge.user_ids, subject_id=challenge.id).delete()
+        if challenge.is_open:
+            publish_challenge_change(challenge)
     end_fixtures(fixture_selectors.involves_user(user.id), silent_ids=[user.id])
 
 

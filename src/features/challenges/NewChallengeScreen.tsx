@@ -1,8 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import { addDays } from 'date-fns/addDays';
-import { setHours } from 'date-fns/setHours';
-import { startOfDay } from 'date-fns/startOfDay';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -29,14 +26,13 @@ import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { useDisclosure } from '@/components/useDisclosure';
-import { upcomingTimeSchema, WhenRows } from '@/components/WhenRows';
+import { getDefaultTime, upcomingTimeSchema, WhenRows } from '@/components/WhenRows';
 import { getFirstName } from '@/format/names';
 import { SPORTS } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import { usePeople } from '@/session/usePeople';
 
 const MESSAGE_MAX_LENGTH = 140;
-const DEFAULT_HOUR = 18;
 
 const formSchema = z.object({
   toId: z.string().min(1),
@@ -68,7 +64,7 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
     defaultValues: {
       toId: params.toId ?? '',
       sport: SPORTS.find((id) => id === params.sport) ?? user.homeSports[0] ?? SPORTS[0],
-      proposedAt: setHours(addDays(startOfDay(new Date()), 1), DEFAULT_HOUR),
+      proposedAt: getDefaultTime(),
       message: '',
     },
   });

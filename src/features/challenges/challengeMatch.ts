@@ -23,7 +23,7 @@ export function useChallengeMatch(challenge: LadderChallenge): ArrangedMatch {
     resultId: matchId,
     setup: {
       sport,
-      format: SPORT_FORMATS[sport][0],
+      format: SPORT_FORMATS[sport].includes('team') ? 'team' : 'singles',
       options: ladder?.options ?? lastMatch?.options ?? getDefaultOptions(sport),
       sideA: [toMatchPlayer(playerA)],
       sideB: [toMatchPlayer(playerB)],

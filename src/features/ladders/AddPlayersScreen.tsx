@@ -3,7 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Ladder, listLadderEntries } from '@/api/generated';
-import { addLadderPlayersMutation, listClubMembersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  addLadderPlayersMutation,
+  listClubMembersInfiniteOptions,
+  listLadderEntriesQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, fetchAllRows } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -21,7 +25,7 @@ import { formatOrdinal } from '@/format/numbers';
 
 function useEntrantIds(id: string): Set<string> {
   const { data: entries = [] } = useQuery({
-    queryKey: ['ladderEntrants', id],
+    queryKey: listLadderEntriesQueryKey({ path: { id } }),
     queryFn: () => fetchAllRows(({ query }) => listLadderEntries({ path: { id }, query })),
   });
   return new Set(entries.map(({ player }) => player.id));

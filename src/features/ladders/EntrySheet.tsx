@@ -48,12 +48,13 @@ function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpe
         />
         <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} hasChevron={false} isDestructive />
       </ListCard>
-      <Button
-        label={t('player.move', { position: formatOrdinal(position) })}
-        isDisabled={position === entry.position}
-        isLoading={move.isPending}
-        onPress={() => move.mutate({ path: { id: ladder.id, user_id: entry.player.id }, body: { position } })}
-      />
+      {position !== entry.position && (
+        <Button
+          label={t('player.move', { position: formatOrdinal(position) })}
+          isLoading={move.isPending}
+          onPress={() => move.mutate({ path: { id: ladder.id, user_id: entry.player.id }, body: { position } })}
+        />
+      )}
     </>
   );
 }

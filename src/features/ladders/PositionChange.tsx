@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { View } from 'react-native';
 
 /** `change` counts positions gained. */
 export function PositionChange({ change }: { change: number }): ReactNode {

@@ -8,6 +8,7 @@ from rallybook.api.serializers import PersonSerializer
 from rallybook.challenges.rivals import HeadToHead, Record, SportRecord
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import Outcome
+from rallybook.matches.models import Match
 
 
 class RivalRecordSerializer(serializers.Serializer[Record]):
@@ -42,5 +43,7 @@ class HeadToHeadSerializer(serializers.Serializer[HeadToHead]):
 
     @extend_schema_field(MatchSerializer(many=True))
     def get_recentMatches(self, head_to_head: HeadToHead) -> object:
-        matches = prefetch_match_replies(head_to_head.recent_matches)
-        return MatchSerializer(matches, many=True, context=self.context).data
+        matches = prefetch_match_replies(
+            Match.objects.filter(id__in=head_to_head.recent_match_ids).order_by("-started_at")
+        )
+        return serializers.ListSerializer(matches, child=MatchSerializer(), context=self.context).data

@@ -16,9 +16,8 @@ from rallybook.matches.sync_request import MatchSetup, PlayerRef
 
 def resolve_challenge_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
     """Either player may score an accepted challenge, and so may any club mate if it is on a ladder."""
-    challenge = Challenge.objects.filter(
-        id=setup.context_id, sport=setup.sport, status__in=[ChallengeStatus.ACCEPTED, ChallengeStatus.PLAYED]
-    ).first()
+    challenges = Challenge.objects.filter(status__in=[ChallengeStatus.ACCEPTED, ChallengeStatus.PLAYED])
+    challenge = challenges.filter(id=setup.context_id, sport=setup.sport).first() if setup.context_id else None
     if challenge is None:
         raise ContextUnavailableError
     club_id = challenge.ladder.club_id if challenge.ladder else None

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Challenge } from '@/api/generated';
+import { getDefaultOptions } from '@/scoring';
+import { addDaysToNow, buildChallenge, createClubMates, pressButton, waitForRequest } from '@test/arrangedMatches';
+import { renderApp } from '@test/renderApp';
+import { buildErrorReply, buildPageReply } from '@test/server';
+import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
+
+/** Tom has challenged Maya, who is the user. */
+function receiveChallenge(fields: Partial<Challenge> = {}) {
+  const { server, maya, tom } = createClubMates();
+  const challenge = buildChallenge(tom, maya, fields);
+  server.addRoute('GET', '/challenges', ({ query }) => buildPageReply(query.isOpen === undefined ? [challenge] : []));
+  server.addRoute('GET', '/challenges/:id', () => ({ body: challenge }));
+  return { server, maya, tom, challenge, url: `/challenges/${challenge.id}` };
+}
+
+test('the tab offers a first challenge when there is none', async () => {
+  const { server, maya } = createClubMates();
+  server.addRoute('GET', '/challenges', () => buildPageReply([]));
+  await renderApp({ server, user: maya, url: '/challenges' });
+
+  expect(await screen.findByText('No challenges yet')).toBeOnTheScreen();
+});
+
+test('a challenge accepted on Home moves to Coming up and clears the badge', async () => {
+  const { server, maya, challenge } = receiveChallenge();
+  server.addRoute('POST', '/challenges/:id/accept', () => ({ body: Object.assign(challenge, { status: 'accepted' }) }));
+  await renderApp({ server, user: maya });
+  await screen.findByText('Tom challenged you');
+  expect(screen.getByRole('tab', { name: /Challenges/ })).toHaveTextContent(/1/);
+
+  await pressButton('Accept');
+
+  expect(await screen.findByRole('button', { name: /^Start scoring: v Tom Hartley/ })).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: /Challenges/ })).not.toHaveTextContent(/1/);
+});
+
+test('an accepted challenge reaches Live scoring in one tap while offline', async () => {
+  const { server, maya } = receiveChallenge({ status: 'accepted' });
+  await renderApp({ server, user: maya });
+  await screen.findByText('Coming up');
+  server.network.isOffline = true;
+
+  await pressButton(/^Start scoring: v Tom/);
+
+  expect(await screen.findByRole('button', { name: 'Point to Tom Hartley' })).toBeOnTheScreen();
+});
+
+test('the match is singles, with the ladder’s scoring, and names the challenge', async () => {
+  const options = { ...getDefaultOptions('padel'), bestOf: 1 };
+  const ladder = { id: randomUUID(), name: 'Padel ladder', options, hasForfeits: false };
+  const { server, maya, challenge, url } = receiveChallenge({ status: 'accepted', sport: 'padel', ladder });
+  await renderApp({ server, user: maya, url });
+
+  await pressButton('Start scoring');
+
+  expect(await waitForRequest(server, 'POST', '/matches/sync')).toMatchObject({
+    match: { format: 'singles', options, contextType: 'challenge', contextId: challenge.id },
+  });
+});
+
+test('a challenge with a result offers that result in place of scoring', async () => {
+  const { server, maya, url } = receiveChallenge({ status: 'accepted', matchId: randomUUID() });
+  await renderApp({ server, user: maya, url });
+
+  expect(await screen.findByRole('button', { name: 'See result' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Start scoring' })).toBeNull();
+});
+
+test('a second scorer is shown the first result, and can confirm it', async () => {
+  const { server, maya, tom, challenge } = receiveChallenge({ status: 'accepted' });
+  const context = { contextType: 'challenge', contextId: challenge.id } as const;
+  const firstId = server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], sport: 'squash', ...context });
+  const id = await storeUnsyncedResult(maya, tom, { context: { type: 'challenge', id: challenge.id } });
+  server.addRoute('POST', '/matches/sync', () => buildErrorReply(409, 'context_has_result'));
+  await renderApp({ server, user: maya, url: `/matches/${id}` });
+
+  fireEvent.press(await screen.findByText(/^Squash/));
+  await pressButton('Confirm');
+
+  await waitForRequest(server, 'POST', `/matches/${firstId}/confirm`);
+});
+
+test('declining on a ladder with forfeits warns of the lost place', async () => {
+  const ladder = { id: randomUUID(), name: 'Ladder', options: getDefaultOptions('tennis'), hasForfeits: true };
+  const { server, maya, url } = receiveChallenge({ ladder });
+  await renderApp({ server, user: maya, url });
+
+  await pressButton('Decline');
+
+  expect(await screen.findByText(/forfeits, so Tom takes your place/)).toBeOnTheScreen();
+});
+
+test('either player can change the time', async () => {
+  const { server, maya, challenge, url } = receiveChallenge({ status: 'accepted' });
+  const proposedAt = addDaysToNow(4);
+  server.addRoute('POST', '/challenges/:id/reschedule', () => ({ body: challenge }));
+  await renderApp({ server, user: maya, url });
+
+  await pressButton(/Change the time/);
+  await pressButton(/Date/);
+  fireEvent.changeText(await screen.findByTestId('dateTimePicker'), proposedAt);
+  await pressButton('Save');
+
+  expect(await waitForRequest(server, 'POST', `${url}/reschedule`)).toEqual({ proposedAt });
+});
+
+test('sharing hands the players, the message and a link to the share sheet', async () => {
+  const { server, maya, url } = receiveChallenge({ status: 'accepted', message: 'Court 2?' });
+  const { services } = await renderApp({ server, user: maya, url });
+
+  await pressButton('Share to a chat');
+
+  const text = new RegExp(`^Tom Hartley v Maya Okafor: Tennis, .+\\nCourt 2\\?\\n\\w+://${url}$`);
+  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(text));
+});
+
+test('a challenge without an opponent is not sent', async () => {
+  const { server, maya } = createClubMates();
+  await renderApp({ server, user: maya, url: '/challenges/new' });
+
+  await pressButton('Send challenge');
+
+  expect(await screen.findByText('Choose who to challenge.')).toBeOnTheScreen();
+});
