@@ -1,8 +1,7 @@
 import os
 
-from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
-from django.urls import path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
 # Only API processes pool connections: a pool does not survive the fork of a Celery worker.
@@ -13,6 +12,4 @@ http_application = get_asgi_application()
 from rallybook.api.live.consumer import LiveConsumer  # noqa: E402 (it imports models, which need the setup above)
 
 # No origin check: a socket authenticates with a token, never a cookie.
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter([path("live", LiveConsumer.as_asgi())])}
-)
+application = ProtocolTypeRouter({"http": http_application, "websocket": LiveConsumer.as_asgi()})

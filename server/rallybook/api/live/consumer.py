@@ -4,6 +4,7 @@ from enum import IntEnum
 from typing import Any
 
 from channels.db import database_sync_to_async
+from channels.exceptions import DenyConnection
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
 
 from rallybook.accounts.models import DeviceKind, User
@@ -11,6 +12,7 @@ from rallybook.accounts.sessions import find_session
 from rallybook.api.live.topics import can_subscribe
 from rallybook.common.live_updates import build_socket_group
 
+SOCKET_PATH = "/live"
 MAX_FRAME_LENGTH = 2048
 MAX_SUBSCRIPTION_COUNT = 100
 AUTHENTICATION_TIMEOUT_SECONDS = 10
@@ -46,12 +48,16 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
     is_closing = False
 
     async def connect(self) -> None:
+        if self.scope["path"] != SOCKET_PATH:
+            raise DenyConnection
         self.topics: set[str] = set()
         self.close_timer = asyncio.create_task(self._close_after(AUTHENTICATION_TIMEOUT_SECONDS, CloseCode.TIMEOUT))
+        # Not left to `disconnect`, which a Redis failure skips.
+        if consumer_task := asyncio.current_task():
+            consumer_task.add_done_callback(lambda _: self.close_timer.cancel())
         await self.accept()
 
     async def disconnect(self, code: int) -> None:
-        self.close_timer.cancel()
         for group in [*self.topics, build_socket_group(self.user.id)] if self.user else []:
             await self.channel_layer.group_discard(group, self.channel_name)
 

@@ -1,6 +1,8 @@
+import json
+
 import pytest
+from asgiref.testing import ApplicationCommunicator
 from channels.db import database_sync_to_async
-from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
 from rallybook.accounts.models import DeviceKind
@@ -9,12 +11,17 @@ from rallybook.accounts.sessions import start_session
 REPLY_TIMEOUT_SECONDS = 5
 
 
-class LiveSocket(WebsocketCommunicator):
+class LiveSocket(ApplicationCommunicator):
+    """Not Channels' WebsocketCommunicator, which stops database connections from being closed."""
+
+    async def send_frame(self, **frame):
+        await self.send_input({"type": "websocket.receive", "text": json.dumps(frame)})
+
     async def receive_frame(self):
-        return await self.receive_json_from(REPLY_TIMEOUT_SECONDS)
+        return json.loads((await self.receive_output(REPLY_TIMEOUT_SECONDS))["text"])
 
     async def send_request(self, **frame):
-        await self.send_json_to(frame)
+        await self.send_frame(**frame)
         return await self.receive_frame()
 
     async def subscribe_to(self, topic):
@@ -31,10 +38,11 @@ async def open_socket(transactional_db):
     """Return a function that opens a socket. Given a user, it also authenticates with a new session."""
     sockets = []
 
-    async def open_for(user=None):
-        socket = LiveSocket(application, "/live")
+    async def open_for(user=None, path="/live"):
+        socket = LiveSocket(application, {"type": "websocket", "path": path})
         sockets.append(socket)
-        await socket.connect(REPLY_TIMEOUT_SECONDS)
+        await socket.send_input({"type": "websocket.connect"})
+        socket.is_accepted = (await socket.receive_output(REPLY_TIMEOUT_SECONDS))["type"] == "websocket.accept"
         if user:
             token = await database_sync_to_async(start_session)(user=user, device_kind=DeviceKind.PHONE)
             assert await socket.send_request(type="authenticate", token=token) == {"type": "ready"}
@@ -42,4 +50,5 @@ async def open_socket(transactional_db):
 
     yield open_for
     for socket in sockets:
-        await socket.disconnect(timeout=REPLY_TIMEOUT_SECONDS)
+        await socket.send_input({"type": "websocket.disconnect", "code": 1000})
+        await socket.wait(REPLY_TIMEOUT_SECONDS)

@@ -75,7 +75,7 @@ def refused_token(request, user):
 async def test_token_without_a_phone_session_is_refused(open_socket, refused_token):
     socket = await open_socket()
 
-    await socket.send_json_to({"type": "authenticate", "token": refused_token})
+    await socket.send_frame(type="authenticate", token=refused_token)
 
     assert await socket.receive_close_code() == CloseCode.NOT_AUTHENTICATED
 
@@ -83,9 +83,15 @@ async def test_token_without_a_phone_session_is_refused(open_socket, refused_tok
 async def test_subscription_before_authentication_closes_the_socket(open_socket, user):
     socket = await open_socket()
 
-    await socket.send_json_to({"type": "subscribe", "topic": f"user.{user.id}"})
+    await socket.send_frame(type="subscribe", topic=f"user.{user.id}")
 
     assert await socket.receive_close_code() == CloseCode.INVALID_FRAME
+
+
+async def test_other_path_is_refused(open_socket):
+    socket = await open_socket(path="/me")
+
+    assert not socket.is_accepted
 
 
 async def test_socket_that_sends_no_token_times_out(open_socket, monkeypatch):
@@ -107,17 +113,17 @@ async def test_socket_closes_at_its_maximum_age(open_socket, user, monkeypatch):
 @pytest.mark.parametrize(
     "frame",
     [
-        pytest.param({"text_data": "ping"}, id="not JSON"),
-        pytest.param({"text_data": "[" * MAX_FRAME_LENGTH}, id="deeply nested"),
-        pytest.param({"text_data": '{"type": "subscribe", "topic": 7}'}, id="wrong field type"),
-        pytest.param({"text_data": '{"type": "authenticate", "token": "x"}'}, id="second token"),
-        pytest.param({"text_data": json.dumps({"type": "ping", "x": "x" * MAX_FRAME_LENGTH})}, id="oversized"),
-        pytest.param({"bytes_data": b'{"type": "ping"}'}, id="binary"),
+        pytest.param({"text": "ping"}, id="not JSON"),
+        pytest.param({"text": "[" * MAX_FRAME_LENGTH}, id="deeply nested"),
+        pytest.param({"text": '{"type": "subscribe", "topic": 7}'}, id="wrong field type"),
+        pytest.param({"text": '{"type": "authenticate", "token": "x"}'}, id="second token"),
+        pytest.param({"text": json.dumps({"type": "ping", "x": "x" * MAX_FRAME_LENGTH})}, id="oversized"),
+        pytest.param({"bytes": b'{"type": "ping"}'}, id="binary"),
     ],
 )
 async def test_invalid_frame_closes_the_socket(open_socket, user, frame):
     socket = await open_socket(user)
 
-    await socket.send_to(**frame)
+    await socket.send_input({"type": "websocket.receive", **frame})
 
     assert await socket.receive_close_code() == CloseCode.INVALID_FRAME
