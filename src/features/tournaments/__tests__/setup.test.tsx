@@ -99,13 +99,13 @@ test('publishing sends the previewed seeding', async () => {
   const { server, maya, addPreview } = createUndrawnWorld({ status: 'open', canManage: true });
   addPreview(true);
   server.addRoute('POST', `${TOURNAMENT_URL}/bracket`, () => ({ body: { fixtures: [] } }));
-  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+  const app = await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
   await pressButton('Preview draw');
   await pressButton('Publish draw');
   await pressButton('Publish');
 
-  await waitFor(() => expect(screen).toHavePathname(TOURNAMENT_URL));
+  await waitFor(() => expect(app.getPathname()).toBe(TOURNAMENT_URL));
   expect(server.requests.find(({ method }) => method === 'POST')?.body).toEqual({
     entrantIds: [100, 101, 102, 103].map(buildId),
   });

@@ -13,7 +13,9 @@ import { type DrawModel, type Fixture, getEntrantSchedule, getSchedule } from '.
 import { formatCourt, formatRound, formatState, joinCaption, useTournamentText } from '../drawText';
 import { FixtureCard, type FixtureViewProps } from './FixtureCard';
 
-type Filter = 'upcoming' | 'finished' | 'own';
+const FILTERS = ['upcoming', 'finished', 'own'] as const;
+
+type Filter = (typeof FILTERS)[number];
 
 function selectFixtures(draw: DrawModel, filter: Filter): Fixture[] {
   if (filter === 'own') return getEntrantSchedule(draw, draw.ownEntrant);
@@ -31,6 +33,7 @@ export function Schedule({ draw, refreshControl, onSelect }: FixtureViewProps): 
     finished: status === 'running' || status === 'complete',
     own: draw.ownEntrant !== undefined,
   };
+  const filters = FILTERS.filter((value) => isOffered[value]);
 
   function renderFixture({ item: fixture, index }: { item: Fixture; index: number }): ReactElement {
     const { scheduledAt, round } = fixture;
@@ -53,10 +56,9 @@ export function Schedule({ draw, refreshControl, onSelect }: FixtureViewProps): 
 
   return (
     <>
-      <Row isWrapping style={styles.filters}>
-        {(['upcoming', 'finished', 'own'] as const)
-          .filter((value) => isOffered[value])
-          .map((value) => (
+      {filters.length > 1 && (
+        <Row isWrapping style={styles.filters}>
+          {filters.map((value) => (
             <Chip
               key={value}
               label={t(`schedule.filters.${value}`)}
@@ -64,7 +66,8 @@ export function Schedule({ draw, refreshControl, onSelect }: FixtureViewProps): 
               onPress={() => setFilter(value)}
             />
           ))}
-      </Row>
+        </Row>
+      )}
       <FlashList
         key={filter}
         data={fixtures}

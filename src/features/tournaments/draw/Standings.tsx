@@ -127,7 +127,7 @@ function Figures({ won, lost, tally, isHeader }: FiguresProps): ReactNode {
   ));
 }
 
-const RANK_WIDTH = spacing.xxl;
+const RANK_WIDTH = 30;
 
 const useStyles = createStyles(({ colors }) => ({
   header: { paddingLeft: spacing.lg + RANK_WIDTH, paddingRight: spacing.lg, paddingVertical: 10 },
