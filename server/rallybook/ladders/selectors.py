@@ -2,7 +2,8 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Case, Count, F, OuterRef, QuerySet, Subquery, When
+from django.db.models import Case, F, OuterRef, QuerySet, Subquery, When
+from django.db.models.functions import Coalesce
 
 from rallybook.accounts.models import User
 from rallybook.clubs.models import ORGANISER_ROLES
@@ -61,7 +62,8 @@ def _get_annotated_ladders(user: User) -> QuerySet[Ladder]:
         Ladder.objects.filter(club__memberships__user=user)
         .alias(role=F("club__memberships__role"))
         .annotate(
-            player_count=Count("entries"),
+            # Positions have no gap, so the highest is the count, and one index lookup finds it.
+            player_count=Coalesce(Subquery(entries.order_by("-position").values("position")[:1]), 0),
             leader_name=Subquery(entries.filter(position=1).values("user__display_name")),
             own_position=Subquery(entries.filter(user=user).values("position")),
             can_manage=Case(When(role__in=ORGANISER_ROLES, then=True), default=False),

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Hero } from '@/components/Hero';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { MatchCard } from '@/components/match';
 import { Notice } from '@/components/Notice';
 import { Contender } from '@/components/players/Contender';
 import { Row } from '@/components/Row';
@@ -17,6 +18,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 import { formatDayAndTime } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
+import { useMatchView } from '@/sync';
 
 import { CallOffDialog } from './CallOffDialog';
 import { getOpponent, needsReply, useChallengeMatch } from './challengeMatch';
@@ -42,6 +44,11 @@ function StatusNotice({ challenge }: { challenge: Challenge }): ReactNode {
     default:
       return null;
   }
+}
+
+function ResultCard({ matchId }: { matchId: string }): ReactNode {
+  const { match } = useMatchView(matchId);
+  return match && <MatchCard match={match} />;
 }
 
 export function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactElement {
@@ -72,6 +79,7 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }): React
         </Row>
       </Hero>
       <StatusNotice challenge={challenge} />
+      {challenge.matchId && <ResultCard matchId={challenge.matchId} />}
       {message !== '' && (
         <Card>
           <Stack gap="xs">

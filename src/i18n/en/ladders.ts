@@ -31,7 +31,7 @@ export const ladders = {
     noForm: 'No results yet',
     challenge: 'Challenge',
     challengeLabel: 'Challenge {{name}}',
-    open: 'Challenge on',
+    open: 'Challenged',
     availableFrom: 'From {{date}}',
     up: 'Up {{count}}',
     down: 'Down {{count}}',

@@ -75,7 +75,7 @@ test('second is out of range, and its row says why', async () => {
 test('13 days after a challenge, the button is disabled and shows the date', async () => {
   const { ladder, tom, openLadder } = createLadder();
   const availableAt = addDaysToNow(1);
-  ladder.restrictions = [{ userId: tom.id, openChallengeId: null, availableAt }];
+  ladder.restrictions.push({ userId: tom.id, openChallengeId: null, availableAt });
 
   await openLadder();
 
