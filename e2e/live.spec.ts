@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Page, WebSocketRoute } from '@playwright/test';
+import { addDays } from 'date-fns';
 
 import {
   confirmMatch,
+  createLadder,
   createTournament,
   enableTournamentLink,
   getTournament,
+  joinLadder,
   publishDraw,
   revokeTournamentLink,
+  sendChallenge,
   syncMatch,
 } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
@@ -115,6 +119,26 @@ test('an open bracket shows a point, and advances the winner once the result is 
   await syncLog('A*11', 'awaitingConfirm');
   await confirmMatch({ client: tom.client, path: { id: matchId }, body: { revision: 1 } });
   await expect(page.getByRole('button', { name: /^Final: .*Maya/ })).toBeAttached();
+});
+
+test('an open ladder shows a new entrant, and the bell counts a new challenge', async ({ openApp }) => {
+  const [maya, tom] = await Promise.all([createPlayer('Maya'), createPlayer('Tom Hartley')]);
+  const { id: groupId } = await createClubOf(maya, tom);
+  const { sport, options } = RULES;
+  const { data: ladder } = await createLadder({
+    client: maya.client,
+    body: { groupId, sport, options, name: 'Winter ladder' },
+  });
+  const [ladderPage, homePage] = await Promise.all([openApp(maya, `/ladders/${ladder.id}`), openApp(maya)]);
+  await expect(ladderPage.getByText('Winter ladder').first()).toBeVisible();
+  await expect(homePage.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+
+  await joinLadder({ client: tom.client, path: { id: ladder.id } });
+  await expect(ladderPage.getByText('Tom Hartley').first()).toBeVisible();
+
+  const proposedAt = addDays(new Date(), 1).toISOString();
+  await sendChallenge({ client: tom.client, body: { toId: maya.id, sport, proposedAt, message: '' } });
+  await expect(homePage.getByRole('button', { name: 'Notifications, 1 unread' })).toBeVisible();
 });
 
 test('the public page follows a live score without an account, until its link is revoked', async ({ page }) => {
