@@ -18,6 +18,9 @@ main [data-refreshed] { overflow: auto; scrollbar-width: thin; scrollbar-color: 
 #live, #fixtures { width: 21rem; margin-left: 1.5rem; }
 #live { grid-area: live; max-height: 55vh; margin-bottom: 1rem; }
 #fixtures { grid-area: fixtures; padding-bottom: 1rem; }
+#fixtures h2 { position: sticky; top: -1px; background: var(--page); }
+/* A short list scrolls back to the next matches sooner. */
+#fixtures .fixture:nth-child(n + 13), #fixtures .muted { display: none; }
 #draw, #draw:has(.bracket) { grid-area: draw; margin: 0; padding-bottom: 1rem; scroll-padding: 0; }
 
 /* With four or more courts in play, their scores take the whole width. */
