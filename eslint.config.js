@@ -82,6 +82,10 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles everything that the root exports.' },
+      ],
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
       'no-restricted-syntax': [
         'error',

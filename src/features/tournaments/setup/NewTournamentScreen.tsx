@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { nextSaturday } from 'date-fns';
+import { nextSaturday } from 'date-fns/nextSaturday';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { addDays, differenceInCalendarDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { ReactNode } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 
@@ -9,7 +10,7 @@ import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormTextField';
 import { ListCard } from '@/components/ListCard';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SportGrid } from '@/components/SportGrid';
@@ -43,10 +44,11 @@ export function SetupFormScreen({
   onSubmit,
 }: Props): ReactNode {
   const t = useTournamentText();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(createSetupSchema(t)), defaultValues });
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(createSetupSchema(t)), defaultValues });
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
       title={title}
       footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={handleSubmit(onSubmit)} />}
     >
@@ -60,7 +62,7 @@ export function SetupFormScreen({
       <RuleFields control={control} fixedFormat={fixedFormat} />
       <TypeField control={control} />
       <TimetableFields control={control} />
-    </Screen>
+    </FormScreen>
   );
 }
 

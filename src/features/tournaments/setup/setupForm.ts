@@ -1,4 +1,8 @@
-import { format as formatDate, parse, parseISO, set, startOfDay } from 'date-fns';
+import { format as formatDate } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { getCalendars } from 'expo-localization';
 import { z } from 'zod';
 
