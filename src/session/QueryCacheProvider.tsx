@@ -8,6 +8,7 @@ import { createQueryClient } from '@/api/queryClient';
 import type { KeyValueStorage } from '@/sync';
 
 import { serializeCache } from './serializeCache';
+import { skipUnchangedWrites } from './skipUnchangedWrites';
 
 type Props = {
   accountId: string | undefined;
@@ -45,7 +46,9 @@ export function QueryCacheProvider({
   const [queryClient] = useState(() => createQueryClient(onMutationError));
   const [guardedStorage] = useState(() => createGuardedStorage(storage));
   const [persister] = useState(() =>
-    createAsyncStoragePersister({ storage: guardedStorage, key: 'queryCache', serialize: serializeCache }),
+    skipUnchangedWrites(
+      createAsyncStoragePersister({ storage: guardedStorage, key: 'queryCache', serialize: serializeCache }),
+    ),
   );
   useEffect(() => guardedStorage.allowWrites(), [guardedStorage]);
   return (
