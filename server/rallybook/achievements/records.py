@@ -51,6 +51,14 @@ def rebuild_records(*, user: User) -> list[SportRecord]:
     return SportRecord.objects.bulk_create(records.values())
 
 
+def delete_partnerships(user: User) -> None:
+    """Remove the id of `user` from the records of their doubles partners."""
+    partner_ids = {partner_id for record in user.records.all() for partner_id in record.partner_results}
+    for record in SportRecord.objects.select_for_update().filter(user_id__in=partner_ids).order_by("id"):
+        record.partner_results.pop(str(user.id), None)
+        record.save(update_fields=["partner_results"])
+
+
 def _add_performance(record: SportRecord, performance: Performance) -> None:
     is_win = performance.is_win
     record.win_count += is_win

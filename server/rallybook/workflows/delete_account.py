@@ -5,10 +5,11 @@ from django.db import transaction
 from rallybook.accounts.addresses import hash_email
 from rallybook.accounts.models import SignInState, User
 from rallybook.accounts.sign_in import redeem_code
+from rallybook.achievements.records import delete_partnerships
 from rallybook.common.images import delete_image_on_commit
 from rallybook.common.live_updates import disconnect_user
 from rallybook.matches.models import FORMER_PLAYER_NAME, Match
-from rallybook.matches.services.deletion import release_player
+from rallybook.matches.services.deletion import delete_unshared_matches, release_player
 from rallybook.notifications.services import delete_mentions
 from rallybook.tournaments.services.results import update_tournament_fixture
 from rallybook.workflows.arranged_matches import release_arrangement
@@ -34,6 +35,8 @@ def delete_account(*, user: User) -> None:
     leave_all_clubs(user=user)
     end_arrangements(user=user)
 
+    delete_unshared_matches(user)
+    delete_partnerships(user)
     delete_image_on_commit(user.photo)
     SignInState.objects.filter(email_hash=user.email_hash).delete()
     disconnect_user(user.id)

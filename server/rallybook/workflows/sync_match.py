@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime
 
 from django.db import transaction
@@ -9,7 +10,7 @@ from rallybook.matches.notifications import notify_result_submitted
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.matches.services.locks import lock_own_match
 from rallybook.matches.services.organiser_results import get_organiser_actions, record_action
-from rallybook.matches.services.setup import create_match, update_setup
+from rallybook.matches.services.setup import create_match, keep_former_players, update_setup
 from rallybook.matches.services.sync import SyncPlan, apply_sync, plan_first_sync, plan_sync
 from rallybook.matches.sync_request import SyncRequest
 from rallybook.tournaments.services.results import release_tournament_fixture, update_tournament_fixture
@@ -34,7 +35,10 @@ def sync_match(*, scorer: User, request: SyncRequest, now: datetime) -> Match:
             started_at=first_plan.started_at,
         )
         _apply_plan(scorer, match, request, first_plan, now)
-    elif plan := plan_sync(match=match, request=request, now=now):
+        return match
+
+    request = replace(request, setup=keep_former_players(match, request.setup))
+    if plan := plan_sync(match=match, request=request, now=now):
         if plan.is_setup_changed:
             context = resolve_context(scorer=scorer, setup=request.setup)
             release_tournament_fixture(match)

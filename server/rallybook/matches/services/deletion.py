@@ -1,9 +1,11 @@
 from uuid import UUID
 
+from django.db.models import Exists, OuterRef
+
 from rallybook.accounts.models import User
 from rallybook.matches.choices import EndReason, MatchStatus
 from rallybook.matches.errors import MatchConfirmedError
-from rallybook.matches.models import FormerPlayer, Match, MatchTombstone
+from rallybook.matches.models import FormerPlayer, Match, MatchTombstone, Participant
 from rallybook.matches.notifications import delete_match_notifications, publish_match_change
 from rallybook.matches.scoring import drop_empty_set
 from rallybook.matches.selectors import get_open_matches
@@ -39,6 +41,12 @@ def release_player(user: User) -> list[Match]:
             abandoned_matches.append(match)
         save_match(match)
     return abandoned_matches
+
+
+def delete_unshared_matches(user: User) -> None:
+    """Delete the matches that `user` scored outside a club with no other registered player."""
+    other_players = Participant.objects.filter(match=OuterRef("id"), user__isnull=False).exclude(user=user)
+    user.created_matches.filter(~Exists(other_players), club=None).delete()
 
 
 def _mark_abandoned(match: Match) -> None:

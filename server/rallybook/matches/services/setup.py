@@ -1,6 +1,6 @@
 """Creates a match and stores its sport, options, players and context."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
@@ -34,6 +34,19 @@ def get_setup(match: Match) -> MatchSetup:
         context_type=match.context_type,
         context_id=match.context_id,
     )
+
+
+def keep_former_players(match: Match, setup: MatchSetup) -> MatchSetup:
+    """Return `setup` with the deleted accounts of `match` at their stored positions.
+
+    A device sends one by its old id or as a guest, and neither is a change of setup.
+    """
+    former_positions = {(row.side, row.position) for row in match.players if not row.user_id and not row.is_guest}
+    side_a, side_b = (
+        [PlayerRef() if (side, position) in former_positions else player for position, player in enumerate(players)]
+        for side, players in setup.sides.items()
+    )
+    return replace(setup, side_a=side_a, side_b=side_b)
 
 
 def create_match(

@@ -4,9 +4,11 @@ import pytest
 
 from rallybook.accounts.tests.factories import UserFactory
 from rallybook.api.matches.tests.replies import get_error
+from rallybook.challenges.tests.helpers import arrange_challenge
 from rallybook.clubs.tests.factories import ClubFactory, ClubMembershipFactory
 from rallybook.matches.models import Match
 from rallybook.matches.services.deletion import release_player
+from rallybook.workflows.delete_account import delete_account
 from rallybook.workflows.tests.helpers import OPTIONS, build_events
 
 POINT = build_events("A")[0]
@@ -96,6 +98,25 @@ def test_player_deleted_before_the_first_sync_becomes_a_former_player(match, opp
 
     assert reply["sideB"] == [{"userId": None, "displayName": "Former player", "photoUrl": None, "isGuest": False}]
     assert (reply["status"], reply["rated"]) == ("confirmed", False)
+
+
+def test_former_player_sent_as_a_guest_stays_a_former_player(match, opponent):
+    match.sync("A")
+    delete_account(user=opponent)
+
+    reply = match.submit(sideB=[{"guestName": "Former player"}]).json()
+
+    assert (reply["status"], reply["sideB"][0]["isGuest"]) == ("confirmed", False)
+
+
+def test_challenge_match_can_finish_after_the_opponent_is_deleted(match, user, opponent):
+    context = {"contextType": "challenge", "contextId": str(arrange_challenge(user, opponent).id)}
+    match.sync("A", **context)
+    delete_account(user=opponent)
+
+    reply = match.submit(**context)
+
+    assert (reply.status_code, reply.json()["status"]) == (200, "confirmed")
 
 
 def test_club_context_shows_the_match_to_club_mates(match, club, create_client):
