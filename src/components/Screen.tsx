@@ -9,7 +9,7 @@ import { ScreenHeader } from './ScreenHeader';
 import { ScreenNoticeContext } from './ScreenNoticeContext';
 import { useRefreshControl } from './useRefreshControl';
 
-type ScreenProps = {
+export type ScreenProps = {
   title?: string;
   headerLeft?: ReactNode;
   headerCenter?: ReactNode;

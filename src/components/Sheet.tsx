@@ -13,12 +13,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, durationsMs, radii, spacing } from '@/theme';
 
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { ModalPortal } from './OverlayHost';
 import { PinnedFooter } from './PinnedFooter';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useDisclosure } from './useDisclosure';
 import { useHardwareBack } from './useHardwareBack';
 
 export type SheetProps = {
@@ -27,7 +29,7 @@ export type SheetProps = {
   title: string;
   /** Pinned below the scrolling body, and above the keyboard. */
   footer?: ReactNode;
-  /** Stops a stray swipe or backdrop tap from closing the sheet and losing its input. */
+  /** A swipe or backdrop tap then leaves the sheet open, and Close or Back asks first. */
   hasUnsavedInput?: boolean;
   /** For content that changes height as the user types, which would otherwise move the field. */
   isFullHeight?: boolean;
@@ -61,18 +63,20 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const discardDialog = useDisclosure();
+  const requestClose = hasUnsavedInput ? discardDialog.open : onClose;
   const topInset = insets.top + spacing.lg;
 
   // The keyboard of the screen underneath would cover the sheet.
   useEffect(() => Keyboard.dismiss(), []);
-  useHardwareBack(onClose);
+  useHardwareBack(requestClose);
 
   return (
     <Animated.View
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={requestClose}
       exiting={FadeOut.duration(durationsMs.short)}
       style={StyleSheet.absoluteFill}
     >
@@ -107,7 +111,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
                 <Text role="heading" variant="heading" isFlexible>
                   {title}
                 </Text>
-                <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={onClose} />
+                <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={requestClose} />
               </Row>
             </View>
             <Stack style={styles.body}>{children}</Stack>
@@ -115,6 +119,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContext>
+      <DiscardDialog isOpen={discardDialog.isOpen} onClose={discardDialog.close} onDiscard={onClose} />
     </Animated.View>
   );
 }

@@ -84,3 +84,19 @@ test('a sheet renders its fields and a working footer', async () => {
   expect(onSend).toHaveBeenCalledTimes(1);
   expect(screen.getByRole('alert')).toHaveTextContent('Keep it shorter.');
 });
+
+test('a sheet with unsaved input closes only after the user agrees to discard it', async () => {
+  const onClose = jest.fn();
+  await renderAsync(
+    <Sheet isOpen hasUnsavedInput onClose={onClose} title="Challenge">
+      <TextField label="Message" />
+    </Sheet>,
+    { wrapper: ThemeProvider },
+  );
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
+  expect(onClose).not.toHaveBeenCalled();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
+});

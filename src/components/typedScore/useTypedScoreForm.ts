@@ -18,6 +18,7 @@ type Values = { rows: ScoreRow[]; endReason: EndReason; chosenWinner: Side | nul
 export type TypedScoreForm = Values & {
   options: ScoringOptions;
   sets: SetScore[];
+  isDirty: boolean;
   /** Both are reported only after an attempt to submit. */
   scoreErrors: ScoreError[];
   isWinnerMissing: boolean;
@@ -42,12 +43,13 @@ function getWinner(options: ScoringOptions, sets: SetScore[], { endReason, chose
 
 export function useTypedScoreForm(options: ScoringOptions, initialResult?: TypedResult): TypedScoreForm {
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [values, setValues] = useState<Values>(() => ({
+  const [initialValues] = useState<Values>(() => ({
     rows: formatScoreRows(options, initialResult?.sets ?? []),
     endReason: initialResult?.endReason ?? 'completed',
     chosenWinner: initialResult?.winner ?? null,
     playedAt: initialResult ? new Date(initialResult.playedAt) : new Date(),
   }));
+  const [values, setValues] = useState(initialValues);
 
   const { rows, endReason, playedAt } = values;
   const sets = endReason === 'walkover' ? [] : parseScoreRows(options, rows);
@@ -59,6 +61,7 @@ export function useTypedScoreForm(options: ScoringOptions, initialResult?: Typed
     ...values,
     options,
     sets,
+    isDirty: values !== initialValues,
     rows: Array.from({ length: countVisibleRows(options, sets) }, (_, index) => rows[index] ?? EMPTY_ROW),
     scoreErrors: isSubmitted ? scoreErrors : [],
     isWinnerMissing: isSubmitted && isWinnerMissing,

@@ -21,7 +21,7 @@ import { joinCaption } from '@/components/match/matchCaptions';
 import { PlayerPickerSheet } from '@/components/players/PlayerPickerSheet';
 import { toMatchPlayer } from '@/components/players/toMatchPlayer';
 import { flattenPages } from '@/components/QueryList';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
@@ -84,7 +84,8 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
   const stake = opponent && t('stakes.sender', { name: getFirstName(opponent.displayName) });
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
       title={t('create')}
       footer={
         <Stack gap="xs">
@@ -127,6 +128,6 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
         isGuestAllowed={false}
         onPick={({ userId }) => setValue('toId', userId ?? '', { shouldValidate: true })}
       />
-    </Screen>
+    </FormScreen>
   );
 }

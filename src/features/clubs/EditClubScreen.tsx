@@ -12,14 +12,14 @@ import { DateTimeRow } from '@/components/DateTimeRow';
 import { goBack } from '@/components/goBack';
 import { ListCard } from '@/components/ListCard';
 import { PictureEditor } from '@/components/PictureEditor';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { Text } from '@/components/Text';
 
 import { ClubFields, useClubForm } from './ClubFields';
 
 export function EditClubScreen({ club }: { club: Club }): ReactNode {
   const { t } = useTranslation(['clubs', 'common']);
-  const { control, handleSubmit } = useClubForm({ name: club.name, sports: club.sports });
+  const { control, handleSubmit, formState } = useClubForm({ name: club.name, sports: club.sports });
   const [seasonStart, setSeasonStart] = useState(() =>
     club.seasonStart ? parseISO(club.seasonStart) : startOfYear(new Date()),
   );
@@ -33,7 +33,8 @@ export function EditClubScreen({ club }: { club: Club }): ReactNode {
   );
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
       title={t('form.editTitle')}
       footer={<Button label={t('common:actions.save')} isLoading={update.isPending} onPress={submitForm} />}
     >
@@ -50,6 +51,6 @@ export function EditClubScreen({ club }: { club: Club }): ReactNode {
       <Text variant="caption" tone="muted">
         {t('form.seasonHint')}
       </Text>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { ClubKind } from '@/api/generated';
 import { createClubMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { Button } from '@/components/Button';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { useCurrentClub } from '@/session/currentClub';
@@ -20,7 +20,7 @@ export function NewClubScreen(): ReactNode {
   const { t } = useTranslation('clubs');
   const { selectClub } = useCurrentClub();
   const [kind, setKind] = useState<ClubKind>('club');
-  const { control, handleSubmit } = useClubForm({ name: '', sports: useCurrentUser().homeSports });
+  const { control, handleSubmit, formState } = useClubForm({ name: '', sports: useCurrentUser().homeSports });
   const create = useMutation({
     ...createClubMutation(),
     onSuccess: (club) => {
@@ -30,7 +30,8 @@ export function NewClubScreen(): ReactNode {
   });
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
       title={t('form.newTitle')}
       footer={
         <Button
@@ -50,6 +51,6 @@ export function NewClubScreen(): ReactNode {
         {t(`form.kindHints.${kind}`)}
       </Text>
       <ClubFields control={control} kind={kind} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { getSideNames } from '@/components/match/matchSides';
 import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { TypedScoreFields } from '@/components/typedScore/TypedScoreFields';
 import { useTypedScoreForm } from '@/components/typedScore/useTypedScoreForm';
 import { type MatchView, type TypedResult, useLocalMatch, useMatchActions, useMatchView } from '@/sync';
@@ -44,7 +45,8 @@ function EditResultForm({ match }: { match: MatchView }): ReactNode {
   });
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={form.isDirty}
       title={t('typedScore.editTitle')}
       footer={
         <Button label={t('typedScore.save')} isLoading={edit.isPending} onPress={() => form.submit(edit.mutate)} />
@@ -54,6 +56,6 @@ function EditResultForm({ match }: { match: MatchView }): ReactNode {
         <Notice tone="warning" message={t('typedScore.editNotice')} />
       )}
       <TypedScoreFields form={form} sport={match.sport} sideNames={getSideNames(match)} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { spacing } from '@/theme';
 
 import { FilterBar } from './FilterBar';
@@ -53,6 +54,8 @@ export function HistoryScreen(): ReactNode {
   const { items, query } = useHistory(filters);
   const { isHidden } = filters;
   const toggleHidden = (): void => setFilters({ ...NO_FILTERS, isHidden: !isHidden });
+  const isFocused = useIsFocused();
+  useHardwareBack(toggleHidden, { isEnabled: isFocused && isHidden });
   const header = isHidden ? (
     <Notice tone="neutral" message={t('hiddenNotice')} />
   ) : (

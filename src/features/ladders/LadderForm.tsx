@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { ListCard } from '@/components/ListCard';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { SportGrid } from '@/components/SportGrid';
 import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -45,7 +45,7 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
     challengeRange: z.number(),
     hasForfeits: z.boolean(),
   });
-  const { control, handleSubmit, setValue } = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { control, handleSubmit, setValue, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
   const [sport, options, challengeRange, hasForfeits] = useWatch({
     control,
     name: ['sport', 'options', 'challengeRange', 'hasForfeits'],
@@ -57,7 +57,11 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
   }
 
   return (
-    <Screen title={title} footer={<Button label={submitLabel} isLoading={isSaving} onPress={handleSubmit(onSubmit)} />}>
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
+      title={title}
+      footer={<Button label={submitLabel} isLoading={isSaving} onPress={handleSubmit(onSubmit)} />}
+    >
       <FormTextField
         control={control}
         name="name"
@@ -83,6 +87,6 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
           onValueChange={(next) => setValue('hasForfeits', next)}
         />
       </ListCard>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -12,7 +12,7 @@ import { ChipChoice } from '@/components/ChipChoice';
 import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormTextField';
 import { goBack } from '@/components/goBack';
-import { Screen } from '@/components/Screen';
+import { FormScreen } from '@/components/FormScreen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
 
@@ -24,7 +24,10 @@ export type ReportSubject = { name: string; userId?: string; clubId?: string };
 export function ReportScreen({ name, userId, clubId }: ReportSubject): ReactNode {
   const { t } = useTranslation('moderation');
   const schema = z.object({ reason: z.enum(zReportReason.options, t('report.reasonMissing')), details: z.string() });
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(schema), defaultValues: { details: '' } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { details: '' },
+  });
   const { field: reason, fieldState } = useController({ control, name: 'reason' });
   const report = useMutation({
     ...createReportMutation(),
@@ -35,7 +38,8 @@ export function ReportScreen({ name, userId, clubId }: ReportSubject): ReactNode
   });
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={formState.isDirty}
       title={t('report.title')}
       footer={
         <Button
@@ -61,6 +65,6 @@ export function ReportScreen({ name, userId, clubId }: ReportSubject): ReactNode
         hasCounter
         maxLength={DETAILS_MAX_LENGTH}
       />
-    </Screen>
+    </FormScreen>
   );
 }

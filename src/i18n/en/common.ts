@@ -46,6 +46,12 @@ export const common = {
     share: 'Share',
     showMore: 'Show more',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    cancel: 'Keep editing',
+    confirm: 'Discard',
+  },
   you: 'You',
   guest: 'Guest',
   sport: 'Sport',

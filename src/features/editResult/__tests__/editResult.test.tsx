@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDefaultOptions } from '@/scoring';
+import { mockBackButton } from '@test/backButton';
 import { renderApp } from '@test/renderApp';
 import { parseScore } from '@test/scoreNotation';
 import { createInMemoryServer } from '@test/server';
 
-test('editing a disputed result from another device sends it back for confirmation', async () => {
+async function openDisputedResult() {
   const server = createInMemoryServer();
   const maya = server.addUser({ displayName: 'Maya Okafor' });
   const tom = server.addUser({ displayName: 'Tom Lindqvist' });
@@ -13,8 +14,13 @@ test('editing a disputed result from another device sends it back for confirmati
   const sets = parseScore(getDefaultOptions('tennis'), '6-3 6-4');
   const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'disputed', sets });
   await renderApp({ server, user: maya, url: `/matches/${matchId}/edit` });
+  return { server, maya, matchId, scoreField: await screen.findByLabelText('Set 2, Tom Lindqvist') };
+}
 
-  fireEvent.changeText(await screen.findByLabelText('Set 2, Tom Lindqvist'), '2');
+test('editing a disputed result from another device sends it back for confirmation', async () => {
+  const { server, maya, matchId, scoreField } = await openDisputedResult();
+
+  fireEvent.changeText(scoreField, '2');
   fireEvent.press(screen.getByRole('button', { name: 'Save result' }));
 
   await waitFor(() =>
@@ -23,4 +29,33 @@ test('editing a disputed result from another device sends it back for confirmati
       sets: [{ gamesB: 3 }, { gamesB: 2 }],
     }),
   );
+});
+
+test('Back leaves an unchanged score without a question', async () => {
+  await openDisputedResult();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: 'Score a match' })).toBeOnTheScreen();
+});
+
+test('Back leaves a changed score only after the user agrees to discard it', async () => {
+  const { scoreField } = await openDisputedResult();
+  fireEvent.changeText(scoreField, '2');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+
+  expect(await screen.findByRole('button', { name: 'Score a match' })).toBeOnTheScreen();
+});
+
+test("a changed score survives Android's back button when the user keeps editing", async () => {
+  const backButton = mockBackButton();
+  const { scoreField } = await openDisputedResult();
+  fireEvent.changeText(scoreField, '2');
+
+  backButton.press();
+  fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+  expect(await screen.findByLabelText('Set 2, Tom Lindqvist')).toHaveDisplayValue('2');
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { mockBackButton } from '@test/backButton';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildPageReply, createInMemoryServer } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
@@ -116,4 +117,15 @@ test('the summary hides a confirmed match, then offers to show it again', async 
   await press('Match options');
 
   expect(await screen.findByText('Show in History')).toBeOnTheScreen();
+});
+
+test("Android's back button returns from the hidden matches to History", async () => {
+  const backButton = mockBackButton();
+  const { server, maya } = createScene();
+  await renderApp({ server, user: maya, url: '/history' });
+  await press('Hidden matches');
+
+  backButton.press();
+
+  expect(await screen.findByRole('button', { name: 'Hidden matches' })).toBeOnTheScreen();
 });

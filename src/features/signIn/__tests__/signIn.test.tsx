@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
 
 import { renderApp } from '@test/renderApp';
+import { mockBackButton } from '@test/backButton';
 import { createInMemoryServer } from '@test/server';
 
 const EMAIL = 'maya@example.com';
@@ -34,12 +34,12 @@ test('a first sign-in asks for a name and sports, then opens Home', async () => 
 });
 
 test('Android’s back button returns from the code to the address', async () => {
-  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const backButton = mockBackButton();
   await renderApp({ server: createInMemoryServer() });
   await requestCode();
   await screen.findByLabelText('Six-digit code');
 
-  act(() => void addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }));
+  backButton.press();
 
   expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(EMAIL);
 });
