@@ -19,10 +19,10 @@ export default function HomeRoute(): ReactNode {
       <MatchesInProgress />
       <ResultsToConfirm />
       <ChallengesToAnswer />
-      <NextTournamentMatch />
-      <LiveNow />
       <RatingCards />
+      <NextTournamentMatch />
       <ComingUp ChallengeRow={AcceptedChallengeRow} />
+      <LiveNow />
       <RecentResults />
     </HomeScreen>
   );

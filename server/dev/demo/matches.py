@@ -92,7 +92,7 @@ def _seed_open_matches(world: DemoWorld) -> None:
         world,
         Sport.TENNIS,
         ["maya"],
-        ["tom"],
+        ["lucas"],
         started_at=world.now - timedelta(minutes=45),
         winner="A",
         live_event_count=88,

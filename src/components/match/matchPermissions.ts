@@ -17,3 +17,9 @@ export function canRematch(match: MatchView, userId: string): boolean {
   const isInvolved = match.createdBy === userId || findUserSide(match, userId) !== null;
   return isInvolved && !isInProgress(match) && !isBlocked(match) && !hasFormerPlayer(match);
 }
+
+/** Whether the result waits for the user: to confirm it, or to correct it after a dispute. */
+export function isAwaitingUser({ serverMatch }: MatchView): boolean {
+  if (!serverMatch) return false;
+  return serverMatch.canConfirm || (serverMatch.status === 'disputed' && serverMatch.canEdit);
+}

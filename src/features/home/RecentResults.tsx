@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
+import { isAwaitingUser } from '@/components/match/matchPermissions';
 import { MatchRow } from '@/components/match/MatchRow';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -14,11 +15,12 @@ import { isInProgress } from '@/sync';
 
 const RESULT_COUNT = 3;
 
+/** Leaves out the matches that have their own card at the top of Home. */
 export function RecentResults(): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   const { matches, query } = useRecentMatches();
   const hasOpenMatch = useOpenMatches().length > 0;
-  const results = matches.filter((match) => !isInProgress(match)).slice(0, RESULT_COUNT);
+  const results = matches.filter((match) => !isInProgress(match) && !isAwaitingUser(match)).slice(0, RESULT_COUNT);
 
   if (results.length === 0) {
     if (hasOpenMatch) return null;

@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { formatEndReason, joinCaption } from '@/components/match/matchCaptions';
 import { MatchCard } from '@/components/match/MatchCard';
+import { isAwaitingUser } from '@/components/match/matchPermissions';
 import { toAvatarSubject } from '@/components/match/MatchScoreboard';
 import { findPlayer, findUserSide } from '@/components/match/matchSides';
 import { Row } from '@/components/Row';
@@ -55,13 +56,16 @@ function ResultToConfirmCard({ match }: { match: Match }): ReactElement {
   );
 }
 
-/** One card for each result that waits for the user: to confirm it, or to correct it after a dispute. */
 export function ResultsToConfirm(): ReactElement[] {
-  return useOpenMatches().flatMap((match) => {
-    const { id, serverMatch } = match;
-    if (serverMatch?.canConfirm) return <ResultToConfirmCard key={id} match={serverMatch} />;
-    return serverMatch?.status === 'disputed' && serverMatch.canEdit ? <MatchCard key={id} match={match} /> : [];
-  });
+  return useOpenMatches()
+    .filter(isAwaitingUser)
+    .map((match) =>
+      match.serverMatch?.canConfirm ? (
+        <ResultToConfirmCard key={match.id} match={match.serverMatch} />
+      ) : (
+        <MatchCard key={match.id} match={match} />
+      ),
+    );
 }
 
 const styles = StyleSheet.create({ claim: { minHeight: MIN_TOUCH_SIZE } });

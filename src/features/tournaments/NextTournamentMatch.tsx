@@ -1,17 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
-import { Row } from '@/components/Row';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getOpponent } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import { useContextIds } from '@/sync';
+import { spacing } from '@/theme';
 
 import {
   buildDrawModel,
@@ -43,49 +44,71 @@ export function NextTournamentMatch(): ReactNode {
       return fixture ? [[fixture, draw] as const] : [];
     }),
   );
-  if (drawsByFixture.size === 0) return null;
+  const [soonest, ...later] = getSchedule([...drawsByFixture.keys()]).flatMap((fixture) => {
+    const draw = drawsByFixture.get(fixture);
+    return draw ? { draw, fixture } : [];
+  });
+  if (!soonest) return null;
 
   return (
     <>
       <SectionHeader icon="tournament" title={t('home.title', { count: drawsByFixture.size })} />
-      {getSchedule([...drawsByFixture.keys()]).map((fixture) => {
-        const draw = drawsByFixture.get(fixture);
-        return draw && <NextFixtureCard key={fixture.id} draw={draw} fixture={fixture} />;
-      })}
+      <ListCard>
+        <View>
+          <NextFixtureRow {...soonest} />
+          <NextFixtureButtons {...soonest} />
+        </View>
+        {later.map(({ draw, fixture }) => (
+          <NextFixtureRow key={fixture.id} draw={draw} fixture={fixture} onPress={() => openDraw(draw)} />
+        ))}
+      </ListCard>
     </>
   );
 }
 
-function NextFixtureCard({ draw, fixture }: { draw: DrawModel; fixture: Fixture }): ReactNode {
+type FixtureProps = { draw: DrawModel; fixture: Fixture };
+
+function openDraw(draw: DrawModel): void {
+  router.push(`/tournaments/${draw.tournament.id}`);
+}
+
+function NextFixtureRow({ draw, fixture, onPress }: FixtureProps & { onPress?: () => void }): ReactNode {
   const t = useTournamentText();
-  const startScoring = useStartScoring();
   const opponentSide = getOpponent(findEntrantSide(fixture, draw.ownEntrant) ?? 'A');
   const opponent = findSideEntrant(draw, fixture, opponentSide);
-  const setup = buildMatchSetup(draw, fixture);
 
   return (
-    <Card>
-      <Row gap="md">
-        {opponent ? <EntrantAvatars entrant={opponent} size={40} /> : <IconTile icon="help" size={40} />}
-        <Stack gap="none" isFlexible>
+    <ListRow
+      leading={opponent ? <EntrantAvatars entrant={opponent} size={36} /> : <IconTile icon="help" size={36} />}
+      title={t('home.versus', { name: formatSide(t, draw, fixture, opponentSide) })}
+      subtitle={
+        <>
           <Text variant="caption" tone="muted">
             {joinCaption(draw.tournament.name, formatRound(t, draw, fixture.round, 'fixture'))}
           </Text>
-          <Text variant="bodyStrong">{t('home.versus', { name: formatSide(t, draw, fixture, opponentSide) })}</Text>
-          <Text variant="label" tone="primary" isTabular>
+          <Text variant="captionStrong" tone="primary" isTabular>
             {formatSlot(t, fixture)}
           </Text>
-        </Stack>
-      </Row>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('home.seeDraw')}
-          onPress={() => router.push(`/tournaments/${draw.tournament.id}`)}
-        />
-        {setup && <Button size="small" icon="play" label={t('fixture.score')} onPress={() => startScoring(setup)} />}
-      </ButtonRow>
-    </Card>
+        </>
+      }
+      onPress={onPress}
+    />
   );
 }
+
+function NextFixtureButtons({ draw, fixture }: FixtureProps): ReactNode {
+  const t = useTournamentText();
+  const startScoring = useStartScoring();
+  const setup = buildMatchSetup(draw, fixture);
+
+  return (
+    <View style={styles.buttons}>
+      <ButtonRow>
+        <Button variant="secondary" size="small" label={t('home.seeDraw')} onPress={() => openDraw(draw)} />
+        {setup && <Button size="small" icon="play" label={t('fixture.score')} onPress={() => startScoring(setup)} />}
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

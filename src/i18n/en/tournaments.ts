@@ -26,7 +26,7 @@ export const tournaments = {
     emptyOrganiser: 'Set up a knockout or a round robin. Rallybook seeds it, schedules it and keeps the results.',
     emptyMember: 'When an organiser opens one, you can enter it here.',
   },
-  home: { title_one: 'Your next match', title_other: 'Your next matches', versus: 'v {{name}}', seeDraw: 'See draw' },
+  home: { title_one: 'Tournament match', title_other: 'Tournament matches', versus: 'v {{name}}', seeDraw: 'See draw' },
   form: {
     newTitle: 'New tournament',
     editTitle: 'Edit set-up',

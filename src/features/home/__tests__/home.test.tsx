@@ -33,6 +33,17 @@ test('a match in progress replaces the empty state', async () => {
   expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
 });
 
+test('a result to confirm is not repeated under the latest results', async () => {
+  const { server, maya, tom } = createWorld();
+  server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], status: 'awaitingConfirm' });
+
+  await renderApp({ server, user: maya });
+  await screen.findByRole('button', { name: 'Confirm' });
+  await advanceTime(100);
+
+  expect(screen.queryByText('Latest results')).toBeNull();
+});
+
 test('the card of a match in progress shows the points of the current game', async () => {
   const { server, maya, tom } = createWorld();
   const at = new Date().toISOString();
