@@ -7,6 +7,8 @@ import { getAchievementsOptions } from '@/api/generated/@tanstack/react-query.ge
 import { Card } from '@/components/Card';
 import { Celebration } from '@/components/Celebration';
 import { ListRow } from '@/components/ListRow';
+import { findUserSide } from '@/components/match/matchSides';
+import { useCurrentUser } from '@/session/currentUser';
 import { usePreference } from '@/session/usePreference';
 import type { MatchView } from '@/sync';
 
@@ -34,9 +36,10 @@ function FirstViewCelebration({ unlockedAt, lastCelebratedAt, onCelebrate }: Cel
   return isNew && <Celebration />;
 }
 
-/** The achievements that `match` unlocked for the user, with confetti the first time that they see them. */
+/** The achievements that `match` unlocked for the user, with confetti the first time, unless they lost it. */
 export function UnlockedAchievements({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('achievements');
+  const isWin = match.winner === findUserSide(match, useCurrentUser().id);
   const [lastCelebratedAt, setLastCelebratedAt] = usePreference('lastCelebratedUnlockAt');
   // A cached list may be older than the confirmation.
   const { data } = useQuery({ ...getAchievementsOptions(), enabled: match.status === 'confirmed', staleTime: 0 });
@@ -54,7 +57,7 @@ export function UnlockedAchievements({ match }: { match: MatchView }): ReactNode
           subtitle={rule.description}
         />
       ))}
-      {lastCelebratedAt !== undefined && (
+      {isWin && lastCelebratedAt !== undefined && (
         <FirstViewCelebration
           unlockedAt={unlockedAt}
           lastCelebratedAt={lastCelebratedAt}

@@ -45,6 +45,17 @@ test('the summary of the unlocking match celebrates on the first view only', asy
   expect(celebrationCounts).toEqual([1, 0]);
 });
 
+test('a lost match shows its achievement without confetti', async () => {
+  const { server, user, matchId } = createScene();
+  server.updateMatch(matchId, { winner: 'B' });
+
+  await renderApp({ server, user, url: `/matches/${matchId}` });
+  await screen.findByText('Globetrotter unlocked');
+  await advanceTime(100);
+
+  expect(screen.UNSAFE_queryAllByType(Celebration)).toHaveLength(0);
+});
+
 test('the summary of another match shows no achievement', async () => {
   const { server, user, addMatch } = createScene();
   await renderApp({ server, user, url: `/matches/${addMatch()}` });
