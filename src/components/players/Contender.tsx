@@ -1,26 +1,31 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Person } from '@/api/generated';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
+import { spacing } from '@/theme';
 
 import { Avatar } from '../Avatar';
-import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const AVATAR_SIZE = 56;
 
-/** One of two players who face each other across a `Row`. */
+/** One of two players who face each other across a `Row`. A tap opens their profile. */
 export function Contender({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const isUser = person.id === useCurrentUser().id;
   return (
-    <Stack gap="sm" align="center" isFlexible>
+    <Touchable onPress={() => router.push(`/players/${person.id}`)} style={styles.contender}>
       <Avatar id={person.id} name={person.displayName} photoUrl={person.photoUrl} size={AVATAR_SIZE} />
       <Text variant="label" align="center" numberOfLines={1}>
         {isUser ? t('you') : getFirstName(person.displayName)}
       </Text>
-    </Stack>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ contender: { flex: 1, alignItems: 'center', gap: spacing.sm } });

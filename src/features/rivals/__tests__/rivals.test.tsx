@@ -42,3 +42,16 @@ test('the head-to-head shows the record overall and by sport', async () => {
   expect(await screen.findByText('Tom leads')).toBeOnTheScreen();
   expect(screen.getAllByText(/^\d–\d$/).map(({ props }) => props.children)).toEqual(['2–3', '1–3', '1–0']);
 });
+
+test("the head-to-head opens the opponent's profile", async () => {
+  const { server, maya, tom } = createClubMates({ isMember: true });
+  const overall = { wins: 0, losses: 0, form: [] };
+  server.addRoute('GET', '/rivals/:id', () => ({
+    body: { opponent: toPerson(tom), isRival: true, overall, sports: [], recentMatches: [] },
+  }));
+  const app = await renderApp({ server, user: maya, url: `/rivals/${tom.id}` });
+
+  await pressButton('Tom');
+
+  expect(app.getPathname()).toBe(`/players/${tom.id}`);
+});
