@@ -89,7 +89,7 @@ export function OpponentSheet({ isOpen, onClose, value, onChange }: Props): Reac
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('filters.opponent')}>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('filters.opponent')} isFullHeight>
       <OpponentPicker value={value} onChange={pickOpponent} />
     </Sheet>
   );

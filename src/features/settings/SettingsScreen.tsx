@@ -41,7 +41,7 @@ export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactEl
         {freezeRow}
       </ListCard>
 
-      <SectionHeader title={t('sections.preferences')} />
+      <SectionHeader icon="tune-variant" title={t('sections.preferences')} />
       <ListCard>
         <ListRow
           icon="bell-outline"
@@ -58,7 +58,7 @@ export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactEl
         />
       </ListCard>
 
-      <SectionHeader title={t('sections.help')} />
+      <SectionHeader icon="help-circle-outline" title={t('sections.help')} />
       <ListCard>
         {WEB_PAGES.map(({ path, icon }) => (
           <ListRow
@@ -72,7 +72,7 @@ export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactEl
         ))}
       </ListCard>
 
-      <SectionHeader title={t('sections.account')} />
+      <SectionHeader icon="account-outline" title={t('sections.account')} />
       <ListCard>
         <ExportRow />
         <SignOutRow />

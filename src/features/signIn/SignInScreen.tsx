@@ -34,7 +34,7 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xxl }]}>
+        <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
           <Logo size={68} />
           <Text variant="displayLarge" role="heading">
             {t('common:appName')}
@@ -48,7 +48,7 @@ export function SignInScreen(): ReactElement {
             ))}
           </Row>
         </BrandBackground>
-        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
           {isCodeSent ? (
             <CodeForm email={email} onChangeEmail={() => setStep({ email, isCodeSent: false })} />
           ) : (
@@ -68,7 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xxl,
-    paddingBottom: spacing.xxl + radii.xxl,
+    paddingBottom: spacing.xl + radii.xxl,
   },
   panel: {
     marginTop: -radii.xxl,
