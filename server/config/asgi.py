@@ -1,6 +1,9 @@
+import gc
 import os
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
@@ -13,3 +16,8 @@ from rallybook.api.live.consumer import LiveConsumer  # noqa: E402 (it imports m
 
 # No origin check: a socket authenticates with a token, never a cookie.
 application = ProtocolTypeRouter({"http": http_application, "websocket": LiveConsumer.as_asgi()})
+
+# Import every view now, then exempt the imported objects from garbage collection. Otherwise each full collection
+# scans them all, which pauses the process for tens of milliseconds.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

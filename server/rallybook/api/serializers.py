@@ -5,13 +5,18 @@ import zoneinfo
 from functools import cache
 from typing import Any
 
-from django.db.models import Prefetch, QuerySet
+from django.contrib.postgres.expressions import ArraySubquery
+from django.db.models import OuterRef, QuerySet
+from django.db.models.functions import JSONArray
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rallybook.accounts.models import User
 from rallybook.api.ratings import RatingSummarySerializer
 from rallybook.common.choices import Sport
+from rallybook.ratings.display import get_visible_rating
 from rallybook.ratings.models import SportRating
+from rallybook.ratings.tiers import get_tier
 
 _get_time_zones = cache(zoneinfo.available_timezones)
 
@@ -55,13 +60,25 @@ class PersonSerializer(serializers.Serializer[User]):
     photoUrl = serializers.ImageField(source="photo", allow_null=True)
 
 
+@extend_schema_field(RatingSummarySerializer(many=True))
+class RatingPairsField(serializers.Field[list[tuple[str, int]], Any, list[dict[str, object]], Any]):
+    """Serialises [sport, rating] pairs without a model and a serializer for each, as a club has thousands."""
+
+    def to_representation(self, value: list[tuple[str, int]]) -> list[dict[str, object]]:
+        is_member = self.context["request"].user.is_member
+        return [
+            {"sport": sport, "rating": get_visible_rating(rating, is_member=is_member), "tier": get_tier(rating)}
+            for sport, rating in value
+        ]
+
+
 class RatedPersonSerializer(PersonSerializer):
-    """A person with a rating for each sport played. The queryset must pass through `prefetch_rated_people`."""
+    """A person with a rating for each sport played. The queryset must pass through `annotate_rating_pairs`."""
 
-    ratings = RatingSummarySerializer(source="rating_summaries", many=True)
+    ratings = RatingPairsField(source="rating_pairs")
 
 
-def prefetch_rated_people(people: QuerySet[User]) -> QuerySet[User]:
+def annotate_rating_pairs(people: QuerySet[User]) -> QuerySet[User]:
     """Load only what RatedPersonSerializer reads, since building the rows is most of the cost of a long list."""
-    ratings = SportRating.objects.only("user_id", "sport", "rating")
-    return people.only("display_name", "photo").prefetch_related(Prefetch("ratings", ratings, "rating_summaries"))
+    pairs = SportRating.objects.filter(user=OuterRef("id")).values(pair=JSONArray("sport", "rating"))
+    return people.only("display_name", "photo").annotate(rating_pairs=ArraySubquery(pairs))

@@ -1,6 +1,6 @@
 """Inbox notifications and live updates about a match."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from rallybook.accounts.models import User
@@ -11,7 +11,7 @@ from rallybook.matches.logs import Log
 from rallybook.matches.models import Match
 from rallybook.matches.permissions import get_confirmer_ids
 from rallybook.notifications.models import Notification
-from rallybook.notifications.services import NotificationKind, Param, Subject, notify_user
+from rallybook.notifications.services import NotificationKind, Param, Subject, notify_users
 
 _PUBLISHED_EVENT_COUNT = 5
 
@@ -40,15 +40,15 @@ _ORGANISER_NOTIFICATIONS: dict[str, NotificationKind] = {
 
 
 def notify_result_submitted(match: Match, scorer: User) -> None:
-    _notify_users(get_confirmer_ids(match), RESULT_TO_CONFIRM, match, name=scorer)
+    _notify_about_match(get_confirmer_ids(match), RESULT_TO_CONFIRM, match, name=scorer)
 
 
 def notify_result_disputed(match: Match, disputer: User) -> None:
     scorer_ids = [match.created_by_id] if match.created_by_id else []
-    _notify_users(scorer_ids, RESULT_DISPUTED, match, name=disputer)
+    _notify_about_match(scorer_ids, RESULT_DISPUTED, match, name=disputer)
     if match.club_id and match.is_in_event:
         organiser_ids = get_organiser_ids(match.club_id) - _get_involved_user_ids(match)
-        _notify_users(organiser_ids, RESULT_TO_SETTLE, match, name=disputer)
+        _notify_about_match(organiser_ids, RESULT_TO_SETTLE, match, name=disputer)
 
 
 def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
@@ -56,7 +56,7 @@ def notify_result_confirmed(match: Match, confirmer: User | None) -> None:
         notify_organiser_action(match, confirmer)
         return
     recipient_ids = _get_involved_user_ids(match) - ({confirmer.id} if confirmer else set())
-    _notify_users(recipient_ids, RESULT_CONFIRMED, match)
+    _notify_about_match(recipient_ids, RESULT_CONFIRMED, match)
 
 
 def delete_match_notifications(match: Match) -> None:
@@ -65,7 +65,7 @@ def delete_match_notifications(match: Match) -> None:
 
 def notify_organiser_action(match: Match, organiser: User) -> None:
     recipient_ids = _get_involved_user_ids(match) - {organiser.id}
-    _notify_users(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser)
+    _notify_about_match(recipient_ids, _ORGANISER_NOTIFICATIONS[match.organiser_action], match, name=organiser)
 
 
 def publish_score(match: Match, log: Log) -> None:
@@ -88,7 +88,6 @@ def _get_involved_user_ids(match: Match) -> set[UUID]:
     return match.user_ids | ({match.created_by_id} if match.created_by_id else set())
 
 
-def _notify_users(user_ids: Iterable[UUID], kind: NotificationKind, match: Match, **params: Param) -> None:
+def _notify_about_match(user_ids: Collection[UUID], kind: NotificationKind, match: Match, **params: Param) -> None:
     params["sport"] = match.get_sport_display().lower()
-    for user_id in user_ids:
-        notify_user(user_id, kind, params, Subject("match", match.id))
+    notify_users(user_ids, kind, params, Subject("match", match.id))

@@ -13,6 +13,8 @@ from rallybook.matches.models import Match, MatchLog, Participant
 
 # Django lets a prefetch fill a cached_property, here `Match.players`.
 _PLAYERS_PROPERTY = "players"
+# What a list of matches reads of each player.
+_PLAYER_FIELDS = ("match", "side", "position", "guest_name", "is_hidden", "user__display_name", "user__photo")
 # A match with no sync for this long was left unfinished, so there is nothing to follow.
 _LIVE_IDLE_TIMEOUT = timedelta(minutes=30)
 # Bounds the scan of the club's index.
@@ -53,7 +55,7 @@ def get_log(match: Match) -> Log:
 
 def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
     """Fill `Match.players` for all of `matches` in one query."""
-    participants = Participant.objects.select_related("user").order_by("side", "position")
+    participants = Participant.objects.select_related("user").only(*_PLAYER_FIELDS).order_by("side", "position")
     return matches.prefetch_related(Prefetch("participants", participants, to_attr=_PLAYERS_PROPERTY))
 
 

@@ -53,24 +53,34 @@ Param = str | int | User | Mention
 
 
 def notify_user(user_id: UUID, kind: NotificationKind, params: Mapping[str, Param], subject: Subject) -> None:
-    """Write the inbox row in the caller's transaction and push it on commit. A gateway failure is only logged."""
+    notify_users([user_id], kind, params, subject)
+
+
+def notify_users(
+    user_ids: Collection[UUID], kind: NotificationKind, params: Mapping[str, Param], subject: Subject
+) -> None:
+    """Write the inbox rows in the caller's transaction and push them on commit. A gateway failure is only logged."""
     now = timezone.now()
     mutes = MutedCategory.objects.filter(user=OuterRef("pk"), category=get_category(subject.type))
-    contact_email, is_muted = User.objects.values_list("contact_email", Exists(mutes)).get(id=user_id)
-    notification = Notification.objects.create(
-        user_id=user_id,
-        kind=kind.code,
-        title=kind.title.format_map(params),
-        body=kind.body.format_map(params),
-        subject_type=subject.type,
-        subject_id=subject.id,
-        mentioned_user_ids=[mentioned_id for param in params.values() for mentioned_id in _get_user_ids(param)],
-        read_at=now if is_muted else None,
-        mail_due_at=now if kind.needs_reply and contact_email and not is_muted else None,
+    recipients = User.objects.filter(id__in=user_ids).values_list("id", "contact_email", Exists(mutes))
+    notifications = Notification.objects.bulk_create(
+        Notification(
+            user_id=user_id,
+            kind=kind.code,
+            title=kind.title.format_map(params),
+            body=kind.body.format_map(params),
+            subject_type=subject.type,
+            subject_id=subject.id,
+            mentioned_user_ids=[mentioned_id for param in params.values() for mentioned_id in _get_user_ids(param)],
+            read_at=now if is_muted else None,
+            mail_due_at=now if kind.needs_reply and contact_email and not is_muted else None,
+        )
+        for user_id, contact_email, is_muted in recipients
     )
-    if not is_muted:
-        transaction.on_commit(lambda: _push_notification(notification), robust=True)
-    _publish_inbox_change(user_id)
+    for notification in notifications:
+        if not notification.is_read:
+            _push_on_commit(notification)
+        _publish_inbox_change(notification.user_id)
 
 
 def mark_notifications_read(*, user: User, now: datetime, ids: Collection[UUID] | None = None) -> None:
@@ -114,10 +124,12 @@ def _publish_inbox_change(user_id: UUID) -> None:
     publish_change(build_topic("user", user_id), "notifications")
 
 
-def _push_notification(notification: Notification) -> None:
+def _push_on_commit(notification: Notification) -> None:
     data = {
         "kind": notification.kind,
         "subjectType": notification.subject_type,
         "subjectId": str(notification.subject_id),
     }
-    get_push_gateway().send(notification.user_id, notification.title, notification.body, data)
+    transaction.on_commit(
+        lambda: get_push_gateway().send(notification.user_id, notification.title, notification.body, data), robust=True
+    )

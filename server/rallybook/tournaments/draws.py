@@ -3,10 +3,13 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from operator import attrgetter
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import models
-from django.db.models import QuerySet
+from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models.functions import JSONArray
 
 from rallybook.matches.choices import ContextType, EndReason, MatchStatus
 from rallybook.matches.models import Match
@@ -29,16 +32,28 @@ class TournamentFixtureStatus(models.TextChoices):
     FINISHED = "finished"
 
 
-@dataclass(frozen=True)
-class MatchScore:
+class _FixtureRow(NamedTuple):
+    """The columns that a draw reads. Building 2,016 model instances would take several times as long."""
+
+    id: UUID
+    round: int
+    position: int
+    seed_a: int | None
+    seed_b: int | None
+    is_bye: bool
+    scheduled_at: datetime | None
+    court: int | None
+    winner: str
+
+
+class _MatchScore(NamedTuple):
     id: UUID
     status: str
     end_reason: str
     sets: list[SetScore]
 
 
-@dataclass(frozen=True)
-class DrawFixture:
+class DrawFixture(NamedTuple):
     """A fixture with the score of its result or live match. `winner` is set once the result counts."""
 
     id: UUID
@@ -80,10 +95,7 @@ def get_draw(tournament: Tournament) -> Draw:
     if not tournament.is_drawn:
         return Draw(tournament, seed_entrants(tournament, entrants))
 
-    fixtures = list(tournament.fixtures.order_by("round", "position"))
-    results = _get_scores(Match.objects.filter(id__in=tournament.fixtures.values("match")))
-    live_scores = _get_scores(get_live_matches(tournament.fixtures.filter(winner="")).order_by("updated_at"))
-    draw_fixtures = [_describe_fixture(item, results.get(item.id) or live_scores.get(item.id)) for item in fixtures]
+    draw_fixtures = _read_fixtures(tournament)
     standings = [] if tournament.is_knockout else _rank_entrants(tournament, len(entrants), draw_fixtures)
     return Draw(tournament, entrants, draw_fixtures, standings)
 
@@ -94,7 +106,8 @@ def preview_draw(tournament: Tournament) -> DrawPreview:
         raise DrawPublishedError
     entrants = get_draw(tournament).entrants
     plan = plan_draw(tournament, len(entrants))
-    fixtures = [_describe_fixture(fixture, None) for fixture in plan.fixtures]
+    get_columns = attrgetter(*_FixtureRow._fields)
+    fixtures = [_describe_fixture(_FixtureRow(*get_columns(fixture)), None) for fixture in plan.fixtures]
     return DrawPreview(Draw(tournament, entrants, fixtures), plan.ends_at, plan.fits_dates)
 
 
@@ -106,13 +119,25 @@ def get_live_matches(fixtures: QuerySet[TournamentFixture]) -> QuerySet[Match]:
     )
 
 
-def _get_scores(matches: QuerySet[Match]) -> dict[UUID | None, MatchScore]:
-    """Return the scores by fixture id. Of two matches of one fixture, the later in `matches` is kept."""
-    rows = matches.values_list("context_id", "id", "status", "end_reason", "sets")
-    return {row[0]: MatchScore(*row[1:]) for row in rows}
+def _read_fixtures(tournament: Tournament) -> list[DrawFixture]:
+    # Of two live matches of one fixture, the last updated is kept.
+    live_matches = get_live_matches(tournament.fixtures.filter(winner="")).order_by("updated_at")
+    live_scores = {
+        row[0]: _MatchScore(*row[1:]) for row in live_matches.values_list("context_id", *_MatchScore._fields)
+    }
+    # A subquery reads each result by primary key. For a join, PostgreSQL may scan the matches of every club.
+    results = Match.objects.filter(id=OuterRef("match")).values(score=JSONArray("status", "end_reason", "sets"))
+    rows = tournament.fixtures.order_by("round", "position").values_list(
+        *_FixtureRow._fields, "match", Subquery(results)
+    )
+    fixtures = []
+    for *columns, match_id, result in rows:
+        row = _FixtureRow(*columns)
+        fixtures.append(_describe_fixture(row, _MatchScore(match_id, *result) if result else live_scores.get(row.id)))
+    return fixtures
 
 
-def _describe_fixture(fixture: TournamentFixture, score: MatchScore | None) -> DrawFixture:
+def _describe_fixture(fixture: _FixtureRow, score: _MatchScore | None) -> DrawFixture:
     is_awarded = bool(fixture.winner) and not fixture.is_bye and score is None
     return DrawFixture(
         id=fixture.id,
@@ -130,7 +155,7 @@ def _describe_fixture(fixture: TournamentFixture, score: MatchScore | None) -> D
     )
 
 
-def _get_status(fixture: TournamentFixture, score: MatchScore | None) -> str:
+def _get_status(fixture: _FixtureRow, score: _MatchScore | None) -> str:
     if fixture.winner:
         return TournamentFixtureStatus.BYE if fixture.is_bye else TournamentFixtureStatus.FINISHED
     if score is None:

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 
 from rallybook.common.live_updates import build_topic, publish_change
 from rallybook.matches.models import Match
-from rallybook.notifications.services import Mention, NotificationKind, Param, Subject, notify_user
+from rallybook.notifications.services import Mention, NotificationKind, Param, Subject, notify_users
 from rallybook.notifications.times import format_local_time
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
 
@@ -25,10 +25,8 @@ CHAMPION = NotificationKind("tournamentChampion", "We have a champion", "{name} 
 def notify_entrants(
     tournament: Tournament, entrants: Iterable[Entrant], kind: NotificationKind, **params: Param
 ) -> None:
-    subject = Subject("tournament", tournament.id)
-    for entrant in entrants:
-        for user_id in entrant.user_ids:
-            notify_user(user_id, kind, {"tournament": tournament.name, **params}, subject)
+    user_ids = {user_id for entrant in entrants for user_id in entrant.user_ids}
+    notify_users(user_ids, kind, {"tournament": tournament.name, **params}, Subject("tournament", tournament.id))
 
 
 def mention_entrant(entrant: Entrant) -> Mention:

@@ -17,7 +17,7 @@ from rallybook.api.clubs.serializers import (
 )
 from rallybook.api.images import IMAGE_REQUEST_SCHEMA, read_image_body
 from rallybook.api.matches.serializers import MatchSerializer, prefetch_match_replies
-from rallybook.api.serializers import RatedPersonSerializer, prefetch_rated_people
+from rallybook.api.serializers import RatedPersonSerializer, annotate_rating_pairs
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs.roles import change_role
 from rallybook.clubs.selectors import get_available_players, get_club, get_club_members, get_clubs, get_invited_club
@@ -135,5 +135,5 @@ class PeopleView(PaginatedView):
 
     @extend_schema(operation_id="listPeople", responses=RatedPersonSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
-        people = prefetch_rated_people(get_available_players(request.user))
+        people = annotate_rating_pairs(get_available_players(request.user))
         return self.build_page_response(RatedPersonSerializer, people)

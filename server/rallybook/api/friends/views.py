@@ -12,7 +12,7 @@ from rallybook.api.friends.serializers import (
     PlayerIdSerializer,
     RelationshipSerializer,
 )
-from rallybook.api.serializers import PersonSerializer, RatedPersonSerializer, prefetch_rated_people
+from rallybook.api.serializers import PersonSerializer, RatedPersonSerializer, annotate_rating_pairs
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs import friend_services
 from rallybook.clubs.friend_selectors import get_friend_code_owner, get_friend_requests, get_friends, get_relationship
@@ -21,7 +21,7 @@ from rallybook.clubs.friend_selectors import get_friend_code_owner, get_friend_r
 class FriendListView(PaginatedView):
     @extend_schema(operation_id="listFriends", responses=RatedPersonSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
-        return self.build_page_response(RatedPersonSerializer, prefetch_rated_people(get_friends(request.user)))
+        return self.build_page_response(RatedPersonSerializer, annotate_rating_pairs(get_friends(request.user)))
 
 
 class FriendView(AuthenticatedView):

@@ -2,7 +2,6 @@
 
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rallybook.api.matches.fields import BlankAsNullChoiceField, Json
@@ -14,11 +13,6 @@ from rallybook.matches.choices import EndReason, MatchFormat
 from rallybook.tournaments.draws import Draw, DrawFixture, DrawPreview, TournamentFixtureStatus
 from rallybook.tournaments.models import Entrant, Tournament, TournamentStatus, TournamentType
 from rallybook.tournaments.standings import Standing, Tally, Tiebreak, TiebreakRule
-
-
-@extend_schema_field(SetScoreSerializer(many=True))
-class StoredSetsField(serializers.JSONField):
-    """`Match.sets` is stored in the API's shape, so it is returned without a serializer per set."""
 
 
 class TournamentSummarySerializer(serializers.Serializer[Tournament]):
@@ -68,7 +62,24 @@ class TournamentFixtureSerializer(serializers.Serializer[DrawFixture]):
     winner = BlankAsNullChoiceField(Side.choices, allow_null=True)
     endReason = BlankAsNullChoiceField(EndReason.choices, source="end_reason", allow_null=True)
     matchId = serializers.UUIDField(source="match_id", allow_null=True)
-    sets = StoredSetsField()
+    sets = SetScoreSerializer(many=True)
+
+    def to_representation(self, instance: DrawFixture) -> Json:
+        # For 2,016 fixtures, running the fields above takes several times as long as building the dicts.
+        return {
+            "id": str(instance.id),
+            "round": instance.round,
+            "position": instance.position,
+            "seedA": instance.seed_a,
+            "seedB": instance.seed_b,
+            "scheduledAt": instance.scheduled_at,
+            "court": instance.court,
+            "status": instance.status,
+            "winner": instance.winner or None,
+            "endReason": instance.end_reason or None,
+            "matchId": instance.match_id and str(instance.match_id),
+            "sets": instance.sets,
+        }
 
 
 class TallySerializer(serializers.Serializer[Tally]):

@@ -13,7 +13,7 @@ from rallybook.matches.choices import MatchFormat
 from rallybook.matches.errors import PlayerUnavailableError
 from rallybook.matches.formats import SIDE_SIZES
 from rallybook.matches.sync_request import PlayerRef
-from rallybook.notifications.services import Param, Subject, notify_user
+from rallybook.notifications.services import Param, Subject, notify_users
 from rallybook.tournaments.errors import (
     AlreadyEnteredError,
     DrawNotPublishedError,
@@ -63,8 +63,8 @@ def create_entrants(*, tournament: Tournament, user: User, sides: Sides) -> None
     # Members cannot see a draft; they hear of it when the draw is published.
     if tournament.status == TournamentStatus.OPEN:
         params: dict[str, Param] = {"name": user, "tournament": tournament.name}
-        for user_id in {player.user_id for player in players if player.user_id} - {user.id}:
-            notify_user(user_id, ENTERED, params, Subject("tournament", tournament.id))
+        user_ids = {player.user_id for player in players if player.user_id} - {user.id}
+        notify_users(user_ids, ENTERED, params, Subject("tournament", tournament.id))
     publish_tournament_change(tournament)
 
 

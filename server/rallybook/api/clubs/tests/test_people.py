@@ -31,7 +31,7 @@ def test_person_has_no_private_fields(api_client):
 def test_query_count_is_independent_of_the_people_count(user, api_client, django_assert_num_queries):
     ClubFactory(members=[user, *UserFactory.create_batch(10)])
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         api_client.get("/people")
 
 
