@@ -9,6 +9,7 @@ import { phoneServices } from '@/services/phoneServices';
 import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
+import { emulateFontScale } from './fontScale';
 import { browserServices } from './services/browserServices';
 import { createDevBilling } from './services/devBilling';
 import { WatchPreview } from './watch/WatchPreview';
@@ -19,6 +20,9 @@ const services: Services = {
   apiUrl: getDevApiUrl(),
   billing: createDevBilling(getDevApiUrl(), Platform.OS === 'web' ? window.location.search : ''),
 };
+
+const fontScale = Platform.OS === 'web' && new URLSearchParams(window.location.search).get('fontScale');
+if (fontScale) emulateFontScale(Number(fontScale));
 
 const isWatchPreview = Platform.OS === 'web' && window.location.pathname === '/watch';
 
