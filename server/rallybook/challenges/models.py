@@ -31,9 +31,11 @@ class Challenge(UUIDModel):
     recipient = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     ladder = models.ForeignKey(Ladder, on_delete=models.CASCADE, null=True, blank=True, related_name="challenges")
     sport = models.CharField(max_length=16, choices=Sport.choices)
+    options = models.JSONField(null=True, blank=True, help_text="The scoring that the sender chose.")
     proposed_at = models.DateTimeField()
     message = models.CharField(max_length=MESSAGE_MAX_LENGTH, blank=True)
     status = models.CharField(max_length=16, choices=ChallengeStatus.choices, default=ChallengeStatus.PENDING)
+    accepted_at = models.DateTimeField(null=True, blank=True)
     expires_at = models.DateTimeField(help_text="Has no effect while `match` is set.")
     match = models.OneToOneField(
         Match, on_delete=models.SET_NULL, null=True, blank=True, related_name="+", help_text="The submitted result."

@@ -49,12 +49,7 @@ def move_entry(
         to_position=position,
         created_at=now,
     )
-    shift = 1 if position < entry.position else -1
-    displaced_entries = ladder.entries.filter(position__range=sorted((position, entry.position))).exclude(id=entry.id)
-    displaced_entries.update(position=F("position") + shift, last_change=-shift, moved_at=now)
-    entry.position, entry.last_change, entry.moved_at = position, entry.position - position, now
-    entry.save()
-    publish_ladder_change(ladder)
+    _set_position(ladder, entry, position, moved_at=now)
 
 
 def promote_challenger(
@@ -73,3 +68,24 @@ def promote_challenger(
     defender.refresh_from_db()
     notify_entrant(ladder, challenger, CLIMBED)
     notify_entrant(ladder, defender, DROPPED)
+
+
+def revert_forfeit(ladder: Ladder, *, challenger_id: UUID, defender_id: UUID, since: datetime) -> None:
+    """Undo and delete the pair's forfeit, if it happened at or after `since` and the challenger has not moved again."""
+    forfeits = ladder.moves.filter(reason=MoveReason.FORFEIT, player_id=challenger_id, opponent_id=defender_id)
+    forfeit = forfeits.filter(created_at__gte=since).first()
+    if forfeit is None or ladder.is_closed:
+        return
+    if challenger := ladder.entries.filter(user_id=challenger_id, position=forfeit.to_position).first():
+        _set_position(ladder, challenger, min(forfeit.from_position, ladder.entries.count()), moved_at=None)
+        forfeit.delete()
+
+
+def _set_position(ladder: Ladder, entry: LadderEntry, position: int, *, moved_at: datetime | None) -> None:
+    """With `moved_at` None, no entry shows the shift as a recent change."""
+    shift = 1 if position < entry.position else -1
+    displaced_entries = ladder.entries.filter(position__range=sorted((position, entry.position))).exclude(id=entry.id)
+    displaced_entries.update(position=F("position") + shift, last_change=-shift, moved_at=moved_at)
+    entry.position, entry.last_change, entry.moved_at = position, entry.position - position, moved_at
+    entry.save()
+    publish_ladder_change(ladder)

@@ -4,6 +4,9 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from rallybook.api.ladders.serializers import LadderRulesSerializer
+from rallybook.api.matches.fields import Json
+from rallybook.api.matches.scoring_serializers import ScoringOptionsField
+from rallybook.api.matches.setup_serializers import check_options_kind
 from rallybook.api.serializers import PersonSerializer
 from rallybook.challenges.models import MESSAGE_MAX_LENGTH, Challenge, ChallengeStatus
 from rallybook.common.choices import Sport
@@ -37,6 +40,12 @@ class SendChallengeSerializer(RescheduleChallengeSerializer):
     sport = serializers.ChoiceField(Sport.choices)
     message = serializers.CharField(max_length=MESSAGE_MAX_LENGTH, allow_blank=True, required=False)
     ladderId = serializers.UUIDField(source="ladder_id", allow_null=True, required=False)
+    options = ScoringOptionsField(required=False, help_text="Ignored on a ladder, which has its own.")
+
+    def validate(self, attrs: Json) -> Json:
+        if "options" in attrs:
+            check_options_kind(attrs["sport"], attrs["options"])
+        return attrs
 
 
 class LadderChallengeSerializer(serializers.Serializer[Challenge]):
@@ -48,6 +57,9 @@ class LadderChallengeSerializer(serializers.Serializer[Challenge]):
     recipient = PersonSerializer()
     sport = serializers.ChoiceField(Sport.choices)
     ladder = LadderRulesSerializer(allow_null=True)
+    options = ScoringOptionsField(
+        allow_null=True, required=False, help_text="Applies outside a ladder. Null for the default."
+    )
     proposedAt = serializers.DateTimeField(source="proposed_at")
     matchId = serializers.UUIDField(source="match_id", allow_null=True, help_text="The submitted result.")
 

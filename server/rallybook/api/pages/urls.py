@@ -9,5 +9,6 @@ urlpatterns = [
     path("terms", views.render_page, {"page_name": "terms"}),
     path("support", views.render_page, {"page_name": "support"}),
     path("inbox", views.render_page, {"page_name": "inbox"}),
+    path("challenge/<uuid:challenge_id>", views.render_challenge_page),
     path("delete-account", views.DeletionPageView.as_view()),
 ]

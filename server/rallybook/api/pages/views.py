@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from uuid import UUID
 
 from django.conf import settings
 from django.http import HttpRequest, HttpResponse
@@ -32,6 +33,12 @@ _ERROR_TEXTS = {
 @require_safe
 def render_page(request: HttpRequest, page_name: str) -> HttpResponse:
     return _render_template(request, page_name)
+
+
+@require_safe
+def render_challenge_page(request: HttpRequest, challenge_id: UUID) -> HttpResponse:
+    """Chat apps make only web links tappable. The page hands over to the app, and does not look the challenge up."""
+    return render(request, "pages/challenge.html", {"challenge_id": challenge_id})
 
 
 @extend_schema(exclude=True)

@@ -23,7 +23,7 @@ def accept_challenge(*, user: User, challenge_id: UUID, now: datetime) -> Challe
     _check_role(user, challenge.recipient_id)
     if challenge.status != ChallengeStatus.ACCEPTED:
         _check_changeable(challenge, now)
-        challenge.status = ChallengeStatus.ACCEPTED
+        challenge.status, challenge.accepted_at = ChallengeStatus.ACCEPTED, now
         # The proposed time may have passed while the challenge was pending.
         challenge.expires_at = max(challenge.proposed_at, now) + EXPIRY_PERIOD
         save_challenge(challenge)

@@ -6,17 +6,21 @@ from rallybook.accounts.models import User
 from rallybook.challenges.models import Challenge, ChallengeStatus
 from rallybook.challenges.services.storage import lock_challenge, save_challenge
 from rallybook.clubs.selectors import get_member_ids
-from rallybook.ladders.positions import promote_challenger
+from rallybook.ladders.positions import promote_challenger, revert_forfeit
 from rallybook.matches.choices import MatchStatus
 from rallybook.matches.errors import ContextHasResultError, ContextUnavailableError
 from rallybook.matches.models import Match
 from rallybook.matches.services.setup import MatchContext
 from rallybook.matches.sync_request import MatchSetup, PlayerRef
 
+_SCORABLE_STATUSES = (ChallengeStatus.ACCEPTED, ChallengeStatus.PLAYED, ChallengeStatus.EXPIRED)
+
 
 def resolve_challenge_context(*, scorer: User, setup: MatchSetup) -> MatchContext:
     """Either player may score an accepted challenge, and so may any club mate if it is on a ladder."""
-    challenges = Challenge.objects.filter(status__in=[ChallengeStatus.ACCEPTED, ChallengeStatus.PLAYED])
+    challenges = Challenge.objects.filter(status__in=_SCORABLE_STATUSES).exclude(
+        status=ChallengeStatus.EXPIRED, accepted_at=None
+    )
     challenge = challenges.filter(id=setup.context_id, sport=setup.sport).first() if setup.context_id else None
     if challenge is None:
         raise ContextUnavailableError
@@ -36,6 +40,8 @@ def record_challenge_result(match: Match, now: datetime) -> None:
         return
     if challenge.match_id not in (None, match.id):
         raise ContextHasResultError
+    if _was_started_before_expiry(challenge, match):
+        challenge.status = ChallengeStatus.ACCEPTED
     if challenge.match_id is None and challenge.status != ChallengeStatus.ACCEPTED:
         raise ContextUnavailableError
     challenge.match = match
@@ -54,13 +60,16 @@ def release_challenge_result(match: Match) -> None:
         save_challenge(challenge)
 
 
+def _was_started_before_expiry(challenge: Challenge, match: Match) -> bool:
+    """The challenge may expire while its match is in play, or waiting on an offline phone."""
+    return challenge.status == ChallengeStatus.EXPIRED and match.started_at < challenge.expires_at
+
+
 def _move_ladder(challenge: Challenge, match: Match, now: datetime) -> None:
-    winner_ids = {player.user_id for player in match.players if player.side == match.winner}
-    if challenge.ladder and challenge.sender_id in winner_ids:
-        promote_challenger(
-            challenge.ladder,
-            challenger_id=challenge.sender_id,
-            defender_id=challenge.recipient_id,
-            match=match,
-            now=now,
-        )
+    if challenge.ladder is None:
+        return
+    challenger_id, defender_id = challenge.sender_id, challenge.recipient_id
+    # A result that arrived after the expiry replaces the forfeit.
+    revert_forfeit(challenge.ladder, challenger_id=challenger_id, defender_id=defender_id, since=challenge.expires_at)
+    if any(player.user_id == challenger_id and player.side == match.winner for player in match.players):
+        promote_challenger(challenge.ladder, challenger_id=challenger_id, defender_id=defender_id, match=match, now=now)

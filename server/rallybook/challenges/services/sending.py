@@ -16,6 +16,7 @@ from rallybook.clubs.selectors import get_available_player_ids
 from rallybook.common.errors import InvalidInputError
 from rallybook.ladders.services import lock_visible_ladder
 from rallybook.matches.errors import PlayerUnavailableError
+from rallybook.matches.scoring import ScoringOptions
 
 EXPIRY_PERIOD = timedelta(days=7)
 
@@ -29,6 +30,7 @@ def send_challenge(
     proposed_at: datetime,
     now: datetime,
     message: str = "",
+    options: ScoringOptions | None = None,
     ladder_id: UUID | None = None,
 ) -> Challenge:
     """A repeat of an open challenge returns it. A block stops any challenge but one on a ladder."""
@@ -51,6 +53,7 @@ def send_challenge(
 
     challenge = Challenge(
         **fields,
+        options=options,
         proposed_at=proposed_at,
         # No text crosses a block, even on a ladder.
         message=message if is_available else "",

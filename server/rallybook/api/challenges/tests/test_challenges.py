@@ -8,6 +8,7 @@ from rallybook.challenges.models import Challenge
 from rallybook.challenges.services.replies import withdraw_challenge
 from rallybook.challenges.tests.helpers import play_challenge, send_test_challenge
 from rallybook.ladders.tests.factories import create_test_ladder
+from rallybook.workflows.tests.helpers import OPTIONS
 
 
 @pytest.fixture
@@ -109,3 +110,17 @@ def test_club_mate_sees_a_ladder_challenge_without_its_message(api_client, playe
 
     assert challenge["sender"]["id"] == str(players[2].id)
     assert "message" not in challenge
+
+
+def test_recipient_gets_the_senders_options(api_client, create_client, players, ladder):
+    options = OPTIONS["sets"] | {"bestOf": 1}
+
+    post_challenge(api_client, build_body(players[1], options=options))
+
+    assert create_client(players[1]).get("/challenges").json()["results"][0]["options"] == options
+
+
+def test_options_must_fit_the_sport(api_client, players, ladder):
+    response = post_challenge(api_client, build_body(players[1], options=OPTIONS["points"]))
+
+    assert list(response.json()["fields"]) == ["options.kind"]

@@ -1,5 +1,6 @@
 import re
 from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 from django.core import mail
@@ -104,3 +105,9 @@ def test_mail_failure_is_explained(post_form):
 
     assert response.status_code == 503
     assert "couldn’t send the email" in response.text
+
+
+def test_challenge_page_links_to_the_app(client):
+    challenge_id = uuid4()
+
+    assert f'href="rallybook://challenges/{challenge_id}"' in client.get(f"/challenge/{challenge_id}").text
