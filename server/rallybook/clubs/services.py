@@ -1,6 +1,6 @@
 from datetime import date
 from typing import TypedDict, Unpack
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 
@@ -8,9 +8,10 @@ from rallybook.accounts.models import User
 from rallybook.clubs.errors import ClubFullError, InviteNotFoundError
 from rallybook.clubs.models import Club, ClubKind, ClubMembership, ClubRole
 from rallybook.clubs.notifications import publish_club_change
-from rallybook.clubs.selectors import get_club, get_managed_club
+from rallybook.clubs.selectors import get_club, get_clubs, get_managed_club
 from rallybook.common.codes import generate_code, normalize_code
 from rallybook.common.images import replace_image
+from rallybook.common.retries import find_created_row
 
 MAX_MEMBER_COUNT = 5000
 
@@ -23,8 +24,10 @@ class ClubChanges(TypedDict, total=False):
 
 
 @transaction.atomic
-def create_club(*, owner: User, kind: ClubKind, name: str, sports: list[str]) -> Club:
-    club = Club.objects.create(kind=kind, name=name, sports=sports)
+def create_club(*, owner: User, kind: ClubKind, name: str, sports: list[str], club_id: UUID | None = None) -> Club:
+    if club := find_created_row(get_clubs(owner), club_id):
+        return club
+    club = Club.objects.create(id=club_id or uuid4(), kind=kind, name=name, sports=sports)
     ClubMembership.objects.create(club=club, user=owner, role=ClubRole.OWNER)
     return get_club(owner, club.id)
 

@@ -1,6 +1,6 @@
 from collections.abc import Mapping, Sequence
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 
@@ -8,6 +8,7 @@ from rallybook.accounts.models import User
 from rallybook.clubs.roles import lock_club
 from rallybook.clubs.selectors import get_managed_club, get_member_ids
 from rallybook.common.errors import InvalidInputError, NotFoundError
+from rallybook.common.retries import find_created_row
 from rallybook.ladders.errors import LadderClosedError
 from rallybook.ladders.models import DEFAULT_CHALLENGE_RANGE, Ladder, LadderEntry, MoveReason
 from rallybook.ladders.notifications import ADDED, REORDERED, notify_entrant, publish_ladder_change
@@ -57,9 +58,14 @@ def create_ladder(
     options: ScoringOptions,
     challenge_range: int = DEFAULT_CHALLENGE_RANGE,
     has_forfeits: bool = False,
+    ladder_id: UUID | None = None,
 ) -> Ladder:
+    club = get_managed_club(organiser, club_id)
+    if ladder := find_created_row(club.ladders.all(), ladder_id):
+        return ladder
     ladder = Ladder.objects.create(
-        club=get_managed_club(organiser, club_id),
+        id=ladder_id or uuid4(),
+        club=club,
         name=name,
         sport=sport,
         options=options,

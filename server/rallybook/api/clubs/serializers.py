@@ -1,10 +1,12 @@
 from rest_framework import serializers
 
+from rallybook.api.creation import build_client_id_field
 from rallybook.api.serializers import NameField, PersonSerializer, SportListField
 from rallybook.clubs.models import CLUB_NAME_MAX_LENGTH, CLUB_NAME_MIN_LENGTH, Club, ClubKind, ClubMembership, ClubRole
 
 
 class CreateClubSerializer(serializers.Serializer[None]):
+    id = build_client_id_field("club_id")
     kind = serializers.ChoiceField(ClubKind.choices)
     name = NameField(min_length=CLUB_NAME_MIN_LENGTH, max_length=CLUB_NAME_MAX_LENGTH)
     sports = SportListField(min_length=1)

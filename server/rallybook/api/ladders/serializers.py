@@ -4,6 +4,7 @@ from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from rallybook.api.creation import build_client_id_field
 from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import ScoringOptionsField
 from rallybook.api.matches.setup_serializers import check_options_kind
@@ -38,6 +39,7 @@ class LadderSettingsSerializer(serializers.Serializer[None]):
 
 
 class CreateLadderSerializer(LadderSettingsSerializer):
+    id = build_client_id_field("ladder_id")
     groupId = serializers.UUIDField(source="club_id")
     sport = serializers.ChoiceField(Sport.choices)
 

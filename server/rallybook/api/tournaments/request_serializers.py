@@ -4,6 +4,7 @@ from zoneinfo import ZoneInfo
 from django.core.validators import MaxValueValidator, MinValueValidator
 from rest_framework import serializers
 
+from rallybook.api.creation import build_client_id_field
 from rallybook.api.matches.fields import Json
 from rallybook.api.matches.setup_serializers import MAX_SIDE_SIZE, MatchRulesSerializer, PlayerRefSerializer
 from rallybook.api.serializers import NameField, TimeZoneField
@@ -71,6 +72,7 @@ class TournamentSetupSerializer(MatchRulesSerializer):
 class CreateTournamentSerializer(TournamentSetupSerializer):
     """Leave `entrants` out to add them later, or to let members enter themselves."""
 
+    id = build_client_id_field("tournament_id")
     groupId = serializers.UUIDField(source="club_id")
     entrants = build_entrants_field(min_length=MIN_ENTRANT_COUNT, required=False)
 

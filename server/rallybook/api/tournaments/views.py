@@ -56,8 +56,10 @@ class TournamentListView(PaginatedView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Create a draft, which only organisers see."""
         body = self.validate_body(CreateTournamentSerializer)
-        club_id, sides = body.pop("club_id"), body.pop("sides", [])
-        created = setup.create_tournament(user=request.user, club_id=club_id, setup=body, sides=sides)
+        club_id, sides, tournament_id = body.pop("club_id"), body.pop("sides", []), body.pop("tournament_id", None)
+        created = setup.create_tournament(
+            user=request.user, club_id=club_id, setup=body, sides=sides, tournament_id=tournament_id
+        )
         return self.build_response(TournamentSerializer, get_tournament(request.user, created.id), HTTPStatus.CREATED)
 
 

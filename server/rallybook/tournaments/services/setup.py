@@ -2,13 +2,14 @@
 
 import secrets
 from collections.abc import Mapping, Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.db import transaction
 
 from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_managed_club
 from rallybook.common.errors import InvalidInputError
+from rallybook.common.retries import find_created_row
 from rallybook.matches.sync_request import PlayerRef
 from rallybook.notifications.models import Notification
 from rallybook.tournaments.errors import DrawPublishedError
@@ -22,11 +23,18 @@ _PUBLIC_TOKEN_BYTE_COUNT = 12
 
 @transaction.atomic
 def create_tournament(
-    *, user: User, club_id: UUID, setup: Mapping[str, object], sides: Sequence[Sequence[PlayerRef]] = ()
+    *,
+    user: User,
+    club_id: UUID,
+    setup: Mapping[str, object],
+    sides: Sequence[Sequence[PlayerRef]] = (),
+    tournament_id: UUID | None = None,
 ) -> Tournament:
     """Create a draft. `setup` holds Tournament field values."""
     club = get_managed_club(user, club_id)
-    tournament = Tournament.objects.create(club=club, **setup)
+    if tournament := find_created_row(Tournament.objects.filter(club=club), tournament_id):
+        return tournament
+    tournament = Tournament.objects.create(id=tournament_id or uuid4(), club=club, **setup)
     create_entrants(tournament=tournament, user=user, sides=sides)
     return tournament
 

@@ -1,0 +1,21 @@
+"""Makes creation safe to retry after a lost reply: the client chooses the id, and sends it with every attempt."""
+
+from typing import TypeVar
+from uuid import UUID
+
+from django.db.models import QuerySet
+
+from rallybook.common.errors import InvalidInputError
+from rallybook.common.models import UUIDModel
+
+Row = TypeVar("Row", bound=UUIDModel)
+
+
+def find_created_row(own_rows: QuerySet[Row], row_id: UUID | None) -> Row | None:
+    """Return the row of `own_rows` that an earlier attempt created. Raises if any other row has `row_id`."""
+    if row_id is None:
+        return None
+    row = own_rows.filter(id=row_id).first()
+    if row is None and QuerySet(own_rows.model).filter(id=row_id).exists():
+        raise InvalidInputError(fields={"id": ["Must be a new UUID."]})
+    return row
