@@ -3381,6 +3381,11 @@ components:
           allOf:
           - $ref: '#/components/schemas/LadderRules'
           nullable: true
+        options:
+          allOf:
+          - $ref: '#/components/schemas/ScoringOptions'
+          nullable: true
+          description: Applies outside a ladder. Null for the default.
         proposedAt:
           type: string
           format: date-time
@@ -3543,6 +3548,10 @@ components:
     CreateClub:
       type: object
       properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A retry with the same id creates nothing.
         kind:
           $ref: '#/components/schemas/ClubKind'
         name:
@@ -3584,6 +3593,10 @@ components:
         nextAt:
           type: string
           format: date-time
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A retry with the same id creates nothing.
         groupId:
           type: string
           format: uuid
@@ -3614,6 +3627,10 @@ components:
           minimum: 1
         hasForfeits:
           type: boolean
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A retry with the same id creates nothing.
         groupId:
           type: string
           format: uuid
@@ -3687,6 +3704,10 @@ components:
           maximum: 240
           minimum: 10
           default: 60
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client. A retry with the same id creates nothing.
         groupId:
           type: string
           format: uuid
@@ -3989,6 +4010,11 @@ components:
           allOf:
           - $ref: '#/components/schemas/LadderRules'
           nullable: true
+        options:
+          allOf:
+          - $ref: '#/components/schemas/ScoringOptions'
+          nullable: true
+          description: Applies outside a ladder. Null for the default.
         proposedAt:
           type: string
           format: date-time
@@ -5255,7 +5281,7 @@ components:
     RatedPerson:
       type: object
       description: A person with a rating for each sport played. The queryset must
-        pass through `prefetch_rated_people`.
+        pass through `annotate_rating_pairs`.
       properties:
         id:
           type: string
@@ -5568,6 +5594,10 @@ components:
           type: string
           format: uuid
           nullable: true
+        options:
+          allOf:
+          - $ref: '#/components/schemas/ScoringOptions'
+          description: Ignored on a ladder, which has its own.
       required:
       - proposedAt
       - sport
