@@ -5,6 +5,7 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
+from celery.schedules import crontab
 
 # Makes generic Django classes such as ModelAdmin[User] subscriptable at run time.
 django_stubs_ext.monkeypatch()
@@ -90,9 +91,17 @@ STATIC_ROOT = BASE_DIR / "staticfiles"
 DATABASES = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["connect_timeout"] = 5
+# The default of 4 assumes a spinning disk, and makes the planner scan every club's rows in place of an index.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c random_page_cost=1.1")
 if _pool_size := env.int("DATABASE_POOL_SIZE", default=0):
-    # The wait for a connection stays below the app's 15 s request timeout.
-    DATABASES["default"]["OPTIONS"]["pool"] = {"min_size": 1, "max_size": _pool_size, "timeout": 8}
+    DATABASES["default"]["OPTIONS"]["pool"] = {
+        "min_size": 1,
+        "max_size": _pool_size,
+        # The wait for a connection stays below the app's 15 s request timeout.
+        "timeout": 8,
+        # The pool doubles its delay between attempts until this timeout, and so would stay empty long after an outage.
+        "reconnect_timeout": 2,
+    }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Accounts
@@ -147,38 +156,42 @@ CHANNEL_LAYERS = {
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+# Every task is a sweep that catches up, so those queued during a worker outage can be dropped.
+CELERY_TASK_ANNOTATIONS = {"*": {"expires": 60 * 60}}
+# Clock times, because an interval restarts with beat and might never elapse.
 CELERY_BEAT_SCHEDULE = {
     "roll-over-streaks": {
         "task": "rallybook.streaks.tasks.roll_over_streaks",
-        "schedule": timedelta(minutes=15),
+        "schedule": crontab(minute="*/15"),
     },
     "check-due-subscriptions": {
         "task": "rallybook.billing.tasks.check_due_subscriptions",
-        "schedule": timedelta(minutes=10),
+        "schedule": crontab(minute="*/10"),
     },
     "auto-confirm-matches": {
         "task": "rallybook.workflows.tasks.auto_confirm_matches",
-        "schedule": timedelta(minutes=5),
+        "schedule": crontab(minute="*/5"),
     },
     "expire-challenges": {
         "task": "rallybook.challenges.tasks.expire_challenges",
-        "schedule": timedelta(minutes=5),
+        "schedule": crontab(minute="*/5"),
     },
     "prepare-fixtures": {
         "task": "rallybook.fixtures.tasks.prepare_fixtures",
-        "schedule": timedelta(minutes=5),
+        "schedule": crontab(minute="*/5"),
     },
     "send-notification-mail": {
         "task": "rallybook.notifications.tasks.send_notification_mail",
-        "schedule": timedelta(minutes=1),
+        "schedule": crontab(),
     },
     "prune-inboxes": {
         "task": "rallybook.notifications.tasks.prune_inboxes",
-        "schedule": timedelta(days=1),
+        "schedule": crontab(minute="20"),
     },
     "delete-expired-sign-in-data": {
         "task": "rallybook.accounts.tasks.delete_expired_sign_in_data",
-        "schedule": timedelta(hours=1),
+        "schedule": crontab(minute="40"),
     },
 }
 
@@ -253,8 +266,19 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"plain": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "plain"}},
+    "formatters": {
+        "redacted": {
+            "class": "config.log_formatting.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacted"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+    "loggers": {
+        "django": {"handlers": [], "level": "ERROR"},
+        # At INFO, uvicorn logs the IP address and the path of every request and socket.
+        "uvicorn": {"handlers": [], "propagate": True},
+        "uvicorn.access": {"level": "WARNING"},
+        "uvicorn.error": {"level": "WARNING"},
+    },
 }

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -17,7 +16,7 @@ from rallybook.matches.scoring import ScoringOptions, SetScore, Side
 from rallybook.matches.scoring.rules import OPPONENTS, get_set_condition, get_set_tally
 from rallybook.tournaments.errors import DrawPublishedError
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
-from rallybook.tournaments.planning import plan_draw
+from rallybook.tournaments.planning import FixtureRow, plan_draw
 from rallybook.tournaments.seeding import seed_entrants
 from rallybook.tournaments.selectors import get_entrants
 from rallybook.tournaments.standings import Result, Standing, build_standings
@@ -30,20 +29,6 @@ class TournamentFixtureStatus(models.TextChoices):
     AWAITING_CONFIRM = "awaitingConfirm"
     DISPUTED = "disputed"
     FINISHED = "finished"
-
-
-class _FixtureRow(NamedTuple):
-    """The columns that a draw reads. Building 2,016 model instances would take several times as long."""
-
-    id: UUID
-    round: int
-    position: int
-    seed_a: int | None
-    seed_b: int | None
-    is_bye: bool
-    scheduled_at: datetime | None
-    court: int | None
-    winner: str
 
 
 class _MatchScore(NamedTuple):
@@ -106,8 +91,7 @@ def preview_draw(tournament: Tournament) -> DrawPreview:
         raise DrawPublishedError
     entrants = get_draw(tournament).entrants
     plan = plan_draw(tournament, len(entrants))
-    get_columns = attrgetter(*_FixtureRow._fields)
-    fixtures = [_describe_fixture(_FixtureRow(*get_columns(fixture)), None) for fixture in plan.fixtures]
+    fixtures = [_describe_fixture(fixture, None) for fixture in plan.fixtures]
     return DrawPreview(Draw(tournament, entrants, fixtures), plan.ends_at, plan.fits_dates)
 
 
@@ -128,16 +112,16 @@ def _read_fixtures(tournament: Tournament) -> list[DrawFixture]:
     # A subquery reads each result by primary key. For a join, PostgreSQL may scan the matches of every club.
     results = Match.objects.filter(id=OuterRef("match")).values(score=JSONArray("status", "end_reason", "sets"))
     rows = tournament.fixtures.order_by("round", "position").values_list(
-        *_FixtureRow._fields, "match", Subquery(results)
+        *FixtureRow._fields, "match", Subquery(results)
     )
     fixtures = []
     for *columns, match_id, result in rows:
-        row = _FixtureRow(*columns)
+        row = FixtureRow(*columns)
         fixtures.append(_describe_fixture(row, _MatchScore(match_id, *result) if result else live_scores.get(row.id)))
     return fixtures
 
 
-def _describe_fixture(fixture: _FixtureRow, score: _MatchScore | None) -> DrawFixture:
+def _describe_fixture(fixture: FixtureRow, score: _MatchScore | None) -> DrawFixture:
     is_awarded = bool(fixture.winner) and not fixture.is_bye and score is None
     return DrawFixture(
         id=fixture.id,
@@ -155,7 +139,7 @@ def _describe_fixture(fixture: _FixtureRow, score: _MatchScore | None) -> DrawFi
     )
 
 
-def _get_status(fixture: _FixtureRow, score: _MatchScore | None) -> str:
+def _get_status(fixture: FixtureRow, score: _MatchScore | None) -> str:
     if fixture.winner:
         return TournamentFixtureStatus.BYE if fixture.is_bye else TournamentFixtureStatus.FINISHED
     if score is None:

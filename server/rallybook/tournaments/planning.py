@@ -2,18 +2,34 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import NamedTuple
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from rallybook.common.choices import Side
 from rallybook.tournaments.errors import TooFewEntrantsError
-from rallybook.tournaments.models import MIN_ENTRANT_COUNT, Tournament, TournamentFixture
+from rallybook.tournaments.models import MIN_ENTRANT_COUNT, Tournament
 from rallybook.tournaments.pairings import Pairing, build_knockout, build_round_robin
 from rallybook.tournaments.scheduling import CourtSlot, Timetable, build_schedule
 
 
+class FixtureRow(NamedTuple):
+    """Columns of a TournamentFixture. Building 2,016 model instances takes several times as long."""
+
+    id: UUID
+    round: int
+    position: int
+    seed_a: int | None
+    seed_b: int | None
+    is_bye: bool
+    scheduled_at: datetime | None
+    court: int | None
+    winner: str
+
+
 @dataclass(frozen=True)
 class DrawPlan:
-    fixtures: list[TournamentFixture]
+    fixtures: list[FixtureRow]
     ends_at: datetime
     last_day: date
     fits_dates: bool
@@ -36,16 +52,16 @@ def plan_draw(tournament: Tournament, entrant_count: int) -> DrawPlan:
     last_start = max(slot.starts_at for slot in schedule.values())
     last_day = last_start.astimezone(time_zone).date()
     return DrawPlan(
-        fixtures=[_build_fixture(tournament, pairing, schedule.get(pairing)) for pairing in pairings],
+        fixtures=[_build_fixture(pairing, schedule.get(pairing)) for pairing in pairings],
         ends_at=last_start + tournament.slot_duration,
         last_day=last_day,
         fits_dates=tournament.ends_on is None or last_day <= tournament.ends_on,
     )
 
 
-def _build_fixture(tournament: Tournament, pairing: Pairing, slot: CourtSlot | None) -> TournamentFixture:
-    return TournamentFixture(
-        tournament_id=tournament.id,
+def _build_fixture(pairing: Pairing, slot: CourtSlot | None) -> FixtureRow:
+    return FixtureRow(
+        id=uuid4(),
         round=pairing.round,
         position=pairing.position,
         seed_a=pairing.seed_a,

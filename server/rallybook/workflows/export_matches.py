@@ -1,18 +1,23 @@
 """A player's matches as a spreadsheet."""
 
 import csv
+from collections import defaultdict
 from collections.abc import Mapping
+from datetime import datetime
 from io import StringIO
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from rallybook.accounts.models import User
-from rallybook.matches.choices import UNSUBMITTED_STATUSES
-from rallybook.matches.models import Match, Participant
-from rallybook.matches.selectors import prefetch_players
+from rallybook.common.choices import Sport
+from rallybook.matches.choices import UNSUBMITTED_STATUSES, EndReason, MatchFormat, MatchStatus, OrganiserAction
+from rallybook.matches.models import FORMER_PLAYER_NAME, Participant
+from rallybook.matches.scoring import SetScore
 from rallybook.ratings.display import get_visible_rating
-from rallybook.ratings.models import RatingChange
+
+# Keyed by match id and side.
+_NamesBySide = dict[tuple[UUID, str], list[str]]
 
 _COLUMNS = (
     "Date",
@@ -33,54 +38,86 @@ _COLUMNS = (
 _NON_TEXT_PREFIXES = tuple("=+-@＝＋－＠0123456789")  # noqa: RUF001 (Excel accepts the full-width forms too)
 
 
+class _MatchRow(NamedTuple):
+    """The lookups on the user's Participant rows. Model instances would be most of the cost of a long history."""
+
+    match_id: UUID
+    side: str
+    played_at: datetime
+    sport: str
+    status: str
+    match__format: str
+    match__club__name: str | None
+    match__options__kind: str
+    match__sets: list[SetScore]
+    match__winner: str
+    match__end_reason: str
+    match__organiser_action: str
+
+
 def export_matches(user: User) -> str:
     """Return CSV with a row for each finished match, hidden ones included, oldest first and in the user's time zone."""
-    matches = Match.objects.filter(participants__user=user).exclude(status__in=UNSUBMITTED_STATUSES)
-    changes: dict[UUID, RatingChange] = {change.match_id: change for change in user.rating_changes.all()}
+    participations = user.participations.exclude(status__in=UNSUBMITTED_STATUSES).order_by("played_at", "match_id")
+    names = _get_player_names(user)
+    changes = _get_rating_columns(user)
     output = StringIO()
     writer = csv.DictWriter(output, _COLUMNS, quoting=csv.QUOTE_NONNUMERIC)
     writer.writeheader()
-    for match in prefetch_players(matches.select_related("club").order_by("started_at", "id")):
-        writer.writerow(_describe_match(match, user) | _describe_rating_change(changes.get(match.id), user))
+    for row in map(_MatchRow._make, participations.values_list(*_MatchRow._fields)):
+        writer.writerow(_describe_match(row, names, user) | changes.get(row.match_id, {}))
     return output.getvalue()
 
 
-def _describe_match(match: Match, user: User) -> dict[str, object]:
-    side = next(player.side for player in match.players if player.user_id == user.id)
-    started_at = match.started_at.astimezone(ZoneInfo(user.time_zone))
+def _get_player_names(user: User) -> _NamesBySide:
+    players = Participant.objects.filter(match__participants__user=user).order_by("position")
+    rows = players.values_list("match_id", "side", "user__display_name", "guest_name")
+    names = defaultdict(list)
+    for match_id, side, display_name, guest_name in rows:
+        names[match_id, side].append(display_name or guest_name or FORMER_PLAYER_NAME)
+    return names
+
+
+def _get_rating_columns(user: User) -> dict[UUID, dict[str, object]]:
+    is_member = user.is_member
     return {
-        "Date": f"{started_at:%Y-%m-%d}",
-        "Time": f"{started_at:%H:%M}",
-        "Sport": match.get_sport_display().capitalize(),
-        "Format": match.get_format_display(),
-        "Club": _keep_as_text(match.club.name if match.club else ""),
-        "Your side": _join_names([player for player in match.players if player.side == side]),
-        "Opponents": _join_names([player for player in match.players if player.side != side]),
-        "Score": " ".join(_format_set(set_score, side, match.options["kind"]) for set_score in match.sets),
-        "Result": match.winner and ("Won" if match.winner == side else "Lost"),
-        "Ending": match.get_end_reason_display().capitalize(),
-        "Status": "Voided" if match.is_voided else match.get_status_display().capitalize(),
+        match_id: {"Rating change": change, "Rating after": get_visible_rating(before + change, is_member=is_member)}
+        for match_id, before, change in user.rating_changes.values_list("match_id", "rating_before", "change")
     }
 
 
-def _describe_rating_change(change: RatingChange | None, user: User) -> dict[str, object]:
-    if change is None:
-        return {}
-    rating = get_visible_rating(change.rating_after, is_member=user.is_member)
-    return {"Rating change": change.change, "Rating after": rating}
+def _describe_match(row: _MatchRow, names: _NamesBySide, user: User) -> dict[str, object]:
+    started_at = row.played_at.astimezone(ZoneInfo(user.time_zone))
+    is_voided = row.match__organiser_action == OrganiserAction.VOIDED
+    return {
+        "Date": f"{started_at:%Y-%m-%d}",
+        "Time": f"{started_at:%H:%M}",
+        "Sport": Sport(row.sport).label.capitalize(),
+        "Format": MatchFormat(row.match__format).label,
+        "Club": _keep_as_text(row.match__club__name or ""),
+        "Your side": _join_names(names[row.match_id, row.side]),
+        "Opponents": _join_names(names[row.match_id, _get_other_side(row.side)]),
+        "Score": " ".join(_format_set(set_score, row.side, row.match__options__kind) for set_score in row.match__sets),
+        "Result": row.match__winner and ("Won" if row.match__winner == row.side else "Lost"),
+        "Ending": row.match__end_reason and EndReason(row.match__end_reason).label.capitalize(),
+        "Status": "Voided" if is_voided else MatchStatus(row.status).label.capitalize(),
+    }
+
+
+def _get_other_side(side: str) -> str:
+    return "B" if side == "A" else "A"
 
 
 def _format_set(set_score: Mapping[str, Any], side: str, scoring_kind: str) -> str:
     """`side` comes first. The en dash stops a spreadsheet from reading 6-4 as a date."""
-    order = (side, "B" if side == "A" else "A")
+    order = (side, _get_other_side(side))
     games, points = ("–".join(str(set_score[unit + each]) for each in order) for unit in ("games", "points"))
     if scoring_kind != "sets":
         return points
     return f"{games}({points})" if set_score["tiebreak"] else games
 
 
-def _join_names(players: list[Participant]) -> str:
-    return _keep_as_text(" & ".join(player.display_name for player in players))
+def _join_names(names: list[str]) -> str:
+    return _keep_as_text(" & ".join(names))
 
 
 def _keep_as_text(text: str) -> str:

@@ -30,7 +30,9 @@ def publish_draw(*, user: User, tournament_id: UUID, entrant_ids: Sequence[UUID]
         raise ScheduleOverrunError
 
     Entrant.objects.bulk_update(entrants, ["seed"])
-    TournamentFixture.objects.bulk_create(plan.fixtures)
+    TournamentFixture.objects.bulk_create(
+        TournamentFixture(tournament_id=tournament.id, **row._asdict()) for row in plan.fixtures
+    )
     tournament.status = TournamentStatus.RUNNING
     tournament.ends_on = tournament.ends_on or plan.last_day
     tournament.save()
