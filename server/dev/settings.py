@@ -50,6 +50,7 @@ APP_STORE_KEY_ID = "development-key"
 APP_STORE_PRIVATE_KEY = export_private_key(APP_STORE_KEY)
 PLAY_STORE_URL = f"{_store_url}/google"
 PLAY_STORE_SERVICE_ACCOUNT = ""
+STORE_ACCEPT_TEST_PURCHASES = True
 
 # End-to-end tests sign in many times from one IP address, with the demo addresses.
 SIGN_IN_CODES_PER_HOUR = 10_000

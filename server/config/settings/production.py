@@ -38,6 +38,8 @@ APP_STORE_KEY_ID = env.str("APP_STORE_KEY_ID", default="")
 APP_STORE_PRIVATE_KEY = env.str("APP_STORE_PRIVATE_KEY", default="", multiline=True)
 PLAY_STORE_URL = env.str("PLAY_STORE_URL", default="https://androidpublisher.googleapis.com")
 PLAY_STORE_SERVICE_ACCOUNT = env.str("PLAY_STORE_SERVICE_ACCOUNT", default="")
+# App Review needs test purchases, but they also give TestFlight and Google Play licence testers a free membership.
+STORE_ACCEPT_TEST_PURCHASES = env.bool("STORE_ACCEPT_TEST_PURCHASES", default=True)
 
 # TLS ends at the reverse proxy.
 REST_FRAMEWORK["NUM_PROXIES"] = env.int("NUM_PROXIES", default=1)

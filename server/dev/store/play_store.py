@@ -71,6 +71,8 @@ def _build_reply(purchase: FakePurchase) -> dict[str, object]:
     }
     if purchase.account_token:
         reply["externalAccountIdentifiers"] = {"obfuscatedExternalAccountId": purchase.account_token}
+    if purchase.is_sandbox:
+        reply["testPurchase"] = {}
     if purchase.linked_purchase_id:
         reply["linkedPurchaseToken"] = purchase.linked_purchase_id
     return reply

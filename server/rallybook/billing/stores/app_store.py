@@ -26,8 +26,14 @@ def fetch_purchase(transaction_id: str) -> StorePurchase:
         raise StoreUnavailableError("APP_STORE_PRIVATE_KEY is not set.")
     response = _request_statuses(settings.APP_STORE_URL, transaction_id)
     # App Review buys in the sandbox. Until the app's first release, production replies 401 to every request.
-    if response.status_code == HTTPStatus.UNAUTHORIZED or _get_error_code(response) == _TRANSACTION_ID_NOT_FOUND:
-        response = _request_statuses(settings.APP_STORE_SANDBOX_URL, transaction_id)
+    may_be_test_purchase = (
+        response.status_code == HTTPStatus.UNAUTHORIZED or _get_error_code(response) == _TRANSACTION_ID_NOT_FOUND
+    )
+    if may_be_test_purchase and settings.STORE_ACCEPT_TEST_PURCHASES:
+        sandbox_response = _request_statuses(settings.APP_STORE_SANDBOX_URL, transaction_id)
+        # The sandbox knows no real purchase, so its "not found" must not turn production's 401 into a refusal.
+        if _get_error_code(sandbox_response) != _TRANSACTION_ID_NOT_FOUND:
+            response = sandbox_response
     if _get_error_code(response) in {_INVALID_TRANSACTION_ID, _TRANSACTION_ID_NOT_FOUND}:
         raise InvalidReceiptError
     response.raise_for_status()

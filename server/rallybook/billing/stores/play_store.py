@@ -39,7 +39,8 @@ def acknowledge_purchase(purchase: StorePurchase) -> None:
 
 def _parse_purchase(purchase_token: str, reply: dict[str, Any]) -> StorePurchase:
     items = [item for item in reply["lineItems"] if item["productId"] in settings.STORE_PRODUCT_IDS]
-    if not items:
+    is_refused_test_purchase = "testPurchase" in reply and not settings.STORE_ACCEPT_TEST_PURCHASES
+    if not items or is_refused_test_purchase:
         raise InvalidReceiptError
     # A deferred plan change lists the future plan as a second item, without expiryTime.
     item = max(items, key=lambda item: item.get("expiryTime", ""))

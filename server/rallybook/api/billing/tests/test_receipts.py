@@ -142,6 +142,18 @@ def test_app_store_falls_back_to_the_sandbox(failure_statuses, create_purchase, 
     assert send_receipt(Store.APP_STORE, create_purchase(is_sandbox=True).id).json()["isMember"]
 
 
+def test_paid_receipt_is_not_refused_while_production_rejects_the_key(create_purchase, send_receipt):
+    fake_store.failure_statuses["production"] = 401
+
+    assert_nothing_granted(send_receipt(Store.APP_STORE, create_purchase().id), 503, "store_unavailable")
+
+
+def test_test_purchase_grants_nothing_when_disabled(store, create_purchase, send_receipt, settings):
+    settings.STORE_ACCEPT_TEST_PURCHASES = False
+
+    assert_nothing_granted(send_receipt(store, create_purchase(is_sandbox=True).id), 400, "invalid_receipt")
+
+
 def test_play_purchase_is_acknowledged(create_purchase, send_receipt):
     purchase = create_purchase()
 

@@ -69,9 +69,18 @@ def test_recovered_payment_restores_the_membership(purchase, run_sweep):
     assert run_sweep(recovery_time)["isMember"]
 
 
-def test_store_outage_changes_nothing(purchase, run_sweep):
+def test_disabling_test_purchases_ends_their_memberships(store, create_purchase, send_receipt, run_sweep, settings):
+    assert send_receipt(store, create_purchase(is_sandbox=True).id).json()["isMember"]
+
+    settings.STORE_ACCEPT_TEST_PURCHASES = False
+
+    assert not run_sweep(timezone.now() + CHECK_INTERVAL)["isMember"]
+
+
+@pytest.mark.parametrize("status", [401, 500])
+def test_store_outage_changes_nothing(status, purchase, run_sweep):
     stored_row = Subscription.objects.values().get()
-    fake_store.failure_statuses.update(production=500, get=500)
+    fake_store.failure_statuses.update(production=status, get=status)
 
     assert run_sweep(timezone.now() + CHECK_INTERVAL)["isMember"]
     assert Subscription.objects.values().get() == stored_row
