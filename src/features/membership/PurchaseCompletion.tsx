@@ -24,12 +24,10 @@ export function PurchaseCompletion(): null {
   async function runCompletion(): Promise<null> {
     if (!billing) return null;
     const { isAccepted, refusal } = await completePurchases({ billing, accountId });
-    if (isAccepted) {
-      showToast(t('outcomes.joined'));
-      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== QUERY_KEY });
-    } else if (refusal) {
-      showToast(getErrorMessage(refusal), 'error');
-    }
+    if (!isAccepted && !refusal) return null;
+    if (isAccepted) showToast(t('outcomes.joined'));
+    else showToast(getErrorMessage(refusal), 'error');
+    void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== QUERY_KEY });
     return null;
   }
 

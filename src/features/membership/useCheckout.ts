@@ -7,6 +7,7 @@ import type { Billing, Offer } from '@/services/billing';
 import { useCurrentUser } from '@/session/currentUser';
 
 import { type Outcome, purchaseOffer, restorePurchases } from './purchases';
+import { getQueuedReceipts } from './receiptQueue';
 
 type Action = { type: 'purchase' | 'restore'; run(): Promise<Outcome> };
 
@@ -22,14 +23,30 @@ export type Checkout = {
   restore: (() => void) | undefined;
 };
 
+/** A queued receipt outlives the screen, so the stored queue decides whether the outcome is `queued`. */
+function getOutcome(
+  lastOutcome: Checkout['outcome'],
+  hasQueuedReceipt: boolean,
+  isMember: boolean,
+): Checkout['outcome'] {
+  if (hasQueuedReceipt && !isMember) return 'queued';
+  const isResolved = lastOutcome === 'queued' || (lastOutcome === 'pending' && isMember);
+  return isResolved ? undefined : lastOutcome;
+}
+
 export function useCheckout(billing: Billing | null, status: MembershipStatus | undefined): Checkout {
   const accountId = useCurrentUser().id;
   const [selectedId, selectOffer] = useState<string>();
   const offersQuery = useQuery({ queryKey: ['offers'], queryFn: billing ? () => billing.getOffers() : skipToken });
+  const { data: queuedReceipts = [] } = useQuery({
+    queryKey: ['queuedReceipts', accountId],
+    queryFn: () => getQueuedReceipts(accountId),
+  });
   const mutation = useMutation({ ...INLINE_ERROR, mutationFn: ({ run }: Action) => run() });
 
   const selectedOffer = offersQuery.data?.find(({ id }) => id === selectedId) ?? offersQuery.data?.[0];
-  const isAwaitingReceipt = mutation.data === 'queued' || mutation.data === 'pending';
+  const outcome = getOutcome(mutation.error ?? mutation.data, queuedReceipts.length > 0, status?.isMember ?? false);
+  const isAwaitingReceipt = outcome === 'queued' || outcome === 'pending';
   const buyer = billing && { billing, accountId };
   const canPurchase = buyer && selectedOffer && status && !status.isMember && !isAwaitingReceipt;
 
@@ -38,7 +55,7 @@ export function useCheckout(billing: Billing | null, status: MembershipStatus | 
     selectedOffer,
     selectOffer,
     runningAction: mutation.isPending ? mutation.variables.type : undefined,
-    outcome: isAwaitingReceipt && status?.isMember ? undefined : (mutation.error ?? mutation.data),
+    outcome,
     purchase: canPurchase
       ? () =>
           mutation.mutate({ type: 'purchase', run: () => purchaseOffer(buyer, selectedOffer.id, status.accountToken) })

@@ -106,6 +106,29 @@ test('a receipt is retried until the server accepts it, and the user cannot pay 
   expect(screen.queryByText(/Your purchase is saved/)).toBeNull();
 });
 
+test('after a restart, a queued receipt still prevents a second payment', async () => {
+  const { store, restart } = await openMembership(createFakeBilling());
+  store.failure = [503, 'store_unavailable'];
+  await pressButton(JOIN_BUTTON);
+
+  await restart('/membership');
+
+  expect(screen.getByText(/Your purchase is saved/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: JOIN_BUTTON })).toBeNull();
+});
+
+test('once a queued receipt is refused, the offers return', async () => {
+  const { store } = await openMembership(createFakeBilling());
+  store.failure = [503, 'store_unavailable'];
+  await pressButton(JOIN_BUTTON);
+
+  store.failure = [400, 'subscription_inactive'];
+  await advanceTime(MAX_RETRY_DELAY_MS);
+
+  expect(screen.queryByText(/Your purchase is saved/)).toBeNull();
+  expect(screen.getByRole('button', { name: JOIN_BUTTON })).toBeOnTheScreen();
+});
+
 test('a queued receipt survives a restart, and is sent once', async () => {
   const billing = { ...createFakeBilling(), restore: async () => [] };
   const { store, restart, getSentReceipts } = await openMembership(billing);
