@@ -78,7 +78,7 @@ module.exports = defineConfig([
             ...featureZones,
             { target: ['index.ts', 'app', 'src', 'watch'], from: ['dev', 'test', 'e2e'] },
             { target: 'watch', from: ['app', 'src/features'] },
-            { target: 'watch', from: 'src/components', except: ['match/matchSides.ts'] },
+            { target: 'watch', from: 'src/components', except: ['match/matchSides.ts', 'useHardwareBack.ts'] },
           ],
         },
       ],

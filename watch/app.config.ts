@@ -18,7 +18,12 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  plugins: ['expo-secure-store', './plugins/withWearOs'],
+  plugins: [
+    // Wear OS asks for a 48 dp icon on black.
+    ['expo-splash-screen', { image: '../assets/splash-icon.png', imageWidth: 48, backgroundColor: '#000000' }],
+    'expo-secure-store',
+    './plugins/withWearOs',
+  ],
 };
 
 export default config;

@@ -2,8 +2,10 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 
 import { SPORTS } from '@/scoring';
+import { mockBackButton } from '@test/backButton';
 import { advanceTime } from '@test/renderApp';
 
+import { KEEP_AWAKE_TIMEOUT_MS } from '../components/KeepAwake';
 import { createWorld, getZoneLabel, openPhoneMatch, pressButton, renderWatch } from './helpers';
 
 const MAYA_ZONE = /^Point to Maya/;
@@ -13,6 +15,16 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
+}));
+
+let mockIsScreenKeptAwake = false;
+
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () =>
+    jest.requireActual('react').useEffect(() => {
+      mockIsScreenKeptAwake = true;
+      return () => void (mockIsScreenKeptAwake = false);
+    }, []),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -46,6 +58,8 @@ test.each([
   ['tennis', 'A*24 B*4', '6–0 0–1'],
   ['tableTennis', 'A*11 B*11 A*11', 'Game 4 · 2–1'],
   ['pickleball', 'AA', '2-0-2'],
+  ['badminton', 'A', 'Serving · left'],
+  ['squash', 'A', 'Hold to undo'],
 ] as const)('in %s, the strip after %s shows %s', async (sport, log, expectedText) => {
   await openPhoneMatch({ sport, log });
 
@@ -79,6 +93,27 @@ test('a game gets a stronger haptic than a point', async () => {
 
   expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
   expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+test('an idle match lets the screen sleep until the next point', async () => {
+  await openPhoneMatch();
+  await pressButton(MAYA_ZONE);
+
+  await advanceTime(KEEP_AWAKE_TIMEOUT_MS);
+  expect(mockIsScreenKeptAwake).toBe(false);
+
+  await pressButton(MAYA_ZONE);
+  expect(mockIsScreenKeptAwake).toBe(true);
+});
+
+test('the back button returns from the menu to the score', async () => {
+  const backButton = mockBackButton();
+  await openPhoneMatch();
+  await pressButton(MENU);
+
+  await backButton.press();
+
+  expect(screen.getByRole('button', { name: MAYA_ZONE })).toBeOnTheScreen();
 });
 
 test('the serve marker can be corrected', async () => {

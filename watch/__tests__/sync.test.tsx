@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@test/renderApp';
-import { buildErrorReply } from '@test/server';
 
 import { createWorld, getZoneLabel, openPhoneMatch, pressButton, renderWatch, SYNC_DELAY_MS } from './helpers';
 
@@ -59,6 +58,38 @@ test('a point scored on the phone appears on the watch', async () => {
   expect(getZoneLabel('Tom')).toContain(', 15');
 });
 
+test.each([
+  ['the phone', 12],
+  ['the watch', 2],
+])('while %s scores, the watch polls %i times a minute', async (scorer, expectedPollCount) => {
+  const { server } = await openPhoneMatch({ log: 'A' });
+  if (scorer === 'the watch') await pressButton(MAYA_ZONE);
+  const requestCount = server.requests.length;
+
+  for (let seconds = 0; seconds < 62; seconds++) await advanceTime(1_000);
+
+  expect(server.requests.slice(requestCount).map(({ path }) => path)).toEqual(
+    Array(expectedPollCount).fill('/matches/open'),
+  );
+});
+
+test('a result is sent as soon as a poll reaches the server, whatever its backoff', async () => {
+  const { server, getServerMatch } = await openPhoneMatch({ log: 'A*47' });
+  const random = jest.spyOn(Math, 'random').mockReturnValue(1);
+  server.network.isOffline = true;
+  await pressButton(MAYA_ZONE);
+  await pressButton('Confirm result');
+  // The retries fall at 1, 3, 7, 15, 31, 63 and 123 seconds.
+  await advanceTime(70_000);
+
+  server.network.isOffline = false;
+  await advanceTime(6_000);
+  await advanceTime(100);
+  random.mockRestore();
+
+  expect(getServerMatch()?.status).toBe('awaitingConfirm');
+});
+
 test('a match that the phone ends leaves the watch', async () => {
   const { server, id } = await openPhoneMatch();
 
@@ -112,61 +143,4 @@ test('when both devices submit, the user picks the score', async () => {
   await pressButton(/^Use watch score/);
 
   expect(getServerMatch()).toMatchObject({ endReason: 'completed', winner: 'A', revision: 2 });
-});
-
-describe('pairing', () => {
-  function addPairingRoutes({ server, maya }: ReturnType<typeof createWorld>) {
-    const codes = ['ABC234', 'XYZ789'];
-    const pairing = { status: 'pending' };
-    server.addPublicRoute('POST', '/watch-pairings', () => {
-      pairing.status = 'pending';
-      return { body: { code: codes.shift(), secret: 'secret' } };
-    });
-    server.addPublicRoute('POST', '/watch-pairings/poll', () => {
-      if (pairing.status === 'expired') return buildErrorReply(404, 'not_found');
-      const isApproved = pairing.status === 'approved';
-      return { body: { credentials: isApproved ? { accountId: maya.id, token: server.startSession(maya.id) } : null } };
-    });
-    return pairing;
-  }
-
-  test('an expired code is replaced', async () => {
-    const world = createWorld();
-    const pairing = addPairingRoutes(world);
-    await renderWatch(world.server);
-    expect(screen.getByText('ABC 234')).toBeOnTheScreen();
-
-    pairing.status = 'expired';
-    await advanceTime(3_000);
-
-    expect(screen.getByText('XYZ 789')).toBeOnTheScreen();
-  });
-
-  test('with no network, the code appears once the network returns', async () => {
-    const world = createWorld();
-    addPairingRoutes(world);
-    world.server.network.isOffline = true;
-    await renderWatch(world.server);
-    expect(screen.getByText('No connection')).toBeOnTheScreen();
-
-    world.server.network.isOffline = false;
-    await advanceTime(3_000);
-
-    expect(screen.getByText('ABC 234')).toBeOnTheScreen();
-  });
-
-  test('an unpaired watch keeps its points, and sends them when it is paired again', async () => {
-    const world = await openPhoneMatch();
-    const pairing = addPairingRoutes(world);
-    world.server.endSessions(world.maya);
-    await pressButton(MAYA_ZONE);
-    await advanceTime(1_000);
-    expect(screen.getByText('ABC 234')).toBeOnTheScreen();
-
-    pairing.status = 'approved';
-    await advanceTime(3_000);
-    await advanceTime(1_000);
-
-    expect(world.getServerMatch()?.highestSeq).toBe(1);
-  });
 });

@@ -12,7 +12,7 @@ type Props = { title?: string; message?: string; children?: ReactNode };
 export function RoundScreen({ title, message, children }: Props): ReactNode {
   return (
     // The key resets the scroll position when one page replaces another.
-    <ScrollView key={title} showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+    <ScrollView key={title} contentContainerStyle={styles.content}>
       {title && (
         <Text role="heading" variant="label" color={colors.accent} style={styles.title}>
           {title}

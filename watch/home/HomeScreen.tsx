@@ -19,9 +19,17 @@ type Props = {
   onOpenMatch(matchId: string): void;
   onOpenIssue(matchId: string): void;
   onQuickMatch(setup: MatchSetup): void;
+  onUnpair(): void;
 };
 
-export function HomeScreen({ userId, isReachable, onOpenMatch, onOpenIssue, onQuickMatch }: Props): ReactNode {
+export function HomeScreen({
+  userId,
+  isReachable,
+  onOpenMatch,
+  onOpenIssue,
+  onQuickMatch,
+  onUnpair,
+}: Props): ReactNode {
   const { t } = useTranslation(['watch', 'common']);
   const matches = useLocalMatches();
   const quickMatch = useQuickMatch(userId);
@@ -64,6 +72,7 @@ export function HomeScreen({ userId, isReachable, onOpenMatch, onOpenIssue, onQu
       <Text aria-live="polite" color={SYNC_STATE_COLORS[syncState]}>
         {t(`syncStates.${syncState}`)}
       </Text>
+      <Button variant="text" label={t('unpairing.action')} onPress={onUnpair} />
     </RoundScreen>
   );
 }

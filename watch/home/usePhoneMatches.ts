@@ -1,10 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { listOpenMatches, type Match } from '@/api/generated';
 import type { LocalMatch, MatchStore } from '@/sync';
 import { isInProgress } from '@/sync/localMatch';
 
 const POLL_INTERVAL_MS = 5_000;
+/** While the watch is the scorer, a poll only detects a takeover by the phone, so it is rarer to save battery. */
+const SCORING_POLL_INTERVAL_MS = 30_000;
 
 function isUpToDate(match: LocalMatch | undefined, serverMatch: Match): boolean {
   return match?.acknowledgedSeq === serverMatch.highestSeq && match.serverStatus === serverMatch.status;
@@ -26,13 +29,21 @@ async function downloadChangedMatches({ actions, getMatch, state }: MatchStore):
  * While the app is in the foreground, copies the phone's matches in progress to the watch, so that they can be scored
  * out of range. Returns false if the last attempt failed.
  */
-export function usePhoneMatches(store: MatchStore): boolean {
+export function usePhoneMatches(store: MatchStore, isScoring: boolean): boolean {
   const { errorUpdatedAt, dataUpdatedAt } = useQuery({
     queryKey: ['phoneMatches'],
     queryFn: () => downloadChangedMatches(store),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: isScoring ? SCORING_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
     staleTime: 0,
     retry: false,
   });
-  return errorUpdatedAt <= dataUpdatedAt;
+  const isReachable = errorUpdatedAt <= dataUpdatedAt;
+  const hasRecovered = isReachable && errorUpdatedAt > 0;
+
+  // The phone can regain its internet with no network event on the watch, and the screen may sleep before a backoff ends.
+  useEffect(() => {
+    if (hasRecovered) store.actions.retrySync();
+  }, [hasRecovered, store]);
+
+  return isReachable;
 }

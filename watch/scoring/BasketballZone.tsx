@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { PointValue } from '@/scoring';
 import { brandColors, palette } from '@/theme/colors';
-import { radii, spacing } from '@/theme/metrics';
+import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics';
 
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -61,11 +61,12 @@ export function BasketballZone({ model, userId, side, isTop, onUndo }: ZoneProps
 
 const styles = StyleSheet.create({
   zone: { flex: 1 },
-  buttons: { height: '58%', flexDirection: 'row', paddingHorizontal: '10%' },
+  buttons: { height: '60%', minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: '10%' },
   target: { flex: 1, paddingHorizontal: 2, paddingVertical: spacing.xs },
   button: { flex: 1, justifyContent: 'center', borderRadius: radii.lg, backgroundColor: brandColors.surface },
   total: { flex: 1, alignItems: 'center' },
-  totalRow: { maxWidth: '48%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The negative margin takes up the buttons' padding, which keeps three digits inside a 192 dp circle.
+  totalRow: { maxWidth: '46%', marginVertical: -3, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flexShrink: 1 },
   score: { lineHeight: 22 },
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { formatSetName } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo, getLeader, getPlayedSets, type ScoreAction, type Side } from '@/scoring';
@@ -18,6 +19,7 @@ export function MatchMenu({ model, userId, onBack, onLeave }: PageProps & { onLe
   const { appendEvent, pauseMatch } = useMatchActions();
   const [page, setPage] = useState<'options' | 'server' | 'ending'>('options');
   const { match, state } = model;
+  useHardwareBack(onBack);
 
   function recordAction(action: ScoreAction): void {
     appendEvent(match.id, action);

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,7 +22,6 @@ export function MatchScreen({ match, userId, onClose }: Props): ReactNode {
   const { undo } = useMatchActions();
   const model = useLiveMatch(match);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useScoreFeedback(model);
 
   function undoLastEvent(): void {

@@ -15,6 +15,8 @@ import { colors } from '../theme';
 
 /** A longer score does not fit one line of large digits. */
 const MAX_LARGE_SCORE_LENGTH = 10;
+/** A dash and a word joiner, which keep the two numbers of a game on one line. */
+const NON_BREAKING_DASH = '–\u2060';
 
 type Props = { model: LiveMatchModel; userId: string; winner: Side; onUndo(): void };
 
@@ -31,7 +33,7 @@ export function ResultScreen({ model: { match, state }, userId, winner, onUndo }
         {t('result.won', { name: winnerName })}
       </Text>
       <Text variant={score.length > MAX_LARGE_SCORE_LENGTH ? 'label' : 'title'} allowFontScaling={false}>
-        {score}
+        {score.replaceAll('–', NON_BREAKING_DASH)}
       </Text>
       <Button
         variant="accent"

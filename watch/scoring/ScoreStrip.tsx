@@ -35,14 +35,15 @@ function formatProgress({ match, state }: LiveMatchModel, userId: string): strin
 
 function useCue(model: LiveMatchModel): string | null {
   const { t } = useTranslation(['watch', 'liveScoring']);
-  const { servingSide, isChangeOfEnds } = model.state;
-  if (isChangeOfEnds) return t('liveScoring:status.changeEnds');
+  if (model.state.isChangeOfEnds) return t('liveScoring:status.changeEnds');
   const cue = model.scoreboard.isDecidingPoint
     ? formatSituation(model)
     : (formatStakeCall(model) ?? formatSituation(model));
   if (cue) return cue;
-  if (!servingSide || !canUndo(model.match.events)) return t('holdToUndo');
-  return formatServe(model, servingSide);
+  // The marker in the zone shows which side serves, so the strip adds only the partner or the court.
+  const { serve } = model.scoreboard;
+  const hasServeDetail = serve && (serve.court !== null || serve.playerIndex !== null);
+  return hasServeDetail && canUndo(model.match.events) ? formatServe(model, serve.side) : t('holdToUndo');
 }
 
 /** Separates the zones, shows what the large digits leave out, and opens the menu. */

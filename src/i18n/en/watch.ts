@@ -11,6 +11,13 @@ export const watch = {
     failedTitle: 'No connection',
     failedMessage: 'Bring your phone closer or join Wi-Fi. We’ll keep trying.',
   },
+  unpairing: {
+    title: 'Unpair watch?',
+    message: 'Unsent points stay here until you pair again.',
+    action: 'Unpair',
+    pending: 'Unpairing…',
+    failed: 'Couldn’t unpair. Bring your phone closer.',
+  },
   home: {
     empty: 'Start a match on your phone and it will appear here.',
     fromPhone: 'From your phone',
