@@ -2025,6 +2025,39 @@ paths:
           $ref: '#/components/responses/ErrorReply'
         5XX:
           $ref: '#/components/responses/ErrorReply'
+  /matches/results:
+    get:
+      operationId: listContextResults
+      description: The results of a context. A fixture or a challenge has at most
+        one, which its second scorer is shown.
+      parameters:
+      - in: query
+        name: contextId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - matches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMatchList'
+          description: ''
+        4XX:
+          $ref: '#/components/responses/ErrorReply'
+        5XX:
+          $ref: '#/components/responses/ErrorReply'
   /matches/sync:
     post:
       operationId: syncMatch
@@ -3836,6 +3869,10 @@ components:
           type: integer
           maximum: 32
           minimum: 1
+        swapFixtureId:
+          type: string
+          format: uuid
+          description: The fixture in that slot, which then takes this one's.
       required:
       - court
       - scheduledAt
