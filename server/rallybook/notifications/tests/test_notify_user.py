@@ -5,7 +5,9 @@ import pytest
 from django.db import transaction
 
 from dev.push import PushMessage, RecordingPushGateway
-from rallybook.notifications.services import NotificationKind, Subject, notify_user
+from rallybook.accounts.tests.factories import UserFactory
+from rallybook.notifications.categories import get_category
+from rallybook.notifications.services import NotificationKind, Subject, notify_user, notify_users, set_category_muted
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -37,3 +39,13 @@ def test_inbox_row_survives_a_gateway_failure(user, monkeypatch):
     notify_user(user.id, KIND, {"name": "Tom"}, SUBJECT)
 
     assert user.notifications.get().body == "Tom says hello."
+
+
+def test_mute_applies_only_to_its_own_user_in_a_batch(push_messages):
+    muted_user, *other_users = UserFactory.create_batch(3)
+    set_category_muted(user=muted_user, category=get_category(SUBJECT.type), is_muted=True)
+
+    notify_users([muted_user.id, *(user.id for user in other_users)], KIND, {"name": "Tom"}, SUBJECT)
+
+    assert muted_user.notifications.get().is_read
+    assert sorted(message.user_id for message in push_messages) == sorted(user.id for user in other_users)
