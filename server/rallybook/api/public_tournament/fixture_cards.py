@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from rallybook.api.public_tournament.live_scores import format_game_points
 from rallybook.matches.choices import EndReason
-from rallybook.matches.scoring import ScoringOptions, SetScore, Side
+from rallybook.matches.scoring import MatchResult, ScoringOptions, SetScore, Side
 from rallybook.matches.scoring.rules import OPPONENTS, Tally, get_games, get_points, sum_points
 from rallybook.tournaments.draws import Draw, DrawFixture, TournamentFixtureStatus
 
@@ -18,7 +19,7 @@ _END_REASON_LABELS: dict[str, str] = {
     EndReason.WALKOVER: "Walkover",
     EndReason.TIME_UP: "Time up",
 }
-_CLOSING_ROUND_NAMES = ["Final", "Semi-finals", "Quarter-finals"]
+_CLOSING_ROUND_NAMES = ["Final", "Semi-final", "Quarter-final"]
 
 
 @dataclass(frozen=True)
@@ -34,6 +35,7 @@ class CardSide:
     seed: int | None
     is_winner: bool
     cells: list[ScoreCell]
+    game_points: str | None
 
 
 @dataclass(frozen=True)
@@ -46,34 +48,36 @@ class FixtureCard:
     sides: list[CardSide]
 
 
-def get_round_name(draw: Draw, round_number: int) -> str:
+def get_round_name(draw: Draw, round_number: int, *, is_plural: bool = False) -> str:
     if not draw.tournament.is_knockout:
         return f"Round {round_number}"
     later_round_count = draw.fixtures[-1].round - round_number
     if later_round_count < len(_CLOSING_ROUND_NAMES):
-        return _CLOSING_ROUND_NAMES[later_round_count]
-    return f"Round of {2 ** (later_round_count + 1)}"
+        return _CLOSING_ROUND_NAMES[later_round_count] + ("s" if is_plural and later_round_count else "")
+    return f"Last {2 ** (later_round_count + 1)}"
 
 
-def build_card(draw: Draw, fixture: DrawFixture) -> FixtureCard:
+def build_card(draw: Draw, fixture: DrawFixture, live_score: MatchResult | None = None) -> FixtureCard:
     return FixtureCard(
         round_name=get_round_name(draw, fixture.round),
         scheduled_at=fixture.scheduled_at,
         court=fixture.court,
         status=fixture.status,
         label=_STATUS_LABELS.get(fixture.status) or _END_REASON_LABELS.get(fixture.end_reason, ""),
-        sides=[_build_side(draw, fixture, side) for side in OPPONENTS],
+        sides=[_build_side(draw, fixture, side, live_score) for side in OPPONENTS],
     )
 
 
-def _build_side(draw: Draw, fixture: DrawFixture, side: Side) -> CardSide:
+def _build_side(draw: Draw, fixture: DrawFixture, side: Side, live_score: MatchResult | None) -> CardSide:
     seed = fixture.seed_a if side == "A" else fixture.seed_b
     placeholder = "Bye" if fixture.status == TournamentFixtureStatus.BYE else "To be decided"
+    game_points = live_score.game_points if live_score else None
     return CardSide(
         name=draw.entrants[seed - 1].name if seed else placeholder,
         seed=seed,
         is_winner=fixture.winner == side,
-        cells=_build_cells(draw.tournament.options, fixture.sets, side),
+        cells=_build_cells(draw.tournament.options, live_score.sets if live_score else fixture.sets, side),
+        game_points=format_game_points(game_points, side) if game_points else None,
     )
 
 

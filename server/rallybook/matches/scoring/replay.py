@@ -58,24 +58,21 @@ def replay_match(
         return _play_periods(options, remaining)
     service = Service(sport=sport, is_doubles=match_format == "doubles")
     sets: list[SetScore] = []
+    game_points = None
     while True:
         if options["kind"] == "sets":
-            set_score, set_winner = _play_games_set(options, len(sets), remaining)
+            set_score, set_winner, game_points = _play_games_set(options, len(sets), remaining)
         else:
-            set_score, set_winner = _play_points_set(
-                options, len(sets), remaining, service
-            )
+            set_score, set_winner = _play_points_set(options, len(sets), remaining, service)
         sets.append(set_score)
         winner = find_winner(options=options, sets=sets)
         if winner or set_winner is None:
-            return MatchResult(sets=sets, winner=winner)
+            return MatchResult(sets=sets, winner=winner, game_points=game_points)
         if options["kind"] == "points":
             service.start_next_game(options, sets, set_winner)
 
 
-def _build_set(
-    index: int, games: Tally, points: Tally, *, tiebreak: bool = False
-) -> SetScore:
+def _build_set(index: int, games: Tally, points: Tally, *, tiebreak: bool = False) -> SetScore:
     return {
         "index": index,
         "gamesA": games["A"],
@@ -86,9 +83,7 @@ def _build_set(
     }
 
 
-def _play_game(
-    condition: WinCondition, events: Iterator[ScoreEvent]
-) -> tuple[Tally, Side | None]:
+def _play_game(condition: WinCondition, events: Iterator[ScoreEvent]) -> tuple[Tally, Side | None]:
     points = create_tally()
     for event in events:
         if event["type"] == "point":
@@ -100,19 +95,20 @@ def _play_game(
 
 def _play_games_set(
     options: SetsOptions, set_index: int, events: Iterator[ScoreEvent]
-) -> tuple[SetScore, Side | None]:
+) -> tuple[SetScore, Side | None, Tally | None]:
+    """Return the set, its winner, and the points of the game in which `events` ended."""
     games = create_tally()
     while not games["A"] == games["B"] == get_tiebreak_games(options, set_index):
-        _, game_winner = _play_game(GAME_CONDITIONS[options["deuceRule"]], events)
+        points, game_winner = _play_game(GAME_CONDITIONS[options["deuceRule"]], events)
         if game_winner:
             games[game_winner] += 1
         set_winner = get_set_condition(options, set_index).find_winner(games)
         if set_winner or game_winner is None:
-            return _build_set(set_index, games, create_tally()), set_winner
+            return _build_set(set_index, games, create_tally()), set_winner, None if game_winner else points
     points, set_winner = _play_game(get_tiebreak_condition(options, set_index), events)
     if set_winner:
         games[set_winner] += 1
-    return _build_set(set_index, games, points, tiebreak=True), set_winner
+    return _build_set(set_index, games, points, tiebreak=True), set_winner, None
 
 
 def _play_points_set(

@@ -54,10 +54,14 @@ class SetScore(TypedDict):
 
 @dataclass(frozen=True)
 class MatchResult:
-    """`sets` includes the set in play, which may be empty, until there is a `winner`."""
+    """`sets` includes the set in play, which may be empty, until there is a `winner`.
+
+    `game_points` is the tennis or padel game in play. It is None in a tiebreak, whose points are in its set.
+    """
 
     sets: list[SetScore]
     winner: Side | None
+    game_points: dict[Side, int] | None = None
 
 
 ScoreErrorCode = Literal[

@@ -50,6 +50,7 @@ section > h2 { margin-bottom: 0.6rem; }
 .score sup { font-size: 0.6em; line-height: 0; }
 #live .side { font-weight: 600; }
 #live .score:last-child { font-size: 1.5em; line-height: 1; }
+#live .points { min-width: 1.6em; }
 
 /* Bracket */
 

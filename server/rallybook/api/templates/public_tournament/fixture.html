@@ -11,6 +11,7 @@
     <span class="name"><bdi>{{ side.name }}</bdi></span>
     {% if side.is_winner and card.status != "bye" %}<span class="tick" role="img" aria-label="Winner"></span>{% endif %}
     {% for cell in side.cells %}<span class="score{{ cell.is_ahead|yesno:' ahead,' }}">{{ cell.score }}{% if cell.tiebreak_points is not None %}<sup>{{ cell.tiebreak_points }}</sup>{% endif %}</span>{% endfor %}
+    {% if side.game_points %}<span class="score ahead points">{{ side.game_points }}</span>{% endif %}
   </p>
   {% endfor %}
 </article>

@@ -1,0 +1,28 @@
+"""The tennis and padel scores of matches in progress, down to the point. A match stores only its games."""
+
+from uuid import UUID
+
+from rallybook.matches.models import MatchLog
+from rallybook.matches.scoring import MatchResult, Side, replay_match
+from rallybook.matches.scoring.rules import OPPONENTS, Tally
+from rallybook.tournaments.models import Tournament
+
+_POINT_LABELS = ["0", "15", "30", "40"]
+
+
+def replay_live_matches(tournament: Tournament, match_ids: list[UUID | None]) -> dict[UUID | None, MatchResult]:
+    """Return the score of each match by id, in one query. The other sports store their points, so they get none."""
+    options = tournament.options
+    if options["kind"] != "sets":
+        return {}
+    logs = MatchLog.objects.filter(match_id__in=match_ids).values_list("match_id", "events")
+    return {
+        match_id: replay_match(sport=tournament.sport, match_format=tournament.format, options=options, events=events)
+        for match_id, events in logs
+    }
+
+
+def format_game_points(points: Tally, side: Side) -> str:
+    if points[side] < len(_POINT_LABELS):
+        return _POINT_LABELS[points[side]]
+    return "AD" if points[side] > points[OPPONENTS[side]] else "40"
