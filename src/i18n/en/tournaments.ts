@@ -133,6 +133,8 @@ export const tournaments = {
     score: 'Score live',
     resume: 'Continue scoring',
     follow: 'Follow live',
+    takeOver: 'Score on this phone',
+    takeOverHint: 'Starts again from 0–0',
     type: 'Type the result',
     typeHint: 'A final score, or a retirement',
     open: 'See the match',
@@ -152,7 +154,15 @@ export const tournaments = {
     cancel: 'Cancel the walkover',
     cancelHint: 'The match goes back on the schedule',
   },
-  move: { title: 'Move match', hint: 'Another time or court', day: 'Day', time: 'Time', court: 'Court' },
+  move: {
+    title: 'Move match',
+    hint: 'Another time or court, or a swap',
+    day: 'Day',
+    time: 'Time',
+    court: 'Court',
+    swapNote: '{{sideA}} v {{sideB}} is on then. It will take this match’s place: {{slot}}.',
+    swap: 'Swap matches',
+  },
   schedule: {
     filters: { upcoming: 'To play', finished: 'Results', own: 'Yours' },
     empty: {
@@ -170,7 +180,7 @@ export const tournaments = {
     tiebreaks: {
       headToHead: 'Head to head: {{tally}}',
       ratio: '{{unit}} against those level: {{tally}}',
-      seed: 'Level so far: placed by seed',
+      seed: 'Still level: placed by seed',
     },
     rulesTitle: 'How ties are broken',
     rules:

@@ -104,3 +104,6 @@ class WalkoverSerializer(serializers.Serializer[Json]):
 class FixtureSlotSerializer(serializers.Serializer[Json]):
     scheduledAt = serializers.DateTimeField(source="scheduled_at", validators=_TIME_BOUNDS)
     court = serializers.IntegerField(min_value=1, max_value=MAX_COURT_COUNT)
+    swapFixtureId = serializers.UUIDField(
+        source="swap_fixture_id", required=False, help_text="The fixture in that slot, which then takes this one's."
+    )

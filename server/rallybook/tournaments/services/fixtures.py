@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from rallybook.accounts.models import User
 from rallybook.common.choices import Side
@@ -46,7 +46,16 @@ def set_walkover(*, user: User, tournament_id: UUID, fixture_id: UUID, absent_si
 
 
 @transaction.atomic
-def move_fixture(*, user: User, tournament_id: UUID, fixture_id: UUID, scheduled_at: datetime, court: int) -> None:
+def move_fixture(
+    *,
+    user: User,
+    tournament_id: UUID,
+    fixture_id: UUID,
+    scheduled_at: datetime,
+    court: int,
+    swap_fixture_id: UUID | None = None,
+) -> None:
+    """If the fixture `swap_fixture_id` holds the new slot, it takes the old one. A full schedule allows no other move."""
     tournament, fixture = _lock_fixture(user, tournament_id, fixture_id)
     if fixture.winner or fixture.match_id:
         raise FixtureNotPlayableError
@@ -54,17 +63,31 @@ def move_fixture(*, user: User, tournament_id: UUID, fixture_id: UUID, scheduled
         raise InvalidInputError(fields={"court": [f"Must be at most {tournament.court_count}."]})
     if (fixture.scheduled_at, fixture.court) == (scheduled_at, court):
         return
-    _check_slot(tournament, fixture, scheduled_at, court)
-    fixture.scheduled_at, fixture.court = scheduled_at, court
-    fixture.save()
-    entrants = get_entrants(tournament, fixture.seeds)
-    notify_entrants(tournament, entrants, MATCH_MOVED, **describe_slot(tournament, fixture))
+    moves = {fixture: (scheduled_at, court)}
+    swapped = (
+        _get_unplayed_fixtures(tournament).filter(id=swap_fixture_id, scheduled_at=scheduled_at, court=court).first()
+    )
+    if swapped and fixture.scheduled_at and fixture.court:
+        moves[swapped] = (fixture.scheduled_at, fixture.court)
+    # Both fixtures are stored before either is checked; a refusal rolls them back.
+    for moved, slot in moves.items():
+        moved.scheduled_at, moved.court = slot
+        moved.save()
+    for moved, slot in moves.items():
+        _check_slot(tournament, moved, *slot)
+        notify_entrants(
+            tournament, get_entrants(tournament, moved.seeds), MATCH_MOVED, **describe_slot(tournament, moved)
+        )
     publish_tournament_change(tournament)
+
+
+def _get_unplayed_fixtures(tournament: Tournament) -> QuerySet[TournamentFixture]:
+    return tournament.fixtures.filter(winner="", match=None)
 
 
 def _check_slot(tournament: Tournament, fixture: TournamentFixture, scheduled_at: datetime, court: int) -> None:
     """A fixture that has been played or awarded no longer holds its court or its entrants."""
-    others = tournament.fixtures.filter(winner="", match=None).exclude(id=fixture.id)
+    others = _get_unplayed_fixtures(tournament).exclude(id=fixture.id)
     ends_after_start = Q(scheduled_at__gt=scheduled_at - tournament.slot_duration)
     starts_before_end = Q(scheduled_at__lt=scheduled_at + tournament.slot_duration)
     if tournament.is_knockout:

@@ -112,6 +112,31 @@ test('a refused move gives its reason and stays open', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
+test('moving to the slot of another match offers a swap', async () => {
+  const { server, maya, acceptWrite } = createKnockoutWorld({ canManage: true });
+  const getRequest = acceptWrite('PUT', `${OWN_FIXTURE_PATH}/slot`);
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton(OWN_FIXTURE);
+  await pressButton(/^Move match/);
+  await pressButton('Increase Court');
+  expect(await screen.findByText(/^Tom Hartley v Chen Sato is on then/)).toBeOnTheScreen();
+  await pressButton('Swap matches');
+
+  await waitFor(() => expect(getRequest()?.body).toMatchObject({ court: 2, swapFixtureId: buildId(1001) }));
+});
+
+test('a fixture that another phone left live can be scored on this one', async () => {
+  const { server, maya, draw } = createKnockoutWorld();
+  draw.fixtures[0] = buildFixture(1, 0, { seedA: 1, seedB: 4, status: 'live', matchId: buildId(9) });
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+
+  await pressButton(OWN_FIXTURE);
+  await pressButton(/^Score on this phone/);
+
+  expect(await screen.findByRole('button', { name: 'Point to Ana Bello' })).toBeOnTheScreen();
+});
+
 test('a withdrawal states its consequence before it is sent', async () => {
   const { server, maya, acceptWrite } = createKnockoutWorld();
   const getRequest = acceptWrite('POST', `/entrants/${buildId(100)}/withdraw`);

@@ -27,6 +27,10 @@ class DrawClient:
         fixture = self.get_fixture(key)
         return fixture["seedA"], fixture["seedB"]
 
+    def get_slot(self, key):
+        fixture = self.get_fixture(key)
+        return fixture["scheduledAt"][11:16], fixture["court"]
+
     def find_key(self, *seeds):
         fixture = next(item for item in self.get()["fixtures"] if {item["seedA"], item["seedB"]} == set(seeds))
         return fixture["round"], fixture["position"]
@@ -67,8 +71,10 @@ class DrawClient:
             f"{self.url}/fixtures/{self.get_fixture(key)['id']}/walkover", {"absentSides": absent_sides}
         )
 
-    def move(self, key, time, court):
+    def move(self, key, time, court, swap_key=None):
         body = {"scheduledAt": f"2027-01-16T{time}:00Z", "court": court}
+        if swap_key:
+            body["swapFixtureId"] = self.get_fixture(swap_key)["id"]
         return self.client.put(f"{self.url}/fixtures/{self.get_fixture(key)['id']}/slot", body)
 
     def withdraw(self, seed, client=None):

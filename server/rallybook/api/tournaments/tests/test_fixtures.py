@@ -109,3 +109,23 @@ def test_finished_match_frees_its_court(knockout):
     knockout.submit(OTHER_SEMI_FINAL)
 
     assert knockout.move(SEMI_FINAL, "10:00", court=2).status_code == 204
+
+
+def test_swap_exchanges_two_slots_of_a_full_schedule_and_tells_both_matches(start_draw, players):
+    draw = start_draw(players, court_count=1)
+
+    draw.move(SEMI_FINAL, "10:30", court=1, swap_key=OTHER_SEMI_FINAL)
+
+    assert (draw.get_slot(SEMI_FINAL), draw.get_slot(OTHER_SEMI_FINAL)) == (("10:30", 1), ("10:00", 1))
+    assert all(player.notifications.filter(kind="tournamentMatchMoved").exists() for player in players)
+
+
+def test_swap_that_breaks_the_schedule_moves_neither_match(knockout):
+    response = knockout.move(SEMI_FINAL, "10:30", court=1, swap_key=FINAL)
+
+    assert response.json()["code"] == "round_order"
+    assert (knockout.get_slot(SEMI_FINAL), knockout.get_slot(FINAL)) == (("10:00", 1), ("10:30", 1))
+
+
+def test_swap_is_refused_if_another_match_holds_the_slot(knockout):
+    assert knockout.move(SEMI_FINAL, "10:00", court=2, swap_key=FINAL).json()["code"] == "court_clash"
