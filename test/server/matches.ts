@@ -152,6 +152,10 @@ export function createMatches(accounts: Accounts, clubs: Clubs) {
     addRoute('GET', '/matches/open', ({ user }) =>
       buildPageReply(listMatches(user.id, ({ status }) => status !== 'confirmed' && status !== 'abandoned')),
     );
+    addRoute('GET', '/matches/results', ({ user, query }) => {
+      const results = [...matches.values()].filter((match) => match.contextId === query.contextId && match.winner);
+      return buildPageReply(results.map((match) => serializeMatch(match, user.id)));
+    });
     addRoute<SyncRequest>('POST', '/matches/sync', ({ user, body }) => ({
       body: serializeMatch(syncMatch(user.id, body), user.id),
     }));

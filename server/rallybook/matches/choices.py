@@ -49,6 +49,7 @@ class Outcome(models.TextChoices):
 UNSUBMITTED_STATUSES = (MatchStatus.DRAFT, MatchStatus.LIVE, MatchStatus.PAUSED)
 # A match in one of these statuses still needs an action from its scorer or an opponent.
 OPEN_STATUSES = (*UNSUBMITTED_STATUSES, MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED)
+RESULT_STATUSES = (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
 SYNC_STATUS_CHOICES = [
     (status.value, status.label)
     for status in (*UNSUBMITTED_STATUSES, MatchStatus.AWAITING_CONFIRM, MatchStatus.ABANDONED)

@@ -1,13 +1,13 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Exists, OuterRef, Prefetch, Q, QuerySet
 
 from rallybook.accounts.models import User
 from rallybook.clubs.models import ClubMembership
 from rallybook.clubs.selectors import get_membership
 from rallybook.common.errors import NotFoundError
-from rallybook.matches.choices import OPEN_STATUSES, MatchStatus
+from rallybook.matches.choices import OPEN_STATUSES, RESULT_STATUSES, MatchStatus
 from rallybook.matches.logs import Log
 from rallybook.matches.models import Match, MatchLog, Participant
 
@@ -64,6 +64,14 @@ def get_open_matches(user: User) -> QuerySet[Match]:
     played_ids = Participant.objects.filter(user=user, status__in=OPEN_STATUSES).values("match_id")
     scored_ids = Match.objects.filter(created_by=user, status__in=OPEN_STATUSES).values("id")
     return Match.objects.filter(id__in=scored_ids.union(played_ids)).order_by("-started_at", "-id")
+
+
+def get_context_results(user: User, context_id: UUID) -> QuerySet[Match]:
+    """Return the submitted results that name `context_id` and that `user` may see, newest first."""
+    is_player = Exists(Participant.objects.filter(match=OuterRef("id"), user=user))
+    is_club_member = Exists(ClubMembership.objects.filter(club=OuterRef("club"), user=user))
+    results = Match.objects.filter(context_id=context_id, status__in=RESULT_STATUSES)
+    return results.filter(Q(created_by=user) | is_player | is_club_member).order_by("-started_at", "-id")
 
 
 def get_club_matches(user: User, club_id: UUID) -> QuerySet[Match]:

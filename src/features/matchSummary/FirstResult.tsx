@@ -1,15 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { listMatchesOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { listContextResultsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { MatchCard } from '@/components/match';
-import { type MatchView, toMatchView } from '@/sync';
+import { toMatchView } from '@/sync';
 
-/** The result that another scorer sent first for the context of `match`. A tap opens it to confirm or dispute. */
-export function FirstResult({ match }: { match: MatchView }): ReactNode {
-  const { data } = useQuery({ ...listMatchesOptions(), refetchOnMount: 'always' });
-  const firstResult = data?.results.find(
-    ({ id, contextId, status }) => contextId === match.context?.id && id !== match.id && status !== 'abandoned',
-  );
+/** The result that another scorer sent first for a fixture or challenge. A tap opens it to confirm or dispute. */
+export function FirstResult({ contextId }: { contextId: string }): ReactNode {
+  const { data } = useQuery({ ...listContextResultsOptions({ query: { contextId } }), refetchOnMount: 'always' });
+  const firstResult = data?.results[0];
   return firstResult && <MatchCard match={toMatchView(firstResult)} />;
 }

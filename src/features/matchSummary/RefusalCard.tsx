@@ -57,7 +57,7 @@ export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactEl
 
   return (
     <IssueCard icon="sync-alert" title={t('refusal.title')} message={message}>
-      {refusal.code === 'context_has_result' && <FirstResult match={match} />}
+      {refusal.code === 'context_has_result' && match.context && <FirstResult contextId={match.context.id} />}
       <ButtonRow>
         <Button variant="secondary" label={t('refusal.discard')} onPress={discardDialog.open} />
         <Button {...action} />

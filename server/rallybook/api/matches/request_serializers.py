@@ -41,6 +41,10 @@ class SyncRequestSerializer(serializers.Serializer[Json]):
         return attrs
 
 
+class ContextResultQuerySerializer(serializers.Serializer[Json]):
+    contextId = serializers.UUIDField(source="context_id")
+
+
 class ConfirmMatchRequestSerializer(serializers.Serializer[Json]):
     revision = serializers.IntegerField(min_value=0)
 

@@ -8,13 +8,14 @@ from rest_framework.response import Response
 from rallybook.accounts.models import DeviceKind
 from rallybook.api.matches.request_serializers import (
     ConfirmMatchRequestSerializer,
+    ContextResultQuerySerializer,
     DisputeMatchRequestSerializer,
     SyncRequestSerializer,
     build_sync_request,
 )
 from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
-from rallybook.matches.selectors import get_match, get_open_matches, get_own_match
+from rallybook.matches.selectors import get_context_results, get_match, get_open_matches, get_own_match
 from rallybook.workflows.confirm_match import confirm_match
 from rallybook.workflows.delete_match import delete_match
 from rallybook.workflows.dispute_result import dispute_result
@@ -28,6 +29,18 @@ class OpenMatchListView(PaginatedView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """The matches in progress and the unconfirmed results that the caller scores or plays in."""
         return self.build_page_response(MatchSerializer, prefetch_match_replies(get_open_matches(request.user)))
+
+
+class ContextResultListView(PaginatedView):
+    @extend_schema(
+        operation_id="listContextResults",
+        parameters=[ContextResultQuerySerializer],
+        responses=MatchSerializer(many=True),
+    )
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """The results of a context. A fixture or a challenge has at most one, which its second scorer is shown."""
+        results = get_context_results(request.user, **self.validate_query(ContextResultQuerySerializer))
+        return self.build_page_response(MatchSerializer, prefetch_match_replies(results))
 
 
 class MatchSyncView(AuthenticatedView):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from rallybook.accounts.models import User
-from rallybook.matches.choices import ContextType, MatchStatus
+from rallybook.matches.choices import RESULT_STATUSES, ContextType, MatchStatus
 from rallybook.matches.errors import ContextHasResultError, ContextUnavailableError
 from rallybook.matches.models import Match
 from rallybook.matches.services.locks import lock_players
@@ -20,8 +20,6 @@ from rallybook.tournaments.services.progression import (
     finish_change,
     reopen_fixture,
 )
-
-_RESULT_STATUSES = (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED, MatchStatus.CONFIRMED)
 
 
 def resolve_tournament_context(*, scorer: User, fixture_id: UUID, setup: MatchSetup) -> MatchContext:
@@ -43,7 +41,7 @@ def update_tournament_fixture(match: Match) -> None:
     fixture = _find_fixture(match)
     if fixture is None:
         return
-    if match.status in _RESULT_STATUSES:
+    if match.status in RESULT_STATUSES:
         _record_result(*_lock_fixture(match, fixture), match)
     elif match.is_submitted or fixture.match_id == match.id:
         _release_fixture(*_lock_fixture(match, fixture), match)

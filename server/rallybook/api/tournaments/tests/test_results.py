@@ -2,6 +2,7 @@ from unittest.mock import patch
 
 import pytest
 
+from rallybook.accounts.tests.factories import UserFactory
 from rallybook.common.tests.concurrency import run_concurrently
 from rallybook.matches.scoring.tests.notation import parse_score
 from rallybook.ratings.models import RatingChange
@@ -206,3 +207,19 @@ def test_unfinished_set_counts_its_games_but_is_not_won(round_robin):
     leader = round_robin.get()["standings"][0]
 
     assert (leader["seed"], leader["sets"], leader["points"]) == (4, {"won": 0, "lost": 1}, {"won": 3, "lost": 9})
+
+
+def test_first_result_is_listed_for_a_second_scorer_who_does_not_play(create_client, knockout, players):
+    first_result = knockout.submit(SEMI_FINAL, client=create_client(players[0])).json()
+
+    response = create_client(players[1]).get("/matches/results", {"contextId": first_result["contextId"]})
+
+    assert [match["id"] for match in response.json()["results"]] == [first_result["id"]]
+
+
+def test_first_result_is_not_listed_outside_the_club(create_client, knockout):
+    first_result = knockout.submit(SEMI_FINAL).json()
+
+    response = create_client(UserFactory()).get("/matches/results", {"contextId": first_result["contextId"]})
+
+    assert response.json()["results"] == []

@@ -58,6 +58,7 @@ class Scene(ClubScene):
 CASES = [
     Case("GET", "/matches", SIGNED_IN),
     Case("GET", "/matches/open", SIGNED_IN),
+    Case("GET", "/matches/results?contextId={club.id}", SIGNED_IN),
     Case("POST", "/matches/sync", SIGNED_IN, lambda scene: scene.build_sync()),
     Case("POST", "/matches/sync", CLUB_MATES, lambda scene: scene.build_sync(sideB=[{"userId": scene.club_mate.id}])),
     Case(
