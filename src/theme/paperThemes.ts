@@ -1,16 +1,18 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, lightColors, type ColorRoles, type Scheme } from './colors';
 import { fontFamilies } from './typography';
 
 const fonts = configureFonts({ config: { fontFamily: fontFamilies.regular } });
 
-function createPaperTheme(base: MD3Theme, colors: ColorRoles): MD3Theme {
+/** Both schemes extend DefaultTheme: Paper's Babel plugin lacks MD3DarkTheme, and would bundle every component for it. */
+function createPaperTheme(scheme: Scheme, colors: ColorRoles): MD3Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: colors.primaryText,
       onPrimary: colors.surface,
       primaryContainer: colors.tint,
@@ -26,12 +28,12 @@ function createPaperTheme(base: MD3Theme, colors: ColorRoles): MD3Theme {
       error: colors.dangerText,
       backdrop: colors.scrim,
       // Paper paints menus at level 2 and dialogs at level 3.
-      elevation: { ...base.colors.elevation, level2: colors.surface, level3: colors.surface },
+      elevation: { ...DefaultTheme.colors.elevation, level2: colors.surface, level3: colors.surface },
     },
   };
 }
 
 export const paperThemes: Record<Scheme, MD3Theme> = {
-  light: createPaperTheme(MD3LightTheme, lightColors),
-  dark: createPaperTheme(MD3DarkTheme, darkColors),
+  light: createPaperTheme('light', lightColors),
+  dark: createPaperTheme('dark', darkColors),
 };
