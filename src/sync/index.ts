@@ -12,6 +12,7 @@ export {
   useLocalMatches,
   useMatchActions,
   useQueueStatus,
+  useStoreFailures,
   useSyncIssueIds,
 } from './storeHooks';
 export type {

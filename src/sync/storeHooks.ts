@@ -37,6 +37,11 @@ export function useContextIds(): string[] {
   );
 }
 
+/** Unlike `useQueueStatus`, whose `pendingCount` changes with each point, it does not re-render the caller on a tap. */
+export function useStoreFailures(): Omit<MatchStoreState, 'records'> {
+  return useStoreSelector(({ records: _records, ...failures }) => failures);
+}
+
 export function useQueueStatus(): QueueStatus {
   return useStoreSelector(({ records, ...status }) => ({
     ...status,

@@ -5,7 +5,7 @@ import { isBlocked } from './localMatch';
 import type { MatchRecord, RecordTable, SyncFailure } from './types';
 
 export type UploadQueue = {
-  /** Uploads the record now, unless a request for it is in flight or it is waiting to be retried. */
+  /** Uploads the record in the next task, unless a request for it is in flight or it is waiting to be retried. */
   scheduleUpload(id: string): void;
   /** Uploads every unsynced record now, whatever its backoff. */
   retryUploads(): void;
@@ -67,7 +67,10 @@ export function createUploadQueue({ table, signal, upload, onFailureChange }: Up
 
   return {
     scheduleUpload(id) {
-      if (!backoffs.has(id) || !needsUpload(table.get(id))) void drainRecord(id);
+      // A timer, because a request that is built in the tap's own task delays the paint of the score.
+      setTimeout(() => {
+        if (!backoffs.has(id) || !needsUpload(table.get(id))) void drainRecord(id);
+      });
     },
     retryUploads() {
       table.getAll().forEach(({ id }) => void drainRecord(id));

@@ -9,15 +9,27 @@ import { LiveMatch } from './LiveMatch';
 import { OtherDeviceFollower } from './OtherDeviceFollower';
 import { RemoteMatch } from './RemoteMatch';
 
-/** Always dark, for contrast in sunlight. Leads to the match summary once a result is submitted. */
+/** Always dark, for contrast in sunlight. */
 export function LiveScoringScreen({ matchId }: { matchId: string }): ReactNode {
-  const match = useLocalMatch(matchId);
-  if (match && !isInProgress(match)) return <Redirect href={`/matches/${matchId}`} />;
-
   return (
     <ThemeProvider scheme="dark">
-      <OverlayHost>{match ? <LiveMatch match={match} /> : <RemoteMatch matchId={matchId} />}</OverlayHost>
-      {match && <OtherDeviceFollower match={match} />}
+      <OverlayHost>
+        <ScoredMatch matchId={matchId} />
+      </OverlayHost>
     </ThemeProvider>
+  );
+}
+
+/** Subscribes below the providers, so that a tap does not render them. Leads to the summary after a submission. */
+function ScoredMatch({ matchId }: { matchId: string }): ReactNode {
+  const match = useLocalMatch(matchId);
+  if (!match) return <RemoteMatch matchId={matchId} />;
+  if (!isInProgress(match)) return <Redirect href={`/matches/${matchId}`} />;
+
+  return (
+    <>
+      <LiveMatch match={match} />
+      <OtherDeviceFollower match={match} />
+    </>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import { useMatchActions, useQueueStatus, useSyncIssueIds } from '@/sync';
+import { useMatchActions, useStoreFailures, useSyncIssueIds } from '@/sync';
 
 function ConnectionNotice(): ReactElement | null {
   const { t } = useTranslation('sync');
-  const { failure } = useQueueStatus();
+  const { failure } = useStoreFailures();
   const { retrySync } = useMatchActions();
   const { isConnected } = useNetInfo();
   const retry = { label: t('retry'), onPress: retrySync };
@@ -25,7 +25,7 @@ function ConnectionNotice(): ReactElement | null {
 
 function StorageNotice(): ReactElement | null {
   const { t } = useTranslation('sync');
-  const { hasWriteFailure, unreadableCount } = useQueueStatus();
+  const { hasWriteFailure, unreadableCount } = useStoreFailures();
   const { retryWrites, dismissUnreadableRecords } = useMatchActions();
 
   if (hasWriteFailure) {

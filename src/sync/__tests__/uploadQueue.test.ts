@@ -45,6 +45,7 @@ test('a tap is sent at once, starting at the last acknowledged event', async () 
 
 test('taps made while a request is in flight go in one later request', async () => {
   const { server, phone, id } = await startMatch(500);
+  await flushPromises();
   scorePoints(phone, id, 'A', 5);
   await flushPromises();
   expect(server.requests).toHaveLength(1);
