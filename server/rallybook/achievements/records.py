@@ -1,6 +1,7 @@
 """Keeps `SportRecord` rows in step with confirmed matches. The caller has locked the users' rows."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from rallybook.accounts.models import User
 from rallybook.achievements.models import SportRecord, StoredBest
@@ -51,10 +52,13 @@ def rebuild_records(*, user: User) -> list[SportRecord]:
     return SportRecord.objects.bulk_create(records.values())
 
 
+def get_partner_ids(user: User) -> set[UUID]:
+    return {UUID(partner_id) for record in user.records.all() for partner_id in record.partner_results}
+
+
 def delete_partnerships(user: User) -> None:
-    """Remove the id of `user` from the records of their doubles partners."""
-    partner_ids = {partner_id for record in user.records.all() for partner_id in record.partner_results}
-    for record in SportRecord.objects.select_for_update().filter(user_id__in=partner_ids).order_by("id"):
+    """Remove the id of `user` from the records of their doubles partners, whose user rows the caller has locked."""
+    for record in SportRecord.objects.filter(user_id__in=get_partner_ids(user)):
         record.partner_results.pop(str(user.id), None)
         record.save(update_fields=["partner_results"])
 

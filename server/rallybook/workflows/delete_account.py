@@ -5,11 +5,15 @@ from django.db import transaction
 from rallybook.accounts.addresses import hash_email
 from rallybook.accounts.models import SignInState, User
 from rallybook.accounts.sign_in import redeem_code
-from rallybook.achievements.records import delete_partnerships
+from rallybook.achievements.records import delete_partnerships, get_partner_ids
+from rallybook.clubs.roles import lock_club
 from rallybook.common.images import delete_image_on_commit
 from rallybook.common.live_updates import disconnect_user
+from rallybook.common.locks import acquire_advisory_lock
 from rallybook.matches.models import FORMER_PLAYER_NAME, Match
+from rallybook.matches.selectors import get_open_matches
 from rallybook.matches.services.deletion import delete_unshared_matches, release_player
+from rallybook.matches.services.locks import lock_user_matches, lock_users
 from rallybook.notifications.services import delete_mentions
 from rallybook.tournaments.services.results import update_tournament_fixture
 from rallybook.workflows.arranged_matches import release_arrangement
@@ -20,8 +24,9 @@ from rallybook.workflows.remove_member import leave_all_clubs
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     """Delete the user and everything that is theirs alone. Shared matches and draws then show "Former player"."""
+    _lock_affected_rows(user)
     abandoned_matches = release_player(user)
-    # The update locks the row. It matches nothing if a concurrent request has deleted the account.
+    # The update matches nothing if a concurrent request has deleted the account.
     if not User.objects.filter(id=user.id).update(display_name=FORMER_PLAYER_NAME):
         return
     # The notifications that the steps below send are kept, so they must not carry the real name.
@@ -50,3 +55,14 @@ def delete_account_by_code(*, email: str, code: str, now: datetime) -> bool:
     if user:
         delete_account(user=user)
     return user is not None
+
+
+def _lock_affected_rows(user: User) -> None:
+    """Lock matches, users and clubs before any ladder or tournament, as confirms and removals do."""
+    # Two deletions would lock each other's notifications in no fixed order, so they run one at a time.
+    acquire_advisory_lock("delete_account")
+    lock_user_matches(user)
+    player_ids = {player_id for match in get_open_matches(user) for player_id in match.user_ids}
+    lock_users({user.id, *player_ids, *get_partner_ids(user)})
+    for club_id in user.club_memberships.order_by("club_id").values_list("club_id", flat=True):
+        lock_club(club_id)
