@@ -45,8 +45,9 @@ test('a tap is sent at once, starting at the last acknowledged event', async () 
 
 test('taps made while a request is in flight go in one later request', async () => {
   const { server, phone, id } = await startMatch(500);
+  scorePoints(phone, id, 'A');
   await flushPromises();
-  scorePoints(phone, id, 'A', 5);
+  scorePoints(phone, id, 'A', 4);
   await flushPromises();
   expect(server.requests).toHaveLength(1);
 
