@@ -1,3 +1,4 @@
+from botocore.config import Config
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *
@@ -22,7 +23,10 @@ STORAGES = {
         "OPTIONS": {
             "bucket_name": env.str("MEDIA_BUCKET"),
             "endpoint_url": env.str("MEDIA_ENDPOINT_URL", default=None),
-            "custom_domain": env.str("MEDIA_DOMAIN", default=None),
+            # Without a domain, every request that returns a picture's URL would build an S3 client.
+            "custom_domain": env.str("MEDIA_DOMAIN"),
+            # The default of five attempts at 60 s each would hold a database connection for minutes.
+            "client_config": Config(connect_timeout=2, read_timeout=5, retries={"total_max_attempts": 2}),
             # Unsigned URLs stay valid in the app's offline cache.
             "querystring_auth": False,
         },

@@ -18,6 +18,7 @@ REQUIRED_VARIABLES = {
     "SUPPORT_EMAIL": "support@example.com",
     "ALLOWED_HOSTS": "api.example.com",
     "MEDIA_BUCKET": "rallybook-media",
+    "MEDIA_DOMAIN": "media.example.com",
 }
 
 

@@ -3,13 +3,20 @@
 import secrets
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from threading import BoundedSemaphore
 
 from django.conf import settings
 from django.db import transaction
 
 from rallybook.accounts.addresses import hash_email, normalize_email
 from rallybook.accounts.code_hashing import check_code, hash_code
-from rallybook.accounts.errors import AccountSuspendedError, CodeExpiredError, InvalidCodeError, SignInLockedError
+from rallybook.accounts.errors import (
+    AccountSuspendedError,
+    CodeExpiredError,
+    InvalidCodeError,
+    MailUnavailableError,
+    SignInLockedError,
+)
 from rallybook.accounts.mail import send_templated_mail
 from rallybook.accounts.models import DeviceKind, SignInState, User
 from rallybook.accounts.services import get_or_create_player
@@ -22,6 +29,11 @@ MAX_ATTEMPTS_PER_CODE = 5
 MAX_FAILURES_PER_WINDOW = 10
 FAILURE_WINDOW = timedelta(days=1)
 REQUEST_WINDOW = timedelta(hours=1)
+# A code is mailed inside its transaction, so a slow mail server may hold only this many pooled connections.
+MAX_CONCURRENT_MAIL_COUNT = 4
+MAIL_QUEUE_TIMEOUT_SECONDS = 5
+
+_mail_semaphore = BoundedSemaphore(MAX_CONCURRENT_MAIL_COUNT)
 
 
 @dataclass(frozen=True)
@@ -42,9 +54,18 @@ SIGN_IN_MAIL = CodeMail("{code} is your Rallybook code", "accounts/sign_in_code"
 DELETION_MAIL = CodeMail("{code} is the code to delete your Rallybook account", "accounts/deletion_code")
 
 
-@transaction.atomic
 def request_code(*, email: str, now: datetime, mail: CodeMail = SIGN_IN_MAIL) -> None:
     """Mail a new code, which replaces the previous one. If the mail fails, the previous code stays valid."""
+    if not _mail_semaphore.acquire(timeout=MAIL_QUEUE_TIMEOUT_SECONDS):
+        raise MailUnavailableError
+    try:
+        _issue_code(email, now, mail)
+    finally:
+        _mail_semaphore.release()
+
+
+@transaction.atomic
+def _issue_code(email: str, now: datetime, mail: CodeMail) -> None:
     state, _ = SignInState.objects.select_for_update().get_or_create(email_hash=hash_email(email))
     _check_failure_limit(state, now)
     request_times = _select_times_after(state.request_times, now - REQUEST_WINDOW)

@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Iterator, Mapping
 
+from botocore.exceptions import BotoCoreError, ClientError
 from django.core.exceptions import RequestDataTooBig
 from django.db import InterfaceError, OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
@@ -62,6 +63,9 @@ def _convert_exception(exception: Exception) -> ApplicationError | None:
             return PayloadTooLargeError()
         case OperationalError() | InterfaceError():
             logger.error("The database is unavailable: %s", exception)
+            return ServiceUnavailableError()
+        case BotoCoreError() | ClientError():
+            logger.error("The media bucket is unavailable: %s", exception)
             return ServiceUnavailableError()
     return None
 

@@ -43,10 +43,29 @@ class TimeZoneField(serializers.CharField):
         return time_zone
 
 
-class SportListField(serializers.ListField):
+@extend_schema_field({"type": "string", "pattern": "^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$"})
+class TimeOfDayField(serializers.TimeField):
+    """A local time. OpenAPI's `time` format does not describe it, as that requires a UTC offset."""
+
+    format = "%H:%M:%S"
+
+
+class BoundedListField(serializers.ListField):
+    """Checks `max_length` before the items. ListField validates every item first, however many there are."""
+
+    def run_child_validation(self, data: list[Any]) -> list[Any]:
+        if self.max_length is not None and len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().run_child_validation(data)
+
+
+class SportListField(BoundedListField):
     """A list of sports, with duplicates removed."""
 
     child = serializers.ChoiceField(Sport.choices)
+
+    def __init__(self, *, source: str | None = None, min_length: int | None = None, required: bool = True) -> None:
+        super().__init__(source=source, min_length=min_length, max_length=len(Sport), required=required)
 
     def to_internal_value(self, data: list[Any]) -> list[str]:
         return list(dict.fromkeys(super().to_internal_value(data)))

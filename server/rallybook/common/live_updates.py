@@ -1,10 +1,39 @@
+import asyncio
+import time
 from collections.abc import Mapping
 from uuid import UUID
 
+import redis
 from asgiref.sync import async_to_sync
 from channels import DEFAULT_CHANNEL_LAYER
 from channels.layers import channel_layers
 from django.db import transaction
+
+SEND_TIMEOUT_SECONDS = 2
+SEND_PAUSE_SECONDS = 5
+
+
+class GroupSender:
+    """Drops messages for SEND_PAUSE_SECONDS after a timeout.
+
+    One write sends many messages and holds a database connection meanwhile, so an unresponsive Redis would otherwise
+    exhaust the connection pool.
+    """
+
+    paused_until = 0.0
+
+    async def send_message(self, group: str, message: dict[str, object]) -> None:
+        if time.monotonic() < self.paused_until:
+            return
+        try:
+            async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+                await channel_layers[DEFAULT_CHANNEL_LAYER].group_send(group, message)
+        except (TimeoutError, redis.TimeoutError):
+            self.paused_until = time.monotonic() + SEND_PAUSE_SECONDS
+            raise
+
+
+_group_sender = GroupSender()
 
 
 def build_topic(resource_type: str, resource_id: UUID) -> str:
@@ -33,5 +62,4 @@ def disconnect_user(user_id: UUID) -> None:
 
 def _send_on_commit(group: str, message: dict[str, object]) -> None:
     # In an API process this runs on the server's event loop, so every publish shares that loop's Redis pool.
-    group_send = async_to_sync(channel_layers[DEFAULT_CHANNEL_LAYER].group_send)
-    transaction.on_commit(lambda: group_send(group, message), robust=True)
+    transaction.on_commit(lambda: async_to_sync(_group_sender.send_message)(group, message), robust=True)

@@ -80,7 +80,7 @@ class ClubLogoView(AuthenticatedView):
         club = replace_logo(organiser=request.user, club_id=pk, content=read_image_body(request))
         return self.build_response(ClubSerializer, club)
 
-    @extend_schema(operation_id="deleteClubLogo", responses=ClubSerializer)
+    @extend_schema(operation_id="deleteClubLogo", responses={HTTPStatus.OK.value: ClubSerializer})
     def delete(self, request: AuthenticatedRequest, pk: UUID) -> Response:
         return self.build_response(ClubSerializer, replace_logo(organiser=request.user, club_id=pk, content=None))
 

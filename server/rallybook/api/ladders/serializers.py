@@ -8,7 +8,7 @@ from rallybook.api.creation import build_client_id_field
 from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import ScoringOptionsField
 from rallybook.api.matches.setup_serializers import check_options_kind
-from rallybook.api.serializers import NameField, PersonSerializer
+from rallybook.api.serializers import BoundedListField, NameField, PersonSerializer
 from rallybook.challenges.ladder_rules import Restriction, get_restrictions
 from rallybook.common.choices import Sport
 from rallybook.ladders.models import (
@@ -55,7 +55,7 @@ class UpdateLadderSerializer(LadderSettingsSerializer):
 
 
 class AddLadderPlayersSerializer(serializers.Serializer[None]):
-    userIds = serializers.ListField(
+    userIds = BoundedListField(
         source="user_ids", child=serializers.UUIDField(), min_length=1, max_length=MAX_ADDED_PLAYER_COUNT
     )
 

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from rallybook.api.serializers import BoundedListField
 from rallybook.notifications.categories import NotificationCategory
 from rallybook.notifications.models import PUSH_TOKEN_MAX_LENGTH, Notification
 
@@ -22,7 +23,7 @@ class UnreadCountSerializer(serializers.Serializer[dict[str, int]]):
 
 
 class MarkReadSerializer(serializers.Serializer[None]):
-    ids = serializers.ListField(
+    ids = BoundedListField(
         child=serializers.UUIDField(),
         max_length=_MAX_MARKED_COUNT,
         required=False,

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from rallybook.achievements.profiles import Partnership, PersonalBest, Profile, SportProfile
 from rallybook.api.achievements.serializers import AchievementRuleSerializer
 from rallybook.api.ratings import RatingField, RatingSerializer
-from rallybook.api.serializers import PersonSerializer
+from rallybook.api.serializers import BoundedListField, PersonSerializer
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import Outcome
 from rallybook.ratings.insights import Forecast, RatingHistory, SideForecast
@@ -65,12 +65,8 @@ class RatingHistorySerializer(serializers.Serializer[RatingHistory]):
 
 
 class ForecastQuerySerializer(SportQuerySerializer):
-    sideA = serializers.ListField(
-        child=serializers.UUIDField(), source="side_a_ids", min_length=1, max_length=MAX_SIDE_SIZE
-    )
-    sideB = serializers.ListField(
-        child=serializers.UUIDField(), source="side_b_ids", min_length=1, max_length=MAX_SIDE_SIZE
-    )
+    sideA = BoundedListField(child=serializers.UUIDField(), source="side_a_ids", min_length=1, max_length=MAX_SIDE_SIZE)
+    sideB = BoundedListField(child=serializers.UUIDField(), source="side_b_ids", min_length=1, max_length=MAX_SIDE_SIZE)
 
 
 class SideForecastSerializer(serializers.Serializer[SideForecast]):

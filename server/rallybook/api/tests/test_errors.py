@@ -1,10 +1,13 @@
 from unittest.mock import Mock
 
 import pytest
+from botocore.exceptions import EndpointConnectionError
+from django.core.files.storage import InMemoryStorage
 from django.db import OperationalError, connection
 from rest_framework.exceptions import ValidationError
 
 from rallybook.api.errors import handle_exception
+from rallybook.common.tests.images import encode_image
 
 
 def get_error(response):
@@ -54,6 +57,20 @@ def test_health_is_public(anonymous_client):
 def test_database_outage_is_service_unavailable(api_client, path):
     with connection.execute_wrapper(Mock(side_effect=OperationalError)):
         assert get_error(api_client.get(path)) == (503, "service_unavailable")
+
+
+def test_bucket_outage_is_service_unavailable(api_client, monkeypatch):
+    monkeypatch.setattr(InMemoryStorage, "save", Mock(side_effect=EndpointConnectionError(endpoint_url="bucket")))
+
+    response = api_client.put("/me/photo", encode_image(), content_type="application/octet-stream")
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+def test_overlong_list_is_refused_before_its_items_are_validated(api_client):
+    response = api_client.patch("/me", {"homeSports": [0] * 1000})
+
+    assert response.json()["fields"] == {"homeSports": ["Ensure this field has no more than 9 elements."]}
 
 
 def test_unexpected_exception_has_the_error_shape(api_client):

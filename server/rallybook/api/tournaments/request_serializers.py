@@ -7,7 +7,7 @@ from rest_framework import serializers
 from rallybook.api.creation import build_client_id_field
 from rallybook.api.matches.fields import Json
 from rallybook.api.matches.setup_serializers import MAX_SIDE_SIZE, MatchRulesSerializer, PlayerRefSerializer
-from rallybook.api.serializers import NameField, TimeZoneField
+from rallybook.api.serializers import BoundedListField, NameField, TimeOfDayField, TimeZoneField
 from rallybook.common.choices import Side
 from rallybook.matches.sync_request import PlayerRef
 from rallybook.tournaments.models import (
@@ -25,15 +25,15 @@ _TIME_BOUNDS = [
 ]
 
 
-def build_entrants_field(*, min_length: int, required: bool) -> serializers.ListField:
+def build_entrants_field(*, min_length: int, required: bool) -> BoundedListField:
     side = serializers.ListSerializer[PlayerRef](child=PlayerRefSerializer(), max_length=MAX_SIDE_SIZE)
-    return serializers.ListField(
+    return BoundedListField(
         child=side, source="sides", min_length=min_length, max_length=MAX_ENTRANT_COUNT, required=required
     )
 
 
-def build_entrant_ids_field(*, required: bool, allow_null: bool, help_text: str) -> serializers.ListField:
-    return serializers.ListField(
+def build_entrant_ids_field(*, required: bool, allow_null: bool, help_text: str) -> BoundedListField:
+    return BoundedListField(
         child=serializers.UUIDField(),
         source="entrant_ids",
         max_length=MAX_ENTRANT_COUNT,
@@ -49,8 +49,8 @@ class TournamentSetupSerializer(MatchRulesSerializer):
     startsAt = serializers.DateTimeField(source="starts_at", validators=_TIME_BOUNDS)
     endsOn = serializers.DateField(source="ends_on", allow_null=True, default=None, help_text="The last day of play.")
     timeZone = TimeZoneField(source="time_zone", required=False, help_text="The caller's by default.")
-    dailyStartTime = serializers.TimeField(source="daily_start_time", required=False, help_text="09:00 by default.")
-    dailyEndTime = serializers.TimeField(source="daily_end_time", required=False, help_text="21:00 by default.")
+    dailyStartTime = TimeOfDayField(source="daily_start_time", required=False, help_text="09:00 by default.")
+    dailyEndTime = TimeOfDayField(source="daily_end_time", required=False, help_text="21:00 by default.")
     courtCount = serializers.IntegerField(source="court_count", min_value=1, max_value=MAX_COURT_COUNT, default=2)
     slotMinutes = serializers.IntegerField(source="slot_minutes", min_value=10, max_value=240, default=60)
 
@@ -96,7 +96,7 @@ class PublishDrawSerializer(serializers.Serializer[Json]):
 
 
 class WalkoverSerializer(serializers.Serializer[Json]):
-    absentSides = serializers.ListField(
+    absentSides = BoundedListField(
         child=serializers.ChoiceField(Side.choices), source="absent_sides", max_length=2, help_text="Empty to cancel."
     )
 

@@ -8,6 +8,7 @@ from rallybook.api.matches.fields import BlankAsNullChoiceField, Json
 from rallybook.api.matches.scoring_serializers import ScoringOptionsField, SetScoreSerializer
 from rallybook.api.matches.serializers import MatchPlayerSerializer
 from rallybook.api.ratings import RatingField
+from rallybook.api.serializers import TimeOfDayField
 from rallybook.common.choices import Side, Sport
 from rallybook.matches.choices import EndReason, MatchFormat
 from rallybook.tournaments.draws import Draw, DrawFixture, DrawPreview, TournamentFixtureStatus
@@ -33,8 +34,8 @@ class TournamentSummarySerializer(serializers.Serializer[Tournament]):
 class TournamentSerializer(TournamentSummarySerializer):
     options = ScoringOptionsField()
     timeZone = serializers.CharField(source="time_zone")
-    dailyStartTime = serializers.TimeField(source="daily_start_time")
-    dailyEndTime = serializers.TimeField(source="daily_end_time")
+    dailyStartTime = TimeOfDayField(source="daily_start_time")
+    dailyEndTime = TimeOfDayField(source="daily_end_time")
     courtCount = serializers.IntegerField(source="court_count")
     slotMinutes = serializers.IntegerField(source="slot_minutes")
     isSeededManually = serializers.BooleanField(source="is_seeded_manually")

@@ -1,3 +1,4 @@
+import asyncio
 from unittest.mock import AsyncMock
 
 import pytest
@@ -5,7 +6,8 @@ from channels.layers import get_channel_layer
 from django.db import transaction
 from redis import RedisError
 
-from rallybook.common.live_updates import publish_change
+from rallybook.common import live_updates
+from rallybook.common.live_updates import GroupSender, publish_change
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -34,3 +36,21 @@ def test_redis_failure_is_logged_instead_of_raised(group_send, caplog):
         publish_change("club.1", "members")
 
     assert "connection refused" in caplog.text
+
+
+def test_unresponsive_redis_costs_one_timeout_until_the_pause_ends(group_send, monkeypatch):
+    async def wait_forever(group, message):
+        await asyncio.Event().wait()
+
+    sender = GroupSender()
+    monkeypatch.setattr(live_updates, "_group_sender", sender)
+    monkeypatch.setattr(live_updates, "SEND_TIMEOUT_SECONDS", 0)
+    group_send.side_effect = wait_forever
+
+    for _ in range(3):
+        publish_change("club.1", "members")
+    assert group_send.await_count == 1
+
+    sender.paused_until -= live_updates.SEND_PAUSE_SECONDS
+    publish_change("club.1", "members")
+    assert group_send.await_count == 2
