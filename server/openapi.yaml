@@ -572,8 +572,12 @@ paths:
       security:
       - sessionToken: []
       responses:
-        '204':
-          description: No response body
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Club'
+          description: ''
         4XX:
           $ref: '#/components/responses/ErrorReply'
         5XX:
@@ -3495,6 +3499,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
         logoUrl:
           type: string
           format: uri
@@ -3595,6 +3600,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
           minItems: 1
       required:
       - kind
@@ -3721,11 +3727,11 @@ components:
           description: The caller's by default.
         dailyStartTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
           description: 09:00 by default.
         dailyEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
           description: 21:00 by default.
         courtCount:
           type: integer
@@ -3959,6 +3965,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
         logoUrl:
           type: string
           format: uri
@@ -4605,6 +4612,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
         timeZone:
           type: string
         contactEmail:
@@ -6094,10 +6102,10 @@ components:
           type: string
         dailyStartTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
         dailyEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
         courtCount:
           type: integer
         slotMinutes:
@@ -6225,11 +6233,11 @@ components:
           description: The caller's by default.
         dailyStartTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
           description: 09:00 by default.
         dailyEndTime:
           type: string
-          format: time
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]$
           description: 21:00 by default.
         courtCount:
           type: integer
@@ -6346,6 +6354,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
           minItems: 1
         seasonStart:
           type: string
@@ -6413,6 +6422,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Sport'
+          maxItems: 9
         timeZone:
           type: string
         contactEmail:
