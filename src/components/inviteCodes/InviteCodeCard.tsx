@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 
 import { formatInviteCode } from '@/format/inviteCodes';
 import { useServices } from '@/services/context';
@@ -50,7 +50,7 @@ export function InviteCodeCard({ title, hint, code, path, formatMessage, onRepla
           {title}
         </Text>
         <View accessible role="img" aria-label={t('qrLabel')} style={styles.qrCode}>
-          <QRCode value={link} size={QR_SIZE} color={palette.greenDeepest} />
+          <QRCode value={link} size={QR_SIZE} level="M" fgColor={palette.greenDeepest} />
         </View>
         <Text testID="inviteCode" variant="display" tone="primary" align="center" selectable>
           {formattedCode}
