@@ -1,29 +1,33 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Children, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 type ChipRowProps = {
   isWrapping?: boolean;
-  /** Brings the last chips into view, for a selection that was not made by tapping one. */
-  isScrolledToEnd?: boolean;
+  /** Keeps this chip in view, also when it was not selected by a tap. */
+  selectedIndex?: number;
   children: ReactNode;
 };
 
 /** Unless it wraps, it scrolls sideways through the padding of its screen or sheet. */
-export function ChipRow({ isWrapping, isScrolledToEnd, children }: ChipRowProps): ReactNode {
+export function ChipRow({ isWrapping, selectedIndex = 0, children }: ChipRowProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const overflowWidth = Math.max(contentWidth - useWindowDimensions().width, 0);
+  // In proportion to the index: the first chip is at the left edge, the last at the right, and the others between.
+  const offset = (overflowWidth * selectedIndex) / Math.max(Children.count(children) - 1, 1);
+
   useEffect(() => {
-    if (isScrolledToEnd) scroller.current?.scrollToEnd();
-    else scroller.current?.scrollTo({ x: 0 });
-  }, [isScrolledToEnd]);
+    scroller.current?.scrollTo({ x: offset });
+  }, [offset]);
 
   if (isWrapping) return <View style={styles.wrapping}>{children}</View>;
   return (
     <ScrollView
       ref={scroller}
       horizontal
-      onContentSizeChange={() => isScrolledToEnd && scroller.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={setContentWidth}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

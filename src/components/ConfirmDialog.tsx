@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { radii, spacing } from '@/theme';
@@ -44,13 +44,13 @@ export function ConfirmDialog({
   return (
     <ModalPortal>
       <Dialog visible dismissable={!isLoading} onDismiss={onClose} style={styles.dialog}>
-        <ScrollView role="dialog" aria-label={title} style={styles.scroller} contentContainerStyle={styles.content}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text tone="muted" style={styles.message}>
-            {message}
-          </Text>
+        <View role="dialog" aria-label={title} style={styles.content}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text tone="muted">{message}</Text>
+          </ScrollView>
           <FieldError message={error} />
           <ButtonRow>
             <Button
@@ -66,7 +66,7 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
           </ButtonRow>
-        </ScrollView>
+        </View>
       </Dialog>
     </ModalPortal>
   );
@@ -74,8 +74,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', borderRadius: radii.xxl },
-  // Replaces the top margin that Paper gives a dialog's first child.
-  scroller: { marginTop: 0 },
-  message: { marginBottom: spacing.sm },
-  content: { gap: spacing.md, padding: spacing.xl },
+  text: { gap: spacing.md, paddingBottom: spacing.sm },
+  // `marginTop` replaces the margin that Paper gives a dialog's first child.
+  content: { flexShrink: 1, marginTop: 0, gap: spacing.md, padding: spacing.xl },
 });

@@ -15,10 +15,12 @@ const useStyles = createStyles(({ colors }) => ({
   item: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    // The divider belongs to the lower row. FlashList ignores a 1 pt change in a recycled row's height, so rows
+    // that touch must have equal borders, or one covers the other's.
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
-  last: { borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
+  first: { borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.lg, borderBottomRightRadius: radii.lg },
 }));

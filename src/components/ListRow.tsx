@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
 import { Icon, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
@@ -44,19 +44,20 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
 
   return (
-    <View style={[styles.row, isHighlighted && styles.highlighted]}>
+    <View style={[styles.row, isLargeText && styles.wrapping, isHighlighted && styles.highlighted]}>
       <Container
         {...accessibilityProps}
         {...(onPress && { onPress: () => onPress(), isDisabled })}
-        style={[styles.content, Boolean(control) && styles.beforeControl]}
+        style={[styles.content, isLargeText && styles.largeContent, Boolean(control) && styles.beforeControl]}
       >
         {leading}
-        {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
-        <View style={[styles.body, !isValueStrong && styles.wrapping]}>
-          <Stack style={styles.text}>
+        {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
+        <View style={[styles.body, (isLargeText || !isValueStrong) && styles.wrapping]}>
+          <Stack style={[styles.text, isLargeText && styles.largeText]}>
             <Text variant="label" tone={isDestructive ? 'danger' : 'default'}>
               {title}
             </Text>
@@ -73,16 +74,17 @@ export function ListRow({
               variant={isValueStrong ? 'bodyStrong' : 'bodySmall'}
               tone={isValueStrong ? 'default' : 'muted'}
               isTabular={isValueStrong}
-              style={isValueStrong && styles.strongValue}
+              style={isValueStrong && !isLargeText && styles.strongValue}
             >
               {value}
             </Text>
           )}
+          {isLargeText && trailing}
         </View>
-        {trailing}
+        {!isLargeText && trailing}
         {hasChevron && <Icon name="chevron-right" tone="muted" />}
       </Container>
-      {control && <View style={styles.control}>{control}</View>}
+      {control && <View style={[styles.control, isLargeText && styles.largeControl]}>{control}</View>}
       {isHighlighted && <View style={styles.edge} />}
     </View>
   );
@@ -108,10 +110,14 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   beforeControl: { paddingRight: spacing.sm },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
   // A value that does not fit beside the title moves below it.
   wrapping: { flexWrap: 'wrap' },
   text: { flexGrow: 1, flexShrink: 1, gap: 2 },
   strongValue: { maxWidth: '55%', flexShrink: 0 },
   control: { paddingRight: spacing.md },
+  // These widths hold a long word at 200%. Whatever does not fit beside them moves below.
+  largeContent: { minWidth: 200 },
+  largeText: { flexBasis: 160 },
+  largeControl: { marginLeft: 'auto', paddingBottom: spacing.sm },
 }));

@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsLargeText } from '@/theme';
+
 import { Button } from './Button';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -15,12 +17,13 @@ type MemberOnlyCardProps = { title: string; message: string; icon?: IconName };
 /** Stands in for a members' extra: what it is, and how to get it. */
 export function MemberOnlyCard({ title, message, icon = 'lock-outline' }: MemberOnlyCardProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} />
-        <Text role="heading" variant="bodyStrong" isFlexible>
+      <Row gap="md" isWrapping={isLargeText}>
+        {!isLargeText && <IconTile icon={icon} />}
+        <Text role="heading" variant="bodyStrong" isFlexible style={isLargeText && { minWidth: '100%' }}>
           {title}
         </Text>
         <StatusPill tone="accent" icon="star" label={t('memberOnly.badge')} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
 
 import type { ButtonAction } from './Button';
 import { ControlLabel } from './ControlLabel';
@@ -32,7 +32,14 @@ export function Notice({
   return (
     <Row role="alert" aria-live="polite" style={[isStrip ? styles.strip : styles.box, { backgroundColor }]}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="bodySmall" color={color} isFlexible style={styles.message}>
+      <Text
+        variant="bodySmall"
+        color={color}
+        isFlexible
+        style={styles.message}
+        // A strip does not scroll, so at full scale it would take half of a small screen.
+        {...(isStrip && { maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE })}
+      >
         {message}
       </Text>
       {action && (

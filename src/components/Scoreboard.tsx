@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatSideName } from '@/format/names';
 import { formatScoreLine, getScoreColumns, type ScoreColumn } from '@/format/scores';
 import { type SetScore, type Side, SIDES, type Sport } from '@/scoring';
-import { CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, spacing, useIsLargeText } from '@/theme';
 
 import type { AvatarSubject } from './Avatar';
 import { AvatarStack } from './AvatarStack';
@@ -33,6 +33,7 @@ export function Scoreboard({ sport, sideA, sideB, sets, winner, size = 'regular'
   const { t } = useTranslation();
   const columns = getScoreColumns(sport, sets);
   const isDense = columns.length > MAX_SPACIOUS_COLUMN_COUNT;
+  const hasAvatars = !useIsLargeText() && !isDense;
   const metrics = { ...SIZES[size], ...(isDense && { score: SIZES.regular.score }) };
   const players = { A: sideA, B: sideB };
   const getName = (side: Side): string => formatSideName(players[side].map(({ name }) => name));
@@ -48,7 +49,7 @@ export function Scoreboard({ sport, sideA, sideB, sets, winner, size = 'regular'
       <View style={styles.names}>
         {SIDES.map((side) => (
           <Row key={side} style={{ height: metrics.rowHeight }}>
-            {!isDense && <AvatarStack people={players[side]} size={metrics.avatarSize} maxCount={2} />}
+            {hasAvatars && <AvatarStack people={players[side]} size={metrics.avatarSize} maxCount={2} />}
             <Text
               variant={metrics.name}
               tone={winner && winner !== side ? 'muted' : 'default'}

@@ -8,6 +8,7 @@ import { PinnedFooter } from './PinnedFooter';
 import { ScreenHeader } from './ScreenHeader';
 import { ScreenNoticeContext } from './ScreenNoticeContext';
 import { useRefreshControl } from './useRefreshControl';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 export type ScreenProps = {
   title?: string;
@@ -43,6 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const notices = use(ScreenNoticeContext);
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollViewProps = useRevealFocusedInput();
   const bottomInset = isTab || footer ? 0 : insets.bottom;
 
   return (
@@ -59,6 +61,7 @@ export function Screen({
       {notices}
       {isScrollable ? (
         <ScrollView
+          {...scrollViewProps}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + bottomInset }]}

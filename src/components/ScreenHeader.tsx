@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CONTROL_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
+import { BAR_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { goBack } from './goBack';
 import { IconButton } from './IconButton';
@@ -45,7 +45,7 @@ export function ScreenHeader({
             variant="bodyStrong"
             color={colors.onTint}
             numberOfLines={1}
-            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
             {title}
           </Text>

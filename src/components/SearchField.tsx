@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputProps } from './InputBox';
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 type SearchFieldProps = InputProps & {
   value: string;
@@ -23,6 +24,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       autoCorrect={false}
       enterKeyHint="search"
       {...props}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       leading={<Icon name="magnify" tone="muted" />}
       trailing={
         value.length > 0 && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
 import type { IconSource } from './Icon';
@@ -12,9 +12,11 @@ import { Text } from './Text';
 type SectionHeaderProps = { title: string; icon?: IconSource; action?: ButtonAction };
 
 export function SectionHeader({ title, icon, action }: SectionHeaderProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <Row gap="md" style={styles.header}>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isLargeText && <IconTile icon={icon} />}
       <Text role="heading" variant="subheading" isFlexible>
         {title}
       </Text>

@@ -11,7 +11,7 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, durationsMs, radii, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, durationsMs, radii, spacing } from '@/theme';
 
 import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
@@ -108,7 +108,7 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
           <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
             <View>
               <Row style={styles.header}>
-                <Text role="heading" variant="heading" isFlexible>
+                <Text role="heading" variant="heading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isFlexible>
                   {title}
                 </Text>
                 <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={requestClose} />

@@ -16,7 +16,7 @@ export function SportChips({ sports, value, onChange }: SportChipsProps): ReactN
   const { t } = useTranslation();
 
   return (
-    <ChipRow>
+    <ChipRow selectedIndex={value ? sports.indexOf(value) : 0}>
       {sports.map((sport) => (
         <Chip key={sport} label={t(`sports.${sport}`)} isSelected={sport === value} onPress={() => onChange(sport)} />
       ))}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SPORTS, type Sport } from '@/scoring';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { ControlLabel } from './ControlLabel';
 import { SportGlyph } from './SportGlyph';
@@ -20,13 +20,14 @@ function SportTiles({ sports = SPORTS, selectedSports, role, onPress }: SportTil
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   return (
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={t('sport')} style={styles.grid}>
       {sports.map((sport) => {
         const isSelected = selectedSports.includes(sport);
         return (
-          <View key={sport} style={styles.cell}>
+          <View key={sport} style={[styles.cell, isLargeText && styles.wideCell]}>
             <Touchable
               role={role}
               aria-checked={isSelected}
@@ -67,6 +68,7 @@ export function SportMultiGrid({ values, onChange }: SportMultiGridProps): React
 const useStyles = createStyles(({ colors }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: '33.33%', padding: spacing.xs },
+  wideCell: { width: '50%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

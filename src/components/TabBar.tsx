@@ -1,9 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { brandColors, createStyles, fontFamilies, gradients, radii, spacing, useTheme } from '@/theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  brandColors,
+  createStyles,
+  fontFamilies,
+  gradients,
+  radii,
+  spacing,
+  useTheme,
+} from '@/theme';
 
 import { ControlLabel } from './ControlLabel';
 import { CountBadge } from './CountBadge';
@@ -11,6 +21,7 @@ import { Touchable } from './Touchable';
 
 /** It takes space in the layout, so no screen content is hidden behind it. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
   const { scheme } = useTheme();
   const styles = useStyles();
 
@@ -40,6 +51,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               key={route.key}
               role="tab"
               aria-label={title}
+              aria-valuetext={tabBarBadge ? t('tabs.badge', { total: tabBarBadge }) : undefined}
               aria-selected={focused}
               onPress={handlePress}
               style={styles.tab}
@@ -51,6 +63,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               <ControlLabel
                 variant="captionStrong"
                 color={color}
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
                 style={[styles.label, !focused && styles.unfocusedLabel]}
               >
                 {title}

@@ -17,9 +17,13 @@ type TextProps = NativeTextProps & {
   isFlexible?: boolean;
 };
 
-/** Large text is already legible, and at 200% one word would be wider than a small phone. */
-const LARGE_FONT_SIZE = 24;
-const LARGE_TEXT_MAX_SCALE = 1.5;
+/** Above this size, one word can be wider than a small phone. */
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text doubles. Headings are already legible, so the larger they are, the less they grow. */
+function getMaxFontScale(fontSize: number): number {
+  return Math.min(2, Math.max(1.25, MAX_SCALED_FONT_SIZE / fontSize));
+}
 
 export function Text({
   variant = 'body',
@@ -36,7 +40,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? LARGE_TEXT_MAX_SCALE : 2}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       {...props}
       style={[
         styles.text,

@@ -5,3 +5,4 @@ export * from './metrics';
 export * from './ThemeContext';
 export * from './ThemeProvider';
 export * from './typography';
+export * from './useIsLargeText';

@@ -12,3 +12,6 @@ export const DISABLED_OPACITY = 0.45;
 
 /** Text scale limit for single-line controls, whose labels must not wrap or clip. */
 export const CONTROL_MAX_FONT_SCALE = 1.4;
+
+/** Text scale limit where several labels share one line: the header, the tab bar and a score zone. */
+export const BAR_MAX_FONT_SCALE = 1.15;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatServe, formatServeCall } from '@/liveMatch/scoreText';
 import type { ScoreModel } from '@/liveMatch/useScoreModel';
 import type { PointStake, Side, Sport } from '@/scoring';
-import { CONTROL_MAX_FONT_SCALE, darkColors, gradients, palette, radii, spacing } from '@/theme';
+import { BAR_MAX_FONT_SCALE, darkColors, gradients, palette, radii, spacing } from '@/theme';
 
 import { ControlLabel } from '../ControlLabel';
 import { Row } from '../Row';
@@ -53,7 +53,7 @@ export function ScoreFace(props: ScoreFaceProps): ReactNode {
       style={styles.face}
     >
       <Row justify="space-between" style={styles.heading}>
-        <Text variant="heading" color={palette.white} numberOfLines={1} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+        <Text variant="heading" color={palette.white} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {name}
         </Text>
         {serveLabel && <ServeBadge sport={sport} label={serveLabel} />}
@@ -78,7 +78,7 @@ const ServeBadge = memo(function ServeBadge({ sport, label }: { sport: Sport; la
   return (
     <Row gap="xs" style={[styles.badge, styles.serveBadge]}>
       <SportGlyph sport={sport} size={16} color={darkColors.onAccent} />
-      <ControlLabel variant="label" color={darkColors.onAccent}>
+      <ControlLabel variant="label" color={darkColors.onAccent} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </ControlLabel>
     </Row>

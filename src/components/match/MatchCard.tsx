@@ -37,7 +37,7 @@ export function MatchCard({ match: listedMatch, onPress }: Props): ReactElement 
     >
       <Stack gap="xs">
         <Row justify="space-between" isWrapping>
-          <Row gap="xs">
+          <Row gap="xs" style={{ flexShrink: 1 }}>
             <SportGlyph sport={match.sport} size={16} color={colors.textMuted} />
             <Text variant="captionStrong" tone="muted" isTabular>
               {formatMatchCaption(match)}

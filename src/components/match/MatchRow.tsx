@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatScoreLine } from '@/format/scores';
 import { getOpponent } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import type { MatchView } from '@/sync';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { ListRow } from '../ListRow';
 import { RatingChange } from '../RatingChange';
+import { Row } from '../Row';
 import { SportGlyph } from '../SportGlyph';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
@@ -32,6 +35,7 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
   const names = getSideNames(match);
   const ratingChange = findRatingChange(match, playerId ?? user.id);
   const isWin = match.winner === side;
+  const Outcome = useIsLargeText() ? Row : Stack;
 
   return (
     <ListRow
@@ -53,15 +57,17 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
       trailing={
         side &&
         match.winner && (
-          <Stack gap="none" align="flex-end">
+          <Outcome gap="none" align="flex-end" style={styles.outcome}>
             <Text variant="label" tone={isWin ? 'primary' : 'muted'}>
               {t(isWin ? 'outcomes.won' : 'outcomes.lost')}
             </Text>
             {ratingChange && <RatingChange change={ratingChange.change} variant="captionStrong" />}
-          </Stack>
+          </Outcome>
         )
       }
       onPress={onPress ?? (() => openMatch(match, user.id))}
     />
   );
 }
+
+const styles = StyleSheet.create({ outcome: { columnGap: spacing.sm } });

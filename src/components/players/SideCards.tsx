@@ -128,6 +128,6 @@ function EmptySlot({ sideLabel, onPress }: { sideLabel: string; onPress: () => v
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  card: { flexGrow: 1, flexShrink: 1, gap: 0, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   slot: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type BySide, getSetName, isMatchTiebreak, type Side, SIDES, type Sport } from '@/scoring';
+import { BAR_MAX_FONT_SCALE } from '@/theme';
 
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
@@ -30,7 +31,13 @@ export function ScoreGrid({ form, sport, sideNames }: Props): ReactNode {
         <View style={styles.column} />
         {SIDES.map((side) => (
           <View key={side} style={styles.column}>
-            <Text variant="label" tone={`side${side}`} align="center" numberOfLines={2}>
+            <Text
+              variant="label"
+              tone={`side${side}`}
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
               {sideNames[side]}
             </Text>
           </View>
@@ -77,7 +84,7 @@ type TallyInputsProps = {
 function TallyInputs({ title, texts, isInvalid, getLabel, onChange }: TallyInputsProps): ReactNode {
   return (
     <Row>
-      <Text variant="label" isFlexible>
+      <Text variant="label" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isFlexible>
         {title}
       </Text>
       {SIDES.map((side) => (

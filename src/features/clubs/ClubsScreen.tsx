@@ -40,7 +40,7 @@ function ClubSections({ club, sections }: { club: Club; sections: Sections }): R
   return (
     <>
       <View style={styles.chips}>
-        <ChipRow isScrolledToEnd={SECTION_NAMES.indexOf(selectedName) >= SECTION_NAMES.length / 2}>
+        <ChipRow selectedIndex={SECTION_NAMES.indexOf(selectedName)}>
           {SECTION_NAMES.map((name) => (
             <Chip
               key={name}

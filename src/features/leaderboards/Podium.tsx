@@ -11,7 +11,7 @@ import { Touchable } from '@/components/Touchable';
 import { getFirstName } from '@/format/names';
 import { formatOrdinal } from '@/format/numbers';
 import { useCurrentUser } from '@/session/currentUser';
-import { createStyles, palette, radii, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, palette, radii, spacing } from '@/theme';
 
 import { formatSortValue, type LeaderboardFilter } from './leaderboardFilter';
 
@@ -45,10 +45,10 @@ function PodiumPlayer({ row, sort, size }: { row: LeaderboardRow; sort: Props['s
         size={size}
         ringColor={row.rank === 1 ? palette.lime : palette.white}
       />
-      <Text variant="label" numberOfLines={1} style={styles.name}>
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} style={styles.name}>
         {isCurrentUser ? t('common:you') : getFirstName(row.displayName)}
       </Text>
-      <Text variant="captionStrong" tone="primary" isTabular>
+      <Text variant="captionStrong" tone="primary" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isTabular>
         {value}
       </Text>
     </Touchable>
@@ -71,7 +71,7 @@ export function Podium({ rows, sort }: Props): ReactNode {
               <View style={[styles.vacancy, { width: avatarSize, height: avatarSize }]} />
             )}
             <View aria-hidden style={[styles.step, { minHeight: height }]}>
-              <Text variant="subheading" isTabular>
+              <Text variant="subheading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isTabular>
                 {rank}
               </Text>
             </View>

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { useTapGuard } from '@/liveMatch/useTapGuard';
 import type { ScoreAction, Side } from '@/scoring';
 import { useMatchActions } from '@/sync';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 type ControlBarProps = {
   matchId: string;
@@ -67,6 +67,7 @@ type ControlProps = ButtonAction & { isAccent?: boolean; isDisabled?: boolean };
 function Control({ label, icon, onPress, isAccent = false, isDisabled }: ControlProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = isAccent ? colors.onAccent : colors.text;
 
   return (
@@ -76,7 +77,7 @@ function Control({ label, icon, onPress, isAccent = false, isDisabled }: Control
       onPress={onPress}
       style={[styles.control, isAccent && styles.accent]}
     >
-      {icon && <Icon name={icon} color={color} />}
+      {icon && !isLargeText && <Icon name={icon} color={color} />}
       <ControlLabel variant="bodyStrong" color={color}>
         {label}
       </ControlLabel>

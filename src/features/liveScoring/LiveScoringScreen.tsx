@@ -1,9 +1,9 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { DarkScreen } from '@/components/court/DarkScreen';
 import { OverlayHost } from '@/components/OverlayHost';
 import { isInProgress, useLocalMatch } from '@/sync';
-import { ThemeProvider } from '@/theme';
 
 import { LiveMatch } from './LiveMatch';
 import { OtherDeviceFollower } from './OtherDeviceFollower';
@@ -12,11 +12,11 @@ import { RemoteMatch } from './RemoteMatch';
 /** Always dark, for contrast in sunlight. */
 export function LiveScoringScreen({ matchId }: { matchId: string }): ReactNode {
   return (
-    <ThemeProvider scheme="dark">
+    <DarkScreen>
       <OverlayHost>
         <ScoredMatch matchId={matchId} />
       </OverlayHost>
-    </ThemeProvider>
+    </DarkScreen>
   );
 }
 

@@ -17,7 +17,7 @@ import { getFirstName } from '@/format/names';
 import { formatSigned } from '@/format/numbers';
 import { SIDES } from '@/scoring';
 import type { MatchPlayer, MatchView } from '@/sync';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 type PlayerTileProps = { player: MatchPlayer; ratingChange: PlayerRatingChange | undefined };
 
@@ -65,6 +65,7 @@ function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactElement {
 
 /** One column per side and one tile per registered player, with the rating change once the match has one. */
 export function PlayerTiles({ match }: { match: MatchView }): ReactElement | null {
+  const isLargeText = useIsLargeText();
   const columns = SIDES.map((side) => getSidePlayers(match, side).filter(({ userId }) => userId !== null)).filter(
     (players) => players.length > 0,
   );
@@ -72,9 +73,9 @@ export function PlayerTiles({ match }: { match: MatchView }): ReactElement | nul
   if (columns.flat().length < 2 && !match.serverMatch?.ratingChanges.length) return null;
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" isWrapping={isLargeText}>
       {columns.map((players, sideIndex) => (
-        <Stack key={sideIndex} gap="sm" isFlexible>
+        <Stack key={sideIndex} gap="sm" isFlexible style={isLargeText && styles.ownLine}>
           {players.map((player) => (
             <PlayerTile key={player.userId} player={player} ratingChange={findRatingChange(match, player.userId)} />
           ))}
@@ -84,4 +85,4 @@ export function PlayerTiles({ match }: { match: MatchView }): ReactElement | nul
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: spacing.md } });
+const styles = StyleSheet.create({ tile: { padding: spacing.md }, ownLine: { minWidth: '100%' } });

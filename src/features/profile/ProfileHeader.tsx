@@ -7,6 +7,7 @@ import { joinCaption } from '@/components/match/matchCaptions';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/theme';
 
 type Props = {
   player: Person;
@@ -17,13 +18,14 @@ type Props = {
 
 export function ProfileHeader({ player, sports, pill }: Props): ReactNode {
   const { t } = useTranslation('profile');
+  const isLargeText = useIsLargeText();
   const matchCount = sports?.reduce((total, { wins, losses }) => total + wins + losses, 0);
   const summary = joinCaption(t('matchCount', { count: matchCount }), t('sportCount', { count: sports?.length }));
 
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping={isLargeText}>
       <Avatar name={player.displayName} id={player.id} photoUrl={player.photoUrl} size={56} />
-      <Row isFlexible isWrapping gap="xs" justify="space-between">
+      <Row isFlexible isWrapping gap="xs" justify="space-between" style={isLargeText && { minWidth: '100%' }}>
         <Stack gap="none" style={{ flexShrink: 1 }}>
           <Text role="heading" variant="heading">
             {player.displayName}

@@ -23,7 +23,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 import { formatScorePair } from '@/format/numbers';
 import { SPORTS } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { RivalsLock } from './RivalsLock';
 import { formatStanding } from './standing';
@@ -33,15 +33,16 @@ const AVATAR_SIZE = 44;
 function RivalCard({ rival: { id, displayName, photoUrl, record } }: { rival: Rival }): ReactElement {
   const { t } = useTranslation('rivals');
   const matchCount = record.wins + record.losses;
+  const isLargeText = useIsLargeText();
   return (
     <Card onPress={() => router.push(`/rivals/${id}`)}>
-      <Row gap="md">
+      <Row gap="md" isWrapping={isLargeText}>
         <Avatar id={id} name={displayName} photoUrl={photoUrl} size={AVATAR_SIZE} />
         <Stack gap="xs" isFlexible>
           <Text variant="bodyStrong">{displayName}</Text>
           <OutcomeDots form={record.form} />
         </Stack>
-        <Stack gap="none" align="flex-end">
+        <Stack gap="none" align="flex-end" style={isLargeText && styles.ownLine}>
           <Text variant="title" isTabular>
             {formatScorePair(record.wins, record.losses)}
           </Text>
@@ -95,4 +96,4 @@ export function RivalList(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ lock: { padding: spacing.lg } });
+const styles = StyleSheet.create({ lock: { padding: spacing.lg }, ownLine: { width: '100%' } });

@@ -10,7 +10,7 @@ import { Row } from '@/components/Row';
 import { SportGlyph } from '@/components/SportGlyph';
 import { Text } from '@/components/Text';
 import { SPORTS } from '@/scoring';
-import { createStyles, radii, spacing, useTheme } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, radii, spacing, useTheme } from '@/theme';
 
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
@@ -36,10 +36,10 @@ export function SignInScreen(): ReactElement {
       >
         <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
           <Logo size={68} />
-          <Text variant="displayLarge" role="heading">
+          <Text variant="displayLarge" role="heading" allowFontScaling={false}>
             {t('common:appName')}
           </Text>
-          <Text variant="subheading" tone="muted">
+          <Text variant="subheading" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
             {t('tagline')}
           </Text>
           <Row isWrapping>

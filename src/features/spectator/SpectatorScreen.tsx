@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { getMatchOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { DarkScreen } from '@/components/court/DarkScreen';
 import { ZonesSkeleton } from '@/components/court/ZonesSkeleton';
 import { goBack } from '@/components/goBack';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { useLiveTopic } from '@/live/liveContext';
-import { ThemeProvider } from '@/theme';
 
 import { FollowedMatch } from './FollowedMatch';
 
@@ -34,8 +34,8 @@ export function SpectatorScreen({ matchId }: { matchId: string }): ReactNode {
   );
 
   return (
-    <ThemeProvider scheme="dark">
+    <DarkScreen>
       {query.data && !isGone ? <FollowedMatch match={query.data} /> : <Screen title={t('title')}>{fallback}</Screen>}
-    </ThemeProvider>
+    </DarkScreen>
   );
 }

@@ -15,7 +15,7 @@ import { Row } from '@/components/Row';
 import { SportGlyph } from '@/components/SportGlyph';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useTheme } from '@/theme';
+import { useIsLargeText, useTheme } from '@/theme';
 
 import { formatDates, formatDiscipline, joinCaption, useTournamentText } from './drawText';
 import { TournamentStatusPill } from './TournamentStatusPill';
@@ -51,6 +51,7 @@ export function TournamentList({ clubId, canManage }: { clubId: string; canManag
 function TournamentCard({ tournament }: { tournament: TournamentSummary }): ReactNode {
   const t = useTournamentText();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { id, name, sport, type, status, entrantCount, isEntered } = tournament;
 
   return (
@@ -59,7 +60,7 @@ function TournamentCard({ tournament }: { tournament: TournamentSummary }): Reac
       edgeColor={status === 'running' ? colors.primaryText : undefined}
     >
       <Row gap="md">
-        <IconTile icon={<SportGlyph sport={sport} size={24} color={colors.onTint} />} size={44} />
+        {!isLargeText && <IconTile icon={<SportGlyph sport={sport} size={24} color={colors.onTint} />} size={44} />}
         <Stack gap="none" isFlexible>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="bodySmall" tone="muted">

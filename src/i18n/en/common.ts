@@ -27,6 +27,7 @@ export const common = {
     clubs: 'Clubs',
     challenges: 'Challenges',
     profile: 'Profile',
+    badge: '{{total}} waiting',
   },
   actions: {
     back: 'Back',

@@ -7,7 +7,7 @@ import { SportGlyph } from '@/components/SportGlyph';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useRefreshControl } from '@/components/useRefreshControl';
-import { spacing, useTheme } from '@/theme';
+import { BAR_MAX_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 import type { DrawModel } from '../drawModel';
 import { formatDates, formatDiscipline, joinCaption, useTournamentText } from '../drawText';
@@ -48,7 +48,7 @@ export const DrawTabs = memo(function DrawTabs({ draw, onRefresh, isPreview = fa
       <Stack gap="sm" style={styles.header}>
         <Row gap="xs">
           <SportGlyph sport={tournament.sport} size={16} color={colors.textMuted} />
-          <Text variant="caption" tone="muted" isFlexible>
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isFlexible>
             {joinCaption(
               formatDiscipline(t, tournament),
               t('entrantCount', { count: draw.entrants.length }),

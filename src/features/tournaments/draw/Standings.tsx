@@ -8,7 +8,7 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatOrdinal, formatScorePair } from '@/format/numbers';
-import { CONTROL_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
 import { type DrawModel, findEntrant, getEntrantName } from '../drawModel';
 import { joinCaption, type Translate, useTournamentText } from '../drawText';
@@ -45,7 +45,7 @@ export function Standings({ draw }: { draw: DrawModel }): ReactNode {
     <>
       <ListCard>
         <Row aria-hidden gap="none" style={styles.header}>
-          <Text variant="captionStrong" tone="muted" isFlexible>
+          <Text variant="captionStrong" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isFlexible>
             {t('standings.entrant')}
           </Text>
           <Figures isHeader won={t('standings.won')} lost={t('standings.lost')} tally={units.sets ?? units.points} />
@@ -71,6 +71,7 @@ export function Standings({ draw }: { draw: DrawModel }): ReactNode {
 function StandingRow({ draw, standing, units }: { draw: DrawModel; standing: Standing; units: Units }): ReactNode {
   const t = useTournamentText();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const entrant = findEntrant(draw, standing.seed);
   if (!entrant) return null;
   const name = getEntrantName(entrant);
@@ -84,11 +85,17 @@ function StandingRow({ draw, standing, units }: { draw: DrawModel; standing: Sta
       aria-label={joinCaption(t('standings.rowLabel', { rank: formatOrdinal(rank), name, ...matches }), note)}
       style={[styles.row, entrant === draw.ownEntrant && styles.ownRow]}
     >
-      <Row gap="none">
+      <Row gap="none" justify="flex-end" isWrapping={isLargeText}>
         <Text variant="bodyStrong" tone={rank === 1 ? 'primary' : 'default'} isTabular style={styles.rank}>
           {rank}
         </Text>
-        <Text variant="label" tone={entrant.isWithdrawn ? 'muted' : 'default'} numberOfLines={2} isFlexible>
+        <Text
+          variant="label"
+          tone={entrant.isWithdrawn ? 'muted' : 'default'}
+          numberOfLines={2}
+          isFlexible
+          style={isLargeText && styles.wideName}
+        >
           {name}
         </Text>
         <Figures won={String(matches.won)} lost={String(matches.lost)} tally={formatScorePair(tally.won, tally.lost)} />
@@ -139,5 +146,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   ownRow: { backgroundColor: colors.highlight },
   rank: { minWidth: RANK_WIDTH, flexShrink: 0 },
+  // Moves the figures to a line of their own.
+  wideName: { minWidth: '75%' },
   note: { paddingLeft: RANK_WIDTH },
 }));
