@@ -2,6 +2,7 @@ type Page = { nextCursor: string | null };
 
 /** Spread after a generated `...InfiniteOptions()` to follow the API's cursor pagination. */
 export const CURSOR_PAGINATION = {
+  // The generated type has no `undefined`, and the API reads an empty cursor as the first page.
   initialPageParam: '',
   getNextPageParam: (page: Page): string | null => page.nextCursor,
   // The generated options mistype these two, which would leave the query's `data` untyped.

@@ -77,7 +77,7 @@ export function createClubs(accounts: Accounts) {
     );
     addRoute<Partial<Club>>('POST', '/clubs', ({ user, body }) => ({
       status: 201,
-      body: addClub({ ...body, members: [user] }),
+      body: storedClubs.find(({ club }) => club.id === body.id)?.club ?? addClub({ ...body, members: [user] }),
     }));
     addRoute<{ inviteCode: string }>('POST', '/clubs/join', ({ user, body }) => ({
       body: joinClub(user.id, body.inviteCode),

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { Avatar } from '../Avatar';
 import { FieldError } from '../FieldError';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
+import { MessageCard } from '../MessageCard';
 import { SearchField } from '../SearchField';
 import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
@@ -44,7 +46,7 @@ export function PlayerPickerSheet({ isOpen, onClose, title, onPick, ...pickerPro
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title ?? t('players.pickerTitle')} isFullHeight>
-      <PlayerPicker {...pickerProps} onPick={pickPlayer} />
+      <PlayerPicker {...pickerProps} onPick={pickPlayer} onClose={onClose} />
     </Sheet>
   );
 }
@@ -60,7 +62,32 @@ function useDefaultCandidates(): MatchPlayer[] {
   return [toMatchPlayer(user), ...recentPlayers, ...people.map(toMatchPlayer)];
 }
 
-function PlayerPicker({ sport, candidates, excluded, isGuestAllowed = true, onPick }: PickerProps): ReactNode {
+function NoCandidates({ onClose }: Pick<Props, 'onClose'>): ReactNode {
+  const { t } = useTranslation('matchSetup');
+
+  function openAddFriend(): void {
+    onClose();
+    router.push('/friends/add');
+  }
+
+  return (
+    <MessageCard
+      icon="account-plus-outline"
+      title={t('players.none.title')}
+      message={t('players.none.message')}
+      action={{ label: t('players.none.action'), onPress: openAddFriend }}
+    />
+  );
+}
+
+function PlayerPicker({
+  sport,
+  candidates,
+  excluded,
+  isGuestAllowed = true,
+  onPick,
+  onClose,
+}: PickerProps & Pick<Props, 'onClose'>): ReactNode {
   const { t } = useTranslation('matchSetup');
   const getCaption = usePlayerCaption(sport);
   const defaultCandidates = useDefaultCandidates();
@@ -74,6 +101,8 @@ function PlayerPicker({ sport, candidates, excluded, isGuestAllowed = true, onPi
   const isGuestListed = [...players, ...excluded].some((player) => getPlayerKey(player) === getPlayerKey(guest));
   const isGuestOffered = isGuestAllowed && guest.displayName !== '' && !isGuestNameTooLong && !isGuestListed;
 
+  if (!candidates && !isGuestAllowed && searchText === '' && players.length === 0)
+    return <NoCandidates onClose={onClose} />;
   return (
     <>
       <SearchField

@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import { createURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/errors';
 import type { Challenge } from '@/api/generated';
 import { getChallengeOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ArrangedMatchButtons } from '@/components/arrangedMatch/ArrangedMatchButtons';
 import { Button, type ButtonAction } from '@/components/Button';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { IconButton } from '@/components/IconButton';
+import { MessageCard } from '@/components/MessageCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { formatLongDate, formatTime } from '@/format/dates';
@@ -23,7 +24,7 @@ import { ReplyButtons } from './ReplyButtons';
 
 function useShareAction({ id, sender, recipient, sport, proposedAt, message }: Challenge): ButtonAction {
   const { t } = useTranslation(['challenges', 'common']);
-  const { sharing } = useServices();
+  const { apiUrl, sharing } = useServices();
 
   function shareChallenge(): void {
     const heading = t('shareText', {
@@ -33,7 +34,7 @@ function useShareAction({ id, sender, recipient, sport, proposedAt, message }: C
       // An absolute date, because the chat may be read on another day.
       time: `${formatLongDate(proposedAt)}, ${formatTime(proposedAt)}`,
     });
-    void sharing.shareText([heading, message, createURL(`/challenges/${id}`)].filter(Boolean).join('\n'));
+    void sharing.shareText([heading, message, `${apiUrl}/challenge/${id}`].filter(Boolean).join('\n'));
   }
 
   return { label: t('actions.share'), onPress: shareChallenge };
@@ -62,6 +63,17 @@ function ChallengeFooter({ challenge }: { challenge: Challenge }): ReactElement 
   );
 }
 
+/** Anyone in a group chat may tap a shared link. */
+function MissingChallengeScreen(): ReactElement {
+  const { t } = useTranslation('challenges');
+  const action = { label: t('missing.action'), onPress: () => router.dismissTo('/challenges') };
+  return (
+    <Screen title={t('title')}>
+      <MessageCard icon="sword-cross" title={t('missing.title')} message={t('missing.message')} action={action} />
+    </Screen>
+  );
+}
+
 export function ChallengeScreen({ challengeId }: { challengeId: string }): ReactElement {
   const { t } = useTranslation('challenges');
   const query = useQuery({
@@ -71,6 +83,7 @@ export function ChallengeScreen({ challengeId }: { challengeId: string }): React
     initialDataUpdatedAt: 0,
   });
   const challenge = query.data;
+  if (hasErrorCode(query.error, 'not_found')) return <MissingChallengeScreen />;
   return (
     <Screen
       title={t('title')}

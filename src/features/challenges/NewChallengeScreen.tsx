@@ -14,6 +14,7 @@ import { INLINE_ERROR } from '@/api/queryClient';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
+import { FormScreen } from '@/components/FormScreen';
 import { FormTextField } from '@/components/FormTextField';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -21,22 +22,25 @@ import { joinCaption } from '@/components/match/matchCaptions';
 import { PlayerPickerSheet } from '@/components/players/PlayerPickerSheet';
 import { toMatchPlayer } from '@/components/players/toMatchPlayer';
 import { flattenPages } from '@/components/QueryList';
-import { FormScreen } from '@/components/FormScreen';
+import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
 import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { showToast } from '@/components/Toast';
 import { useDisclosure } from '@/components/useDisclosure';
 import { getDefaultTime, upcomingTimeSchema, WhenRows } from '@/components/WhenRows';
 import { getFirstName } from '@/format/names';
-import { SPORTS } from '@/scoring';
+import { getDefaultOptions, type ScoringOptions, type Sport, SPORTS } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import { usePeople } from '@/session/usePeople';
+import { useRecentMatches } from '@/session/useRecentMatches';
 
 const MESSAGE_MAX_LENGTH = 140;
 
 const formSchema = z.object({
   toId: z.string().min(1),
   sport: z.enum(SPORTS),
+  /** Null until the user changes the scoring. */
+  options: z.custom<ScoringOptions>().nullable(),
   proposedAt: upcomingTimeSchema,
   message: z.string().trim(),
 });
@@ -64,11 +68,14 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
     defaultValues: {
       toId: params.toId ?? '',
       sport: SPORTS.find((id) => id === params.sport) ?? user.homeSports[0] ?? SPORTS[0],
+      options: null,
       proposedAt: getDefaultTime(),
       message: '',
     },
   });
-  const [toId, sport] = useWatch({ control, name: ['toId', 'sport'] });
+  const [toId, sport, chosenOptions] = useWatch({ control, name: ['toId', 'sport', 'options'] });
+  const lastMatch = useRecentMatches().matches.find((match) => match.sport === sport);
+  const options = chosenOptions ?? lastMatch?.options ?? getDefaultOptions(sport);
   const opponent = useOpponent(toId, ladderId);
   const mutation = useMutation({
     ...sendChallengeMutation(),
@@ -79,9 +86,16 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
     },
   });
   const submitForm = handleSubmit(({ proposedAt, ...fields }) =>
-    mutation.mutate({ body: { ...fields, ladderId, proposedAt: proposedAt.toISOString() } }),
+    mutation.mutate({
+      body: { ...fields, ladderId, options: ladderId ? undefined : options, proposedAt: proposedAt.toISOString() },
+    }),
   );
   const stake = opponent && t('stakes.sender', { name: getFirstName(opponent.displayName) });
+
+  function changeSport(next: Sport): void {
+    setValue('sport', next);
+    setValue('options', null);
+  }
 
   return (
     <FormScreen
@@ -104,7 +118,18 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
         />
       </ListCard>
       <FieldError message={formState.errors.toId && t('form.opponentError')} />
-      {!ladderId && <SportGrid value={sport} onChange={(next) => setValue('sport', next)} />}
+      {!ladderId && (
+        <>
+          <SportGrid value={sport} onChange={changeSport} />
+          <ListCard>
+            <ScoringOptionsRow
+              sport={sport}
+              value={options}
+              onChange={(next) => setValue('options', next, { shouldDirty: true })}
+            />
+          </ListCard>
+        </>
+      )}
       <Controller
         control={control}
         name="proposedAt"

@@ -3,7 +3,6 @@ import type { ArrangedMatch } from '@/components/arrangedMatch/useArrangedMatch'
 import { toMatchPlayer } from '@/components/players/toMatchPlayer';
 import { getDefaultOptions, SPORT_FORMATS } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
-import { useRecentMatches } from '@/session/useRecentMatches';
 
 export function getOpponent({ sender, recipient }: LadderChallenge, userId: string): Person {
   return recipient.id === userId ? sender : recipient;
@@ -13,18 +12,17 @@ export function needsReply({ status, recipient }: LadderChallenge, userId: strin
   return status === 'pending' && recipient.id === userId;
 }
 
-/** The user is on side A. Outside a ladder, the scoring is what the user last used for the sport. */
+/** The user is on side A. */
 export function useChallengeMatch(challenge: LadderChallenge): ArrangedMatch {
   const user = useCurrentUser();
-  const { id, sport, sender, recipient, ladder, matchId } = challenge;
-  const lastMatch = useRecentMatches().matches.find((match) => match.sport === sport);
+  const { id, sport, sender, recipient, ladder, options, matchId } = challenge;
   const [playerA, playerB] = recipient.id === user.id ? [recipient, sender] : [sender, recipient];
   return {
     resultId: matchId,
     setup: {
       sport,
       format: SPORT_FORMATS[sport].includes('team') ? 'team' : 'singles',
-      options: ladder?.options ?? lastMatch?.options ?? getDefaultOptions(sport),
+      options: ladder?.options ?? options ?? getDefaultOptions(sport),
       sideA: [toMatchPlayer(playerA)],
       sideB: [toMatchPlayer(playerB)],
       rated: true,

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatISO } from 'date-fns/formatISO';
+import { isSameDay } from 'date-fns/isSameDay';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfYear } from 'date-fns/startOfYear';
 import { type ReactNode, useState } from 'react';
@@ -20,9 +21,8 @@ import { ClubFields, useClubForm } from './ClubFields';
 export function EditClubScreen({ club }: { club: Club }): ReactNode {
   const { t } = useTranslation(['clubs', 'common']);
   const { control, handleSubmit, formState } = useClubForm({ name: club.name, sports: club.sports });
-  const [seasonStart, setSeasonStart] = useState(() =>
-    club.seasonStart ? parseISO(club.seasonStart) : startOfYear(new Date()),
-  );
+  const savedSeasonStart = club.seasonStart ? parseISO(club.seasonStart) : startOfYear(new Date());
+  const [seasonStart, setSeasonStart] = useState(savedSeasonStart);
   const path = { id: club.id };
   const update = useMutation({ ...updateClubMutation(), onSuccess: goBack });
   const submitForm = handleSubmit((details) =>
@@ -34,7 +34,7 @@ export function EditClubScreen({ club }: { club: Club }): ReactNode {
 
   return (
     <FormScreen
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={formState.isDirty || !isSameDay(seasonStart, savedSeasonStart)}
       title={t('form.editTitle')}
       footer={<Button label={t('common:actions.save')} isLoading={update.isPending} onPress={submitForm} />}
     >

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ClubKind } from '@/api/generated';
 import { createClubMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useCreationId } from '@/api/useCreationId';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/FormScreen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -21,6 +22,7 @@ export function NewClubScreen(): ReactNode {
   const { selectClub } = useCurrentClub();
   const [kind, setKind] = useState<ClubKind>('club');
   const { control, handleSubmit, formState } = useClubForm({ name: '', sports: useCurrentUser().homeSports });
+  const clubId = useCreationId();
   const create = useMutation({
     ...createClubMutation(),
     onSuccess: (club) => {
@@ -37,7 +39,7 @@ export function NewClubScreen(): ReactNode {
         <Button
           label={t(`form.create.${kind}`)}
           isLoading={create.isPending}
-          onPress={handleSubmit((details) => create.mutate({ body: { kind, ...details } }))}
+          onPress={handleSubmit((details) => create.mutate({ body: { id: clubId, kind, ...details } }))}
         />
       }
     >

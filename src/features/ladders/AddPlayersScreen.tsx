@@ -11,13 +11,13 @@ import {
 import { CURSOR_PAGINATION, fetchAllRows } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/FormScreen';
 import { goBack } from '@/components/goBack';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { MessageCard } from '@/components/MessageCard';
 import { PagedList } from '@/components/PagedList';
 import { flattenPages } from '@/components/QueryList';
-import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
@@ -52,7 +52,8 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactElement {
   }
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={userIds.length > 0}
       title={t('menu.addPlayers')}
       isScrollable={false}
       footer={
@@ -99,6 +100,6 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactElement {
         }}
         empty={<MessageCard icon="account-check" title={t('add.emptyTitle')} message={t('add.emptyMessage')} />}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -17,6 +17,7 @@ import { getDefaultOptions, type ScoringOptions, type Sport, SPORTS } from '@/sc
 const NAME_MIN_LENGTH = 2;
 const NAME_MAX_LENGTH = 60;
 const MAX_CHALLENGE_RANGE = 10;
+const MARK_DIRTY = { shouldDirty: true };
 
 export type LadderValues = {
   name: string;
@@ -52,8 +53,8 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
   });
 
   function changeSport(next: Sport): void {
-    setValue('sport', next);
-    setValue('options', getDefaultOptions(next));
+    setValue('sport', next, MARK_DIRTY);
+    setValue('options', getDefaultOptions(next), MARK_DIRTY);
   }
 
   return (
@@ -71,11 +72,13 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
       />
       {sports && <SportGrid sports={sports} value={sport} onChange={changeSport} />}
       <ListCard>
-        <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setValue('options', next)} />
+        <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setValue('options', next, MARK_DIRTY)} />
+      </ListCard>
+      <ListCard>
         <Stepper
           label={t('form.range')}
           value={challengeRange}
-          onChange={(next) => setValue('challengeRange', next)}
+          onChange={(next) => setValue('challengeRange', next, MARK_DIRTY)}
           min={1}
           max={MAX_CHALLENGE_RANGE}
           formatValue={(count) => t('form.rangeValue', { count })}
@@ -84,7 +87,7 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
           title={t('form.forfeits')}
           subtitle={t('form.forfeitsHint')}
           value={hasForfeits}
-          onValueChange={(next) => setValue('hasForfeits', next)}
+          onValueChange={(next) => setValue('hasForfeits', next, MARK_DIRTY)}
         />
       </ListCard>
     </FormScreen>

@@ -38,7 +38,8 @@ function LadderCard({ ladder }: { ladder: Ladder }): ReactElement {
           <Text variant="caption" tone="muted">
             {joinCaption(
               t('playerCount', { count: ladder.playerCount }),
-              leaderName ? t('list.leader', { name: getFirstName(leaderName) }) : t('list.noPlayers'),
+              leaderName && t(isClosed ? 'list.winner' : 'list.leader', { name: getFirstName(leaderName) }),
+              !leaderName && !isClosed && t('list.noPlayers'),
             )}
           </Text>
           {isClosed && <StatusPill tone="neutral" label={t('closed')} />}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createLadderMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useCreationId } from '@/api/useCreationId';
 import { getDefaultOptions, SPORTS } from '@/scoring';
 import { useClubs } from '@/session/currentClub';
 
@@ -15,6 +16,7 @@ export function NewLadderScreen({ groupId }: { groupId: string }): ReactElement 
   const { t } = useTranslation('ladders');
   const sports = useClubs().data?.find(({ id }) => id === groupId)?.sports ?? [...SPORTS];
   const [sport = SPORTS[0]] = sports;
+  const ladderId = useCreationId();
   const mutation = useMutation({ ...createLadderMutation(), onSuccess: ({ id }) => router.replace(`/ladders/${id}`) });
   return (
     <LadderForm
@@ -30,7 +32,7 @@ export function NewLadderScreen({ groupId }: { groupId: string }): ReactElement 
         hasForfeits: false,
       }}
       isSaving={mutation.isPending}
-      onSubmit={(values) => mutation.mutate({ body: { ...values, groupId } })}
+      onSubmit={(values) => mutation.mutate({ body: { ...values, id: ladderId, groupId } })}
     />
   );
 }

@@ -49,6 +49,11 @@ export const challenges = {
     sender: 'Win and you take {{name}}’s place',
     recipient: 'Lose and {{name}} takes your place',
   },
+  missing: {
+    title: 'This challenge is private',
+    message: 'Only its two players can open it.',
+    action: 'Go to Challenges',
+  },
   shareText: '{{sender}} v {{recipient}}: {{sport}}, {{time}}.',
   form: {
     opponent: 'Opponent',

@@ -9,6 +9,7 @@ export const ladders = {
     emptyOrganiser: 'Start one and players climb by challenging those above them.',
     emptyMember: 'When an organiser starts a ladder, you can join it here.',
     leader: '{{name}} is top',
+    winner: '{{name}} finished top',
     noPlayers: 'Be the first to join',
   },
   hero: {
@@ -31,7 +32,7 @@ export const ladders = {
     noForm: 'No results yet',
     challenge: 'Challenge',
     challengeLabel: 'Challenge {{name}}',
-    open: 'Challenged',
+    open: 'Challenge on',
     availableFrom: 'From {{date}}',
     up: 'Up {{count}}',
     down: 'Down {{count}}',
@@ -52,7 +53,7 @@ export const ladders = {
     move: 'Move to {{position}}',
     remove: 'Take off the ladder',
     removeTitle: 'Take {{name}} off the ladder?',
-    removeMessage: 'Everyone below moves up one place, and their open challenges end. Their results stay.',
+    removeMessage: 'Their open challenges end and their results stay. Everyone below moves up one place.',
   },
   moves: {
     emptyTitle: 'No moves yet',

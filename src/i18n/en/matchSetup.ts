@@ -17,6 +17,11 @@ export const matchSetup = {
     unrated: 'No rating yet',
     rating: '{{tier}} · {{rating}}',
     nobody: 'Friends and club mates appear here. Type a name to play a guest.',
+    none: {
+      title: 'Nobody to choose yet',
+      message: 'Your friends and club mates appear here.',
+      action: 'Add a friend',
+    },
     noMatch: 'Nobody by that name.',
     more: 'Search to find {{count}} more',
   },

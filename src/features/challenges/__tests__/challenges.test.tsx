@@ -6,7 +6,7 @@ import type { Challenge } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
 import { addDaysToNow, buildChallenge, createClubMates, pressButton, waitForRequest } from '@test/arrangedMatches';
 import { renderApp } from '@test/renderApp';
-import { buildErrorReply, buildPageReply } from '@test/server';
+import { buildErrorReply, buildPageReply, createInMemoryServer } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
 
 /** Tom has challenged Maya, who is the user. */
@@ -109,13 +109,15 @@ test('either player can change the time', async () => {
   expect(await waitForRequest(server, 'POST', `${url}/reschedule`)).toEqual({ proposedAt });
 });
 
-test('sharing hands the players, the message and a link to the share sheet', async () => {
-  const { server, maya, url } = receiveChallenge({ status: 'accepted', message: 'Court 2?' });
+test('sharing hands the players, the message and a web link to the share sheet', async () => {
+  const { server, maya, challenge, url } = receiveChallenge({ status: 'accepted', message: 'Court 2?' });
   const { services } = await renderApp({ server, user: maya, url });
 
   await pressButton('Share to a chat');
 
-  const text = new RegExp(`^Tom Hartley v Maya Okafor: Tennis, .+\\nCourt 2\\?\\n\\w+://${url}$`);
+  const text = new RegExp(
+    `^Tom Hartley v Maya Okafor: Tennis, .+\\nCourt 2\\?\\nhttps://.+/challenge/${challenge.id}$`,
+  );
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(text));
 });
 
@@ -126,4 +128,45 @@ test('a challenge without an opponent is not sent', async () => {
   await pressButton('Send challenge');
 
   expect(await screen.findByText('Choose who to challenge.')).toBeOnTheScreen();
+});
+
+test('the sender chooses the scoring', async () => {
+  const { server, maya, tom, challenge } = receiveChallenge();
+  server.addRoute('POST', '/challenges', () => ({ status: 201, body: challenge }));
+  await renderApp({ server, user: maya, url: `/challenges/new?toId=${tom.id}&sport=tennis` });
+
+  await pressButton(/Scoring/);
+  await pressButton('One set');
+  await pressButton('Done');
+  await pressButton('Send challenge');
+
+  expect(await waitForRequest(server, 'POST', '/challenges')).toMatchObject({ options: { bestOf: 1 } });
+});
+
+test('the recipient’s match uses the sender’s scoring', async () => {
+  const options = { ...getDefaultOptions('tennis'), bestOf: 1 };
+  const { server, maya, url } = receiveChallenge({ status: 'accepted', options });
+  await renderApp({ server, user: maya, url });
+
+  await pressButton('Start scoring');
+
+  expect(await waitForRequest(server, 'POST', '/matches/sync')).toMatchObject({ match: { options } });
+});
+
+test('a shared link to other players’ challenge says who can open it', async () => {
+  const { server, maya } = createClubMates();
+  server.addRoute('GET', '/challenges/:id', () => buildErrorReply(404, 'not_found'));
+  await renderApp({ server, user: maya, url: `/challenges/${randomUUID()}` });
+
+  expect(await screen.findByText('Only its two players can open it.')).toBeOnTheScreen();
+});
+
+test('a player with nobody to challenge is led to add a friend', async () => {
+  const server = createInMemoryServer();
+  const app = await renderApp({ server, user: server.addUser({ displayName: 'Nia Brooks' }), url: '/challenges/new' });
+
+  await pressButton(/Choose who to play/);
+  await pressButton('Add a friend');
+
+  expect(app.getPathname()).toBe('/friends/add');
 });

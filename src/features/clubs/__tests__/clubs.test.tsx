@@ -39,6 +39,22 @@ test('a club without a name is refused beside the field', async () => {
   expect(listWrites()).toEqual([]);
 });
 
+test('a retry after a lost reply sends the same club id', async () => {
+  const { server, stranger, listWrites } = setUpClub();
+  await renderApp({ server, user: stranger, url: '/clubs/new' });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Parkside');
+  server.network.queueFault('dropReply', '/clubs');
+
+  await pressButton('Create club');
+  await waitFor(() => expect(listWrites()).toHaveLength(1));
+  await pressButton('Create club');
+
+  await screen.findByText('Invite players');
+  const [firstBody, secondBody] = server.requests.filter(({ method }) => method === 'POST').map(({ body }) => body);
+  expect(firstBody).toHaveProperty('id');
+  expect(secondBody).toEqual(firstBody);
+});
+
 test('a pasted invite link joins the club and opens it', async () => {
   const { server, stranger } = setUpClub();
   const app = await renderApp({ server, user: stranger, url: '/clubs/join' });

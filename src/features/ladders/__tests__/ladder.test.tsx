@@ -139,3 +139,13 @@ test('leaving states the consequence first', async () => {
 
   await waitForRequest(server, 'POST', `/ladders/${ladder.id}/leave`);
 });
+
+test('going back from a changed rule asks before discarding it', async () => {
+  const { server, maya, ladder } = createLadder({ canManage: true });
+  await renderApp({ server, user: maya, url: `/ladders/${ladder.id}/edit` });
+
+  await pressButton('Increase Challenge range');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
