@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
@@ -17,6 +17,11 @@ const CARD_GAP = spacing.lg;
 
 type ScrollEvent = NativeSyntheticEvent<NativeScrollEvent>;
 
+/** The middle of the fixture's cell, as a fraction of the bracket's height. */
+function getCentre(draw: DrawModel, { round, position }: Fixture): number {
+  return (position + 0.5) / 2 ** (draw.roundCount - round);
+}
+
 /**
  * Opens at the user's latest fixture; for anyone else, at the first that is undecided, or the final. `anchor` is its
  * position as a fraction of the bracket's height.
@@ -30,7 +35,7 @@ function getOpeningView(draw: DrawModel): { round: number; anchor: number } {
   const isFinishedFinal = fixture.round === draw.roundCount && fixture.winner !== null;
   return {
     round: isWaiting || isFinishedFinal ? Math.max(fixture.round - 1, 1) : fixture.round,
-    anchor: (fixture.position + 0.5) / 2 ** (draw.roundCount - fixture.round),
+    anchor: getCentre(draw, fixture),
   };
 }
 
@@ -40,11 +45,12 @@ function getOpeningView(draw: DrawModel): { round: number; anchor: number } {
  */
 export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): ReactNode {
   const styles = useStyles();
-  const { width: windowWidth } = useWindowDimensions();
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
   const metrics = useCardMetrics();
 
   const [openingView] = useState(() => getOpeningView(draw));
   const [leftRound, setLeftRound] = useState(openingView.round);
+  const isFirstRender = useDeferredValue(false, true);
   const verticalScroller = useRef<ScrollView>(null);
   const horizontalScroller = useRef<ScrollView>(null);
   const viewportHeight = useRef(0);
@@ -61,6 +67,12 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
   const rowHeight = metrics.height + CARD_GAP;
   const height = 2 ** (draw.roundCount - leftRound) * rowHeight;
   const rounds = Array.from({ length: draw.roundCount }, (_, index) => index + 1);
+
+  /** The first render has only the cards near the opening view, because 63 cards would delay the screen. */
+  function isRendered(fixture: Fixture): boolean {
+    const distance = Math.abs(getCentre(draw, fixture) - openingView.anchor) * height;
+    return !isFirstRender || (fixture.round <= leftRound + 1 && distance < windowHeight);
+  }
 
   function scrollToAnchor(): void {
     const y = Math.max(0, anchor.current * height - viewportHeight.current / 2);
@@ -85,6 +97,22 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
   function updateLeftRound({ nativeEvent }: ScrollEvent): void {
     const round = Math.round(nativeEvent.contentOffset.x / columnWidth) + 1;
     setLeftRound(Math.min(Math.max(round, 1), draw.roundCount));
+  }
+
+  function renderCell(fixture: Fixture): ReactNode {
+    const { id, round } = fixture;
+    const cellHeight = rowHeight * 2 ** Math.max(0, round - leftRound);
+    if (!isRendered(fixture)) return <View key={id} style={{ height: cellHeight }} />;
+    return (
+      <BracketCell
+        key={id}
+        draw={draw}
+        fixture={fixture}
+        height={cellHeight}
+        hasConnector={round >= leftRound && round < draw.roundCount}
+        onSelect={onSelect}
+      />
+    );
   }
 
   return (
@@ -118,19 +146,7 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
               key={round}
               style={[styles.column, { width: round < draw.roundCount ? columnWidth : finalWidth, height }]}
             >
-              {round >= leftRound - 1 &&
-                draw.fixtures
-                  .filter((fixture) => fixture.round === round)
-                  .map((fixture) => (
-                    <BracketCell
-                      key={fixture.id}
-                      draw={draw}
-                      fixture={fixture}
-                      height={rowHeight * 2 ** Math.max(0, round - leftRound)}
-                      hasConnector={round >= leftRound && round < draw.roundCount}
-                      onSelect={onSelect}
-                    />
-                  ))}
+              {round >= leftRound - 1 && draw.fixtures.filter((fixture) => fixture.round === round).map(renderCell)}
             </View>
           ))}
         </ScrollView>
