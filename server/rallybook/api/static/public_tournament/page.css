@@ -1,6 +1,7 @@
 :root { --column-width: 1000px; --connector: color-mix(in srgb, var(--muted) 45%, transparent); }
 
-body { font-size: 1rem; font-variant-numeric: tabular-nums; }
+body { font-size: 1rem; }
+.seed, .score, td { font-variant-numeric: tabular-nums; }
 main.column { gap: 1.25rem; }
 h1 { font-size: 1.5rem; }
 h2 { font-size: 1.125rem; }

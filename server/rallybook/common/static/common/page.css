@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Inter;
+  font-display: swap;
+  font-weight: 400 700;
+  src: url('../fonts/Inter[opsz,wght].ttf');
+}
+
 :root {
   --column-width: 680px;
   --page: #f6f8f6;
