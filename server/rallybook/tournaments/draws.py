@@ -13,7 +13,7 @@ from django.db.models.functions import JSONArray
 from rallybook.matches.choices import ContextType, EndReason, MatchStatus
 from rallybook.matches.models import Match
 from rallybook.matches.scoring import ScoringOptions, SetScore, Side
-from rallybook.matches.scoring.rules import OPPONENTS, get_set_condition, get_set_tally
+from rallybook.matches.scoring.rules import OPPONENTS, count_sets_won, create_tally, get_set_tally
 from rallybook.tournaments.errors import DrawPublishedError
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
 from rallybook.tournaments.planning import FixtureRow, plan_draw
@@ -163,14 +163,10 @@ def _build_result(options: ScoringOptions, seeds: dict[Side, int], winner: Side,
     """An unfinished set counts its games or points but is won by no one. Basketball's periods are not sets."""
     loser = OPPONENTS[winner]
     tallies = [get_set_tally(options, set_score) for set_score in sets]
-    set_winners = (
-        []
-        if options["kind"] == "periods"
-        else [get_set_condition(options, index).find_winner(tally) for index, tally in enumerate(tallies)]
-    )
+    sets_won = create_tally() if options["kind"] == "periods" else count_sets_won(options, sets)
     return Result(
         winner=seeds[winner],
         loser=seeds[loser],
-        sets=(set_winners.count(winner), set_winners.count(loser)),
+        sets=(sets_won[winner], sets_won[loser]),
         points=(sum(tally[winner] for tally in tallies), sum(tally[loser] for tally in tallies)),
     )

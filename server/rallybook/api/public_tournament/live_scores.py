@@ -5,19 +5,23 @@ from uuid import UUID
 from rallybook.matches.models import MatchLog
 from rallybook.matches.scoring import MatchResult, Side, replay_match
 from rallybook.matches.scoring.rules import OPPONENTS, Tally
+from rallybook.tournaments.draws import DrawFixture
 from rallybook.tournaments.models import Tournament
 
 _POINT_LABELS = ["0", "15", "30", "40"]
 
 
-def replay_live_matches(tournament: Tournament, match_ids: list[UUID | None]) -> dict[UUID | None, MatchResult]:
-    """Return the score of each match by id, in one query. The other sports store their points, so they get none."""
+def replay_live_matches(tournament: Tournament, fixtures: list[DrawFixture]) -> dict[UUID, MatchResult]:
+    """Return the score of each fixture by its id, in one query. The other sports store their points, so they get none."""
     options = tournament.options
     if options["kind"] != "sets":
         return {}
-    logs = MatchLog.objects.filter(match_id__in=match_ids).values_list("match_id", "events")
+    fixture_ids = {fixture.match_id: fixture.id for fixture in fixtures if fixture.match_id}
+    logs = MatchLog.objects.filter(match_id__in=fixture_ids).values_list("match_id", "events")
     return {
-        match_id: replay_match(sport=tournament.sport, match_format=tournament.format, options=options, events=events)
+        fixture_ids[match_id]: replay_match(
+            sport=tournament.sport, match_format=tournament.format, options=options, events=events
+        )
         for match_id, events in logs
     }
 

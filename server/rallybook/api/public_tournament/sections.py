@@ -37,7 +37,7 @@ class StandingRow:
 def build_page_context(draw: Draw) -> dict[str, object]:
     tournament = draw.tournament
     live = sorted(_list_by_time(draw, TournamentFixtureStatus.LIVE), key=lambda fixture: fixture.court or 0)
-    live_scores = replay_live_matches(tournament, [fixture.match_id for fixture in live])
+    live_scores = replay_live_matches(tournament, live)
     upcoming = _list_by_time(draw, TournamentFixtureStatus.SCHEDULED)
     results = _list_by_time(draw, *_RESULT_STATUSES)[::-1]
     return {
@@ -52,7 +52,7 @@ def build_page_context(draw: Draw) -> dict[str, object]:
         "entrant_names": sorted((entrant.name for entrant in draw.entrants), key=str.casefold),
         "rounds": _build_bracket(draw) if tournament.is_knockout else [],
         "standing_rows": [_build_standing_row(draw, standing) for standing in draw.standings],
-        "live_cards": [build_card(draw, fixture, live_scores.get(fixture.match_id)) for fixture in live],
+        "live_cards": [build_card(draw, fixture, live_scores.get(fixture.id)) for fixture in live],
         "upcoming_cards": _build_cards(draw, upcoming[:MAX_LISTED_FIXTURE_COUNT]),
         "later_fixture_count": len(upcoming[MAX_LISTED_FIXTURE_COUNT:]),
         "result_cards": _build_cards(draw, results[:MAX_LISTED_FIXTURE_COUNT]),

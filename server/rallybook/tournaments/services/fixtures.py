@@ -55,7 +55,7 @@ def move_fixture(
     court: int,
     swap_fixture_id: UUID | None = None,
 ) -> None:
-    """If the fixture `swap_fixture_id` holds the new slot, it takes the old one. A full schedule allows no other move."""
+    """If the fixture `swap_fixture_id` holds the new slot, it takes the old one."""
     tournament, fixture = _lock_fixture(user, tournament_id, fixture_id)
     if fixture.winner or fixture.match_id:
         raise FixtureNotPlayableError
@@ -64,9 +64,8 @@ def move_fixture(
     if (fixture.scheduled_at, fixture.court) == (scheduled_at, court):
         return
     moves = {fixture: (scheduled_at, court)}
-    swapped = (
-        _get_unplayed_fixtures(tournament).filter(id=swap_fixture_id, scheduled_at=scheduled_at, court=court).first()
-    )
+    slot_holders = _get_unplayed_fixtures(tournament).filter(scheduled_at=scheduled_at, court=court)
+    swapped = slot_holders.filter(id=swap_fixture_id).first() if swap_fixture_id else None
     if swapped and fixture.scheduled_at and fixture.court:
         moves[swapped] = (fixture.scheduled_at, fixture.court)
     # Both fixtures are stored before either is checked; a refusal rolls them back.
@@ -75,9 +74,8 @@ def move_fixture(
         moved.save()
     for moved, slot in moves.items():
         _check_slot(tournament, moved, *slot)
-        notify_entrants(
-            tournament, get_entrants(tournament, moved.seeds), MATCH_MOVED, **describe_slot(tournament, moved)
-        )
+        entrants = get_entrants(tournament, moved.seeds)
+        notify_entrants(tournament, entrants, MATCH_MOVED, **describe_slot(tournament, moved))
     publish_tournament_change(tournament)
 
 
