@@ -159,6 +159,8 @@ CHANNEL_LAYERS = {
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+# By default a worker exits once Redis has been down for 100 attempts.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # Every task is a sweep that catches up, so those queued during a worker outage can be dropped.
 CELERY_TASK_ANNOTATIONS = {"*": {"expires": 60 * 60}}
