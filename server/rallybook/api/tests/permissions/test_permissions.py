@@ -1,24 +1,12 @@
 """Runs every route against every role, and fails for a route that no table lists."""
 
-import pkgutil
-import re
-from importlib import import_module
-
 import pytest
 from django.urls import URLResolver
 
-from rallybook.api.tests.permissions import tables
 from rallybook.api.tests.permissions.cases import OK, ROLES
+from rallybook.api.tests.permissions.routes import ROWS, TABLES, format_url, normalize_route
 from rallybook.api.urls import urlpatterns
 from rallybook.workflows.remove_member import remove_member
-
-TABLES = [import_module(f"{tables.__name__}.{module.name}") for module in pkgutil.iter_modules(tables.__path__)]
-ROWS = [pytest.param(table.Scene, case, id=f"{case.method} {case.url}") for table in TABLES for case in table.CASES]
-
-
-def normalize_route(route):
-    """Drop the query and the parameter names, so that a table's URL equals the pattern that it exercises."""
-    return re.sub(r"<.+?>|\{.+?\}", "*", route.partition("?")[0]).strip("/")
 
 
 def list_routes(patterns, prefix=""):
@@ -29,10 +17,6 @@ def list_routes(patterns, prefix=""):
         else:
             methods = set(pattern.callback.view_class().allowed_methods) - {"HEAD", "OPTIONS"}
             yield from (f"{method} {normalize_route(route)}" for method in methods)
-
-
-def format_url(url, scene):
-    return re.sub(r"\{(.+?)\}", lambda field: f"{{0.{field[1]}}}".format(scene), url)
 
 
 def test_tables_list_exactly_the_routes():
