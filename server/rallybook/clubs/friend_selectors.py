@@ -2,12 +2,12 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Q, QuerySet
+from django.db.models import Exists, Q, QuerySet
 
 from rallybook.accounts.models import User
 from rallybook.clubs.errors import FriendCodeNotFoundError, OwnFriendCodeError
 from rallybook.clubs.models import Block, FriendCode, FriendRequest, Friendship
-from rallybook.clubs.selectors import exclude_blocks, get_available_player_ids
+from rallybook.clubs.selectors import exclude_blocks, get_available_players
 from rallybook.common.codes import normalize_code
 
 
@@ -55,8 +55,9 @@ def get_relationship(user: User, other_id: UUID) -> Relationship:
         RelationshipStatus.REQUEST_SENT: FriendRequest.objects.filter(sender=user, recipient_id=other_id),
         RelationshipStatus.REQUEST_RECEIVED: FriendRequest.objects.filter(sender_id=other_id, recipient=user),
     }
-    for status, rows in links.items():
-        if rows.exists():
+    checks = map(Exists, [get_available_players(user).filter(id=other_id), *links.values()])
+    is_available, *link_flags = User.objects.values_list(*checks).get(id=user.id)
+    for status, has_link in zip(links, link_flags, strict=True):
+        if has_link:
             return Relationship(status)
-    can_request = other_id != user.id and bool(get_available_player_ids(user, [other_id]))
-    return Relationship(RelationshipStatus.NONE, can_request)
+    return Relationship(RelationshipStatus.NONE, can_request=is_available and other_id != user.id)

@@ -7,7 +7,8 @@ from itertools import accumulate
 from operator import sub
 from uuid import UUID
 
-from django.db.models import F, Func, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, Q, Sum
+from django.db.models.expressions import Combinable
 
 from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_known_players, get_membership
@@ -17,6 +18,13 @@ from rallybook.ratings.models import SportRating
 
 HISTORY_MATCH_COUNT = 50
 RECENT_PERIOD = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class ClubStanding:
+    sport: str
+    rank: int
+    player_count: int
 
 
 @dataclass(frozen=True)
@@ -37,19 +45,18 @@ class Forecast:
     side_b: SideForecast
 
 
-def get_standings(viewer: User, player: User, club_id: UUID) -> QuerySet[SportRating]:
-    """Return the player's ratings, annotated with their `rank` among the club's `player_count` rated players."""
+def get_standings(viewer: User, player: User, club_id: UUID) -> list[ClubStanding]:
+    """Return the player's rank among the club's rated players in each of their sports, most played first."""
     club = get_membership(viewer.id, club_id).club
-    club_ratings = SportRating.objects.filter(user_id__in=club.memberships.values("user_id"), matches_played__gt=0)
-    sport_ratings = club_ratings.filter(sport=OuterRef("sport"))
-    # The order of the leaderboard: rating, matches played, name, id.
-    precedes = Q(user_id__lt=player.id, user__display_name=player.display_name)
-    precedes |= Q(user__display_name__lt=player.display_name)
-    for field in ("matches_played", "rating"):
-        precedes = Q(**{f"{field}__gt": OuterRef(field)}) | Q(precedes, **{field: OuterRef(field)})
-    return club_ratings.filter(user=player).annotate(
-        rank=_count_rows(sport_ratings.filter(precedes)) + 1, player_count=_count_rows(sport_ratings)
-    )
+    club_ratings = SportRating.objects.filter(user__club_memberships__club=club, matches_played__gt=0)
+    ratings = list(club_ratings.filter(user=player))
+    aggregates: dict[str, Combinable] = {}
+    for rating in ratings:
+        aggregates[f"{rating.sport}_rank"] = Count("id", filter=_build_higher_rank_filter(rating, player)) + 1
+        aggregates[f"{rating.sport}_count"] = Count("id", filter=Q(sport=rating.sport))
+    # One aggregate query reads the club's ratings once for all sports.
+    totals = club_ratings.aggregate(**aggregates) if ratings else {}
+    return [ClubStanding(row.sport, totals[f"{row.sport}_rank"], totals[f"{row.sport}_count"]) for row in ratings]
 
 
 def get_rating_history(viewer: User, player: User, sport: str, now: datetime) -> RatingHistory:
@@ -91,6 +98,10 @@ def _forecast_side(side: Sequence[PlayerRating], opponents: Sequence[PlayerRatin
     )
 
 
-def _count_rows(ratings: QuerySet[SportRating]) -> Subquery:
-    # Func, unlike Count, adds no GROUP BY.
-    return Subquery(ratings.order_by().values(count=Func(F("id"), function="COUNT")))
+def _build_higher_rank_filter(rating: SportRating, player: User) -> Q:
+    """Match the ratings that precede `rating` in the order of the leaderboard: rating, matches played, name, id."""
+    precedes = Q(user_id__lt=player.id, user__display_name=player.display_name)
+    precedes |= Q(user__display_name__lt=player.display_name)
+    precedes = Q(matches_played__gt=rating.matches_played) | Q(precedes, matches_played=rating.matches_played)
+    precedes = Q(rating__gt=rating.rating) | Q(precedes, rating=rating.rating)
+    return Q(precedes, sport=rating.sport)

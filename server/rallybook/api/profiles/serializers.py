@@ -6,8 +6,7 @@ from rallybook.api.ratings import RatingField, RatingSerializer
 from rallybook.api.serializers import BoundedListField, PersonSerializer
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import Outcome
-from rallybook.ratings.insights import Forecast, RatingHistory, SideForecast
-from rallybook.ratings.models import SportRating
+from rallybook.ratings.insights import ClubStanding, Forecast, RatingHistory, SideForecast
 
 MAX_SIDE_SIZE = 15
 
@@ -45,7 +44,7 @@ class StandingQuerySerializer(serializers.Serializer[None]):
     clubId = serializers.UUIDField(source="club_id")
 
 
-class PlayerStandingSerializer(serializers.Serializer[SportRating]):
+class PlayerStandingSerializer(serializers.Serializer[ClubStanding]):
     sport = serializers.ChoiceField(Sport.choices)
     rank = serializers.IntegerField()
     playerCount = serializers.IntegerField(source="player_count")
