@@ -3,7 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
-import { Icon, type IconSource } from './Icon';
+import { Icon, type IconName, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -27,6 +27,11 @@ type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'ar
   isDisabled?: boolean;
 };
 
+function getChevronName(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -37,9 +42,9 @@ export function ListRow({
   trailing,
   control,
   onPress,
-  hasChevron = Boolean(onPress) && !trailing && !control,
-  isHighlighted,
   isDestructive,
+  hasChevron = Boolean(onPress) && !trailing && !control && !isDestructive,
+  isHighlighted,
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
@@ -82,7 +87,7 @@ export function ListRow({
           {isLargeText && trailing}
         </View>
         {!isLargeText && trailing}
-        {hasChevron && <Icon name="chevron-right" tone="muted" />}
+        {hasChevron && <Icon name={getChevronName(accessibilityProps['aria-expanded'])} tone="muted" />}
       </Container>
       {control && <View style={[styles.control, isLargeText && styles.largeControl]}>{control}</View>}
       {isHighlighted && <View style={styles.edge} />}

@@ -35,8 +35,10 @@ export function ScreenHeader({
   return (
     <View style={[styles.header, { paddingTop: top + spacing.xs }]}>
       <View style={styles.side}>
-        {hasBack && <IconButton icon="chevron-left" label={t('actions.back')} onPress={onBack} />}
-        {left}
+        <View style={styles.buttons}>
+          {hasBack && <IconButton icon="chevron-left" label={t('actions.back')} onPress={onBack} />}
+          {left}
+        </View>
       </View>
       <View style={styles.center}>
         {center ?? (
@@ -51,7 +53,9 @@ export function ScreenHeader({
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.right]}>{right}</View>
+      <View style={[styles.side, styles.right]}>
+        <View style={styles.buttons}>{right}</View>
+      </View>
     </View>
   );
 }
@@ -65,7 +69,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  side: { flexGrow: 1, flexDirection: 'row', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  side: { flexGrow: 1, flexDirection: 'row' },
+  // An empty side grows from the same width as a side with one button, which centres the title.
+  buttons: { flexDirection: 'row', minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   right: { justifyContent: 'flex-end' },
   center: { flexShrink: 1, flexDirection: 'row' },
 }));

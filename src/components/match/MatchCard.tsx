@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFollowedMatch } from '@/live/useFollowedMatch';
 import { useCurrentUser } from '@/session/currentUser';
 import { isInProgress, type MatchView } from '@/sync';
-import { useTheme } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, useTheme } from '@/theme';
 
 import { Card } from '../Card';
 import { RatingChange } from '../RatingChange';
@@ -39,7 +39,7 @@ export function MatchCard({ match: listedMatch, onPress }: Props): ReactElement 
         <Row justify="space-between" isWrapping>
           <Row gap="xs" style={{ flexShrink: 1 }}>
             <SportGlyph sport={match.sport} size={16} color={colors.textMuted} />
-            <Text variant="captionStrong" tone="muted" isTabular>
+            <Text variant="captionStrong" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isTabular>
               {formatMatchCaption(match)}
             </Text>
           </Row>

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { formatScoreLine } from '@/format/scores';
 import { getOpponent } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import type { MatchView } from '@/sync';
-import { spacing, useIsLargeText } from '@/theme';
+import { useIsLargeText } from '@/theme';
 
 import { ListRow } from '../ListRow';
 import { RatingChange } from '../RatingChange';
@@ -27,6 +26,19 @@ type Props = {
   onPress?: () => void;
 };
 
+/** One `Text` per set: a single one would also wrap at a dash, in the middle of a set's score. */
+function ScoreLine({ text }: { text: string }): ReactElement {
+  return (
+    <Row gap="xs" isWrapping>
+      {text.split(' ').map((setScore, index) => (
+        <Text key={index} variant="bodySmall" isTabular>
+          {setScore}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
 /** A match as one row of a `ListCard`. */
 export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
   const { t } = useTranslation('matches');
@@ -35,29 +47,30 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
   const names = getSideNames(match);
   const ratingChange = findRatingChange(match, playerId ?? user.id);
   const isWin = match.winner === side;
-  const Outcome = useIsLargeText() ? Row : Stack;
+  const isLargeText = useIsLargeText();
+  const Outcome = isLargeText ? Row : Stack;
 
   return (
     <ListRow
       icon={<SportGlyph sport={match.sport} />}
       title={side ? t('against', { name: names[getOpponent(side)] }) : t('between', { sideA: names.A, sideB: names.B })}
       subtitle={
-        <Stack gap="xs" align="flex-start">
-          {match.sets.length > 0 && (
-            <Text variant="bodySmall" isTabular>
-              {formatScoreLine(match.sport, match.sets, side ?? 'A')}
-            </Text>
-          )}
+        <Stack gap="xs">
+          {match.sets.length > 0 && <ScoreLine text={formatScoreLine(match.sport, match.sets, side ?? 'A')} />}
           <Text variant="caption" tone="muted">
             {formatMatchCaption(match)}
           </Text>
-          {getDisplayStatus(match) !== 'confirmed' && <MatchStatusPill match={match} />}
+          {getDisplayStatus(match) !== 'confirmed' && (
+            <Row>
+              <MatchStatusPill match={match} />
+            </Row>
+          )}
         </Stack>
       }
       trailing={
         side &&
         match.winner && (
-          <Outcome gap="none" align="flex-end" style={styles.outcome}>
+          <Outcome gap={isLargeText ? 'sm' : 'none'} align="flex-end">
             <Text variant="label" tone={isWin ? 'primary' : 'muted'}>
               {t(isWin ? 'outcomes.won' : 'outcomes.lost')}
             </Text>
@@ -69,5 +82,3 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ outcome: { columnGap: spacing.sm } });

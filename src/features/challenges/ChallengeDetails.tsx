@@ -109,7 +109,6 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }): React
             icon="close"
             title={t(isSender ? 'actions.withdraw' : 'actions.decline')}
             onPress={callOffDialog.open}
-            hasChevron={false}
             isDestructive
           />
         )}

@@ -46,7 +46,7 @@ function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpe
           max={ladder.playerCount}
           formatValue={formatOrdinal}
         />
-        <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} hasChevron={false} isDestructive />
+        <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} isDestructive />
       </ListCard>
       {position !== entry.position && (
         <Button

@@ -7,49 +7,37 @@ import type { Ladder } from '@/api/generated';
 import { listLaddersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION } from '@/api/pagination';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
+import { CompetitionCard } from '@/components/CompetitionCard';
 import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { flattenPages, QueryList } from '@/components/QueryList';
-import { Row } from '@/components/Row';
-import { SportGlyph } from '@/components/SportGlyph';
-import { Stack } from '@/components/Stack';
 import { StatusPill } from '@/components/StatusPill';
-import { Text } from '@/components/Text';
 import { getFirstName } from '@/format/names';
 import { formatOrdinal } from '@/format/numbers';
-import { useTheme } from '@/theme';
-
-const TILE_SIZE = 40;
 
 function LadderCard({ ladder }: { ladder: Ladder }): ReactElement {
-  const { t } = useTranslation('ladders');
-  const { colors } = useTheme();
+  const { t } = useTranslation(['ladders', 'common']);
   const { ownPosition, leaderName, isClosed } = ladder;
   const isPlaying = ownPosition !== null && !isClosed;
   return (
-    <Card onPress={() => router.push(`/ladders/${ladder.id}`)} edgeColor={isPlaying ? colors.primary : undefined}>
-      <Row gap="md">
-        <IconTile icon={<SportGlyph sport={ladder.sport} />} size={TILE_SIZE} />
-        <Stack gap="xs" align="flex-start" isFlexible>
-          <Text variant="bodyStrong">{ladder.name}</Text>
-          <Text variant="caption" tone="muted">
-            {joinCaption(
-              t('playerCount', { count: ladder.playerCount }),
-              leaderName && t(isClosed ? 'list.winner' : 'list.leader', { name: getFirstName(leaderName) }),
-              !leaderName && !isClosed && t('list.noPlayers'),
-            )}
-          </Text>
-          {isClosed && <StatusPill tone="neutral" label={t('closed')} />}
-          {isPlaying && (
-            <StatusPill tone="primary" label={t('hero.position', { position: formatOrdinal(ownPosition) })} />
-          )}
-        </Stack>
-        <Icon name="chevron-right" tone="muted" />
-      </Row>
-    </Card>
+    <CompetitionCard
+      sport={ladder.sport}
+      name={ladder.name}
+      description={joinCaption(t(`common:sports.${ladder.sport}`), t('playerCount', { count: ladder.playerCount }))}
+      caption={joinCaption(
+        leaderName && t(isClosed ? 'list.winner' : 'list.leader', { name: getFirstName(leaderName) }),
+        !leaderName && !isClosed && t('list.noPlayers'),
+      )}
+      pill={
+        isClosed ? (
+          <StatusPill tone="neutral" label={t('closed')} />
+        ) : (
+          isPlaying && <StatusPill label={t('hero.position', { position: formatOrdinal(ownPosition) })} />
+        )
+      }
+      isHighlighted={isPlaying}
+      onPress={() => router.push(`/ladders/${ladder.id}`)}
+    />
   );
 }
 

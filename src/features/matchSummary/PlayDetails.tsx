@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { formatSetName } from '@/components/match/matchCaptions';
@@ -25,7 +24,6 @@ function SetCard({ match, breakdown: { set, games } }: { match: MatchView; break
         title={t(games.length > 1 ? 'breakdown.byGame' : 'breakdown.byPoint', { set: formatSetName(match, set.index) })}
         value={formatScoreLine(match.sport, [set])}
         isValueStrong
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />

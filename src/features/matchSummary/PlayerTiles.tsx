@@ -35,7 +35,7 @@ function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactElement {
       onPress={() => router.push(`/players/${player.userId}`)}
       style={styles.tile}
     >
-      <Row gap="md">
+      <Row>
         {ratingChange ? (
           <TierBadge tier={ratingChange.tierAfter} size={30} />
         ) : (
@@ -54,7 +54,7 @@ function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactElement {
               <Text variant="subheading" isTabular>
                 {ratingChange.rating}
               </Text>
-              <RatingChange change={ratingChange.change} />
+              <RatingChange change={ratingChange.change} variant="captionStrong" />
             </Row>
           )}
         </Stack>
@@ -85,4 +85,7 @@ export function PlayerTiles({ match }: { match: MatchView }): ReactElement | nul
   );
 }
 
-const styles = StyleSheet.create({ tile: { padding: spacing.md }, ownLine: { minWidth: '100%' } });
+const styles = StyleSheet.create({
+  tile: { padding: spacing.md, paddingRight: spacing.sm },
+  ownLine: { minWidth: '100%' },
+});

@@ -87,10 +87,10 @@ export function StatisticsCard({
       </Row>
       <LineChart values={momentum} label={chartLabel} height={96} />
       <Row>
-        <Text variant="captionStrong" tone="sideA" numberOfLines={1} isFlexible>
+        <Text variant="captionStrong" tone="sideA" isFlexible>
           {names.A}
         </Text>
-        <Text variant="captionStrong" tone="sideB" align="right" numberOfLines={1} isFlexible>
+        <Text variant="captionStrong" tone="sideB" align="right" isFlexible>
           {names.B}
         </Text>
       </Row>

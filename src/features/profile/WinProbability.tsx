@@ -31,7 +31,7 @@ function SideSummary({ side, name, forecast }: { side: Side; name: string; forec
       <Text variant="captionStrong" tone={`side${side}`} align={side === 'A' ? undefined : 'right'}>
         {`${name} ${formatPercent(forecast.winProbability)}`}
       </Text>
-      <Text variant="caption" tone="muted" isTabular>
+      <Text variant="caption" tone="muted" align={side === 'A' ? undefined : 'right'} isTabular>
         {t('forecast.changeOnWin', { change: formatSigned(forecast.changeOnWin) })}
       </Text>
     </Stack>

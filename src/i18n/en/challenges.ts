@@ -47,7 +47,7 @@ export const challenges = {
   },
   stakes: {
     sender: 'Win and you take {{name}}’s place',
-    recipient: 'Lose and {{name}} takes your place',
+    recipient: 'Lose, and {{name}} takes your place',
   },
   missing: {
     title: 'This challenge is private',

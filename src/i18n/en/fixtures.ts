@@ -36,7 +36,7 @@ export const fixtures = {
     cadence: 'Repeats',
     nextDate: 'Next match',
     format: 'Format',
-    rated: 'Counts for ratings',
+    rated: 'Rated match',
     sidesError: 'Fill both sides first.',
     created: 'Fixture set up',
   },

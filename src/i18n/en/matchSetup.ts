@@ -71,7 +71,7 @@ export const matchSetup = {
     tiebreakInputLabel: '{{set}} tiebreak, {{side}}',
     playedOn: 'Played on',
     save: 'Save result',
-    editTitle: 'Edit the score',
+    editTitle: 'Edit score',
     editNotice: 'A typed score replaces the point-by-point record.',
   },
 } as const;

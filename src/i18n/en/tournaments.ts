@@ -31,7 +31,7 @@ export const tournaments = {
     newTitle: 'New tournament',
     editTitle: 'Edit set-up',
     name: 'Name',
-    namePlaceholder: 'Club championship',
+    namePlaceholder: 'e.g. Club championship',
     nameInvalid: 'Give it a name of 2 to 60 characters.',
     format: 'Format',
     formatLocked: 'To change the format, remove the entrants first.',
