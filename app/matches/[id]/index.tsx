@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { UnlockedAchievements } from '@/features/achievements/UnlockedAchievements';
+import { MakeRecurringButton } from '@/features/fixtures/MakeRecurringButton';
 import { useVisibilityAction } from '@/features/history/useVisibilityAction';
 import { MatchSummaryScreen } from '@/features/matchSummary/MatchSummaryScreen';
 import { OrganiserPanel } from '@/features/organiserTools/OrganiserPanel';
@@ -14,6 +15,7 @@ export default function MatchSummaryRoute(): ReactElement {
     <MatchSummaryScreen
       matchId={id}
       menuActions={[visibilityAction]}
+      renderRematchAlternative={(match) => <MakeRecurringButton match={match} />}
       renderSections={(match) => (
         <>
           <UnlockedAchievements match={match} />

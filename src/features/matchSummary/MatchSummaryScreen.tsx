@@ -47,11 +47,18 @@ type Props = {
   matchId: string;
   /** Other features' sections, shown between the rating changes and the statistics. */
   renderSections?: (match: MatchView) => ReactNode;
+  /** The button beside Rematch. */
+  renderRematchAlternative: (match: MatchView) => ReactNode;
   /** Other features' entries in the options menu. */
   menuActions?: readonly (SheetAction | false)[];
 };
 
-export function MatchSummaryScreen({ matchId, renderSections, menuActions = [] }: Props): ReactElement {
+export function MatchSummaryScreen({
+  matchId,
+  renderSections,
+  renderRematchAlternative,
+  menuActions = [],
+}: Props): ReactElement {
   const { t } = useTranslation('matchSummary');
   const user = useCurrentUser();
   const { retrySync } = useMatchActions();
@@ -83,7 +90,7 @@ export function MatchSummaryScreen({ matchId, renderSections, menuActions = [] }
         title={t('title')}
         headerRight={headerButtons}
         onRefresh={refresh}
-        footer={renderSummaryFooter(match, user.id)}
+        footer={renderSummaryFooter(match, user.id, renderRematchAlternative(match))}
       >
         <ResultHero match={match} />
         <MatchStateCard match={match} hasServerResult={query.data !== undefined && !isInProgress(query.data)} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { getRematchContext, type MatchView, useMatchActions } from '@/sync';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
 
-function RematchButtons({ match }: { match: MatchView }): ReactElement {
+function RematchButtons({ match, alternative }: { match: MatchView; alternative: ReactNode }): ReactElement {
   const { t } = useTranslation('matchSummary');
   const { createMatch } = useMatchActions();
 
@@ -20,11 +20,7 @@ function RematchButtons({ match }: { match: MatchView }): ReactElement {
 
   return (
     <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('actions.makeRecurring')}
-        onPress={() => router.push(`/fixtures/new?matchId=${match.id}`)}
-      />
+      {alternative}
       <Button label={t('actions.rematch')} icon="restore" onPress={startRematch} />
     </ButtonRow>
   );
@@ -44,8 +40,12 @@ function OpenLiveMatchButton({ match }: { match: MatchView }): ReactElement {
 }
 
 /** Returns null when the user has nothing to do, so that the screen draws no empty footer. */
-export function renderSummaryFooter(match: MatchView, userId: string): ReactElement | null {
+export function renderSummaryFooter(
+  match: MatchView,
+  userId: string,
+  rematchAlternative: ReactNode,
+): ReactElement | null {
   if (match.serverMatch?.canConfirm) return <ConfirmationButtons match={match.serverMatch} />;
   if (match.status === 'live' || match.status === 'paused') return <OpenLiveMatchButton match={match} />;
-  return canRematch(match, userId) ? <RematchButtons match={match} /> : null;
+  return canRematch(match, userId) ? <RematchButtons match={match} alternative={rematchAlternative} /> : null;
 }

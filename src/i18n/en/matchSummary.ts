@@ -42,7 +42,6 @@ export const matchSummary = {
     rematch: 'Rematch',
     rematchWithChanges: 'Rematch with changes',
     rematchWithChangesHint: 'Swap partners or change the scoring',
-    makeRecurring: 'Make recurring',
     continueScoring: 'Continue scoring',
     follow: 'Follow live',
     edit: 'Edit score',
