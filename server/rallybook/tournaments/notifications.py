@@ -26,7 +26,8 @@ def notify_entrants(
     tournament: Tournament, entrants: Iterable[Entrant], kind: NotificationKind, **params: Param
 ) -> None:
     user_ids = {user_id for entrant in entrants for user_id in entrant.user_ids}
-    notify_users(user_ids, kind, {"tournament": tournament.name, **params}, Subject("tournament", tournament.id))
+    if user_ids:
+        notify_users(user_ids, kind, {"tournament": tournament.name, **params}, Subject("tournament", tournament.id))
 
 
 def mention_entrant(entrant: Entrant) -> Mention:

@@ -12,7 +12,7 @@ _POINT_LABELS = ["0", "15", "30", "40"]
 
 
 def replay_live_matches(tournament: Tournament, fixtures: list[DrawFixture]) -> dict[UUID, MatchResult]:
-    """Return the score of each fixture by its id, in one query. The other sports store their points, so they get none."""
+    """Return each score by fixture id, in one query. The other sports store their points, so they get none."""
     options = tournament.options
     if options["kind"] != "sets":
         return {}

@@ -79,7 +79,8 @@ def apply_withdrawal(tournament: Tournament, entrant: Entrant) -> None:
             award_withdrawal_walkover(tournament, fixture)
     else:
         # No round-robin fixture depends on another, so up to 63 are awarded in one query.
-        opponent_seeds = {seed for fixture in remaining for seed in fixture.seeds} - {entrant.seed}
+        pairs = remaining.values_list("seed_a", "seed_b")
+        opponent_seeds = {seed for pair in pairs for seed in pair if seed and seed != entrant.seed}
         remaining.update(winner=Case(When(seed_a=entrant.seed, then=Value(Side.B)), default=Value(Side.A)))
         opponents = get_entrants(tournament, opponent_seeds)
         notify_entrants(tournament, opponents, WALKOVER_WON, name=mention_entrant(entrant))
