@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CONTROL_MAX_FONT_SCALE } from '@/theme';
+
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox, type InputProps } from './InputBox';
-import { CONTROL_MAX_FONT_SCALE } from '@/theme';
 
 type SearchFieldProps = InputProps & {
   value: string;

@@ -64,7 +64,6 @@ export function PublicLinkSheet({ tournament, ...sheetProps }: Props): ReactNode
               <ListRow
                 icon="link-variant-off"
                 title={t('publicLink.revoke')}
-                hasChevron={false}
                 onPress={revokeDialog.open}
                 isDestructive
               />

@@ -1,0 +1,106 @@
+import type { Browser, Page } from '@playwright/test';
+
+import { API_URL, APP_URL } from '../support/environment';
+import type { Player } from '../support/players';
+import { getSignedInState } from '../support/test';
+import type { ScreenCase } from './screens';
+import type { Variant } from './variants';
+
+const LAUNCH_TIMEOUT_MS = 300_000;
+const IDLE_INTERVAL_MS = 500;
+/** Longer than the app's retries of a failed read. */
+const RETRY_DURATION_MS = 8000;
+const MAX_FULL_HEIGHT = 2400;
+
+export async function openDevice(browser: Browser, variant: Variant, player?: Player): Promise<Page> {
+  const { viewport, colorScheme, insets, fontScale } = variant;
+  const page = await browser.newPage({
+    viewport,
+    colorScheme,
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
+    storageState: player && getSignedInState(player),
+  });
+  page.setDefaultTimeout(15_000);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.goto(`${APP_URL}/?fontScale=${fontScale}`, { timeout: LAUNCH_TIMEOUT_MS });
+  await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
+  return page;
+}
+
+/** Navigates within the running app, which is several times faster than a page load. */
+export async function showScreen(page: Page, { path, taps = [], fault }: ScreenCase): Promise<void> {
+  await closeOverlay(page);
+  await setFault(page, fault);
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+  if (fault) await page.waitForTimeout(RETRY_DURATION_MS);
+  await waitUntilSettled(page);
+  if (!fault) await page.getByLabel('Loading', { exact: true }).last().waitFor({ state: 'hidden' });
+
+  for (const name of taps) {
+    const options = { name, exact: true };
+    await page.getByRole('button', options).or(page.getByRole('radio', options)).first().click();
+    await waitUntilSettled(page);
+  }
+}
+
+async function closeOverlay(page: Page): Promise<void> {
+  const closeButton = page.getByRole('dialog').getByRole('button', { name: /^(Close|Cancel)$/ });
+  if ((await closeButton.count()) > 0) await closeButton.last().click();
+}
+
+async function setFault(page: Page, fault: ScreenCase['fault']): Promise<void> {
+  await page.unrouteAll();
+  await page.context().setOffline(fault === 'offline');
+  if (fault === 'pending') await page.route(`${API_URL}/**`, () => undefined);
+  if (fault === 'serverError') await page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 500 }));
+}
+
+/** Waits for an interval in which no request ends and the text stays the same. Digits are ignored: clocks tick. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(async (intervalMs) => {
+    let [previousText, text] = ['', ''];
+    do {
+      performance.clearResourceTimings();
+      await new Promise((resolve) => setTimeout(resolve, intervalMs));
+      [previousText, text] = [text, document.body.innerText.replace(/\d/g, '')];
+    } while (text !== previousText || performance.getEntriesByType('resource').length > 0);
+  }, IDLE_INTERVAL_MS);
+}
+
+/** With `isFullHeight`, the viewport is extended to show what the screen would scroll to. */
+export async function captureScreen(page: Page, variant: Variant, path: string, isFullHeight: boolean): Promise<void> {
+  const overflow = isFullHeight ? await page.evaluate(measureOverflow) : 0;
+  if (overflow > 0) {
+    const height = Math.min(variant.viewport.height + overflow, MAX_FULL_HEIGHT);
+    await page.setViewportSize({ ...variant.viewport, height });
+    await waitUntilSettled(page);
+  }
+  await page.evaluate(shrinkTextToFit);
+  await page.screenshot({ path });
+  await page.setViewportSize(variant.viewport);
+}
+
+/** Runs in the page. Measures the scroll view at the centre of the viewport, which is in the topmost screen or sheet. */
+function measureOverflow(): number {
+  let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+  while (element && getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
+  return element ? element.scrollHeight - element.clientHeight : 0;
+}
+
+/** Runs in the page. Does what `adjustsFontSizeToFit` does on a phone; dev/fontScale.ts sets the attribute. */
+function shrinkTextToFit(): void {
+  for (const text of document.querySelectorAll<HTMLElement>('[data-minimum-font-scale]')) {
+    if (text.scrollWidth <= text.clientWidth) continue;
+    const scale = Math.max((text.clientWidth - 1) / text.scrollWidth, Number(text.dataset.minimumFontScale));
+    // A fixed width keeps the layout that the unshrunk text produced, as on a phone.
+    text.style.minWidth = `${text.clientWidth}px`;
+    text.style.fontSize = `${parseFloat(getComputedStyle(text).fontSize) * scale}px`;
+    delete text.dataset.minimumFontScale;
+  }
+}

@@ -1,0 +1,69 @@
+/** Captures the screens of a running `npm run dev` as screenshots/<variant>/<screen>.png. */
+import { parseArgs } from 'node:util';
+
+import { type Browser, chromium } from '@playwright/test';
+
+import playwrightConfig from '../../playwright.config';
+import type { Player } from '../support/players';
+import { fetchPathParams, signInAccount } from './demoData';
+import { captureScreen, openDevice, showScreen } from './device';
+import { type ScreenCase, SCREENS } from './screens';
+import { type Variant, VARIANTS } from './variants';
+
+const { values: args } = parseArgs({
+  options: {
+    screens: { type: 'string', default: '' },
+    variants: { type: 'string', default: '' },
+    'full-height': { type: 'boolean', default: false },
+  },
+});
+
+function selectEntries<Value>(table: Record<string, Value>, pattern: string): [string, Value][] {
+  const entries = Object.entries(table).filter(([name]) => new RegExp(pattern).test(name));
+  if (entries.length === 0) throw new Error(`/${pattern}/ matches none of: ${Object.keys(table).join(', ')}`);
+  return entries;
+}
+
+/** A screen that fails is reported, and the others are still captured. */
+async function captureVariant(
+  browser: Browser,
+  [variantName, variant]: [string, Variant],
+  screens: [string, ScreenCase][],
+  player?: Player,
+): Promise<void> {
+  const page = await openDevice(browser, variant, player);
+  for (const [screenName, screen] of screens) {
+    const outputPath = `screenshots/${variantName}/${screenName}.png`;
+    try {
+      await showScreen(page, screen);
+      await captureScreen(page, variant, outputPath, args['full-height']);
+      console.log(outputPath);
+    } catch (error) {
+      console.error(`${outputPath} failed: ${error}`);
+      process.exitCode = 1;
+    }
+  }
+  await page.close();
+}
+
+async function main(): Promise<void> {
+  const variants = selectEntries(VARIANTS, args.variants);
+  const screens = selectEntries(SCREENS, args.screens);
+  const organiser = await signInAccount('organiser');
+  const params = organiser && (await fetchPathParams(organiser));
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
+
+  for (const accountName of new Set(screens.map(([, { account = 'organiser' }]) => account))) {
+    const player = accountName === 'organiser' ? organiser : await signInAccount(accountName);
+    const accountScreens = screens
+      .filter(([, { account = 'organiser' }]) => account === accountName)
+      .map(([name, screen]): [string, ScreenCase] => [
+        name,
+        { ...screen, path: screen.path.replace(/:(\w+)/g, (match, key) => params?.[key] ?? match) },
+      ]);
+    for (const variant of variants) await captureVariant(browser, variant, accountScreens, player);
+  }
+  await browser.close();
+}
+
+void main();
