@@ -9,6 +9,7 @@ import { Hero } from '@/components/Hero';
 import { Icon } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -30,15 +31,7 @@ import {
   getEntrantSchedule,
 } from './drawModel';
 import { useDraw, useDrawModel } from './drawQueries';
-import {
-  formatDates,
-  formatDiscipline,
-  formatRound,
-  formatSide,
-  formatState,
-  joinCaption,
-  useTournamentText,
-} from './drawText';
+import { formatDates, formatDiscipline, formatRound, formatSide, formatState, useTournamentText } from './drawText';
 import { EntrantAvatars } from './EntrantAvatars';
 import { usePublicUrl } from './usePublicUrl';
 

@@ -7,6 +7,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { IconTile } from '@/components/IconTile';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { getOpponent } from '@/scoring';
@@ -25,7 +26,7 @@ import {
   getSchedule,
 } from './drawModel';
 import { useRunningDraws } from './drawQueries';
-import { formatRound, formatSide, formatSlot, joinCaption, useTournamentText } from './drawText';
+import { formatRound, formatSide, formatSlot, useTournamentText } from './drawText';
 import { EntrantAvatars } from './EntrantAvatars';
 import { useStartScoring } from './fixture/useStartScoring';
 

@@ -8,10 +8,11 @@ import { CURSOR_PAGINATION } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { CompetitionCard } from '@/components/CompetitionCard';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { flattenPages, QueryList } from '@/components/QueryList';
 
-import { formatDates, formatDiscipline, joinCaption, useTournamentText } from './drawText';
+import { formatDates, formatDiscipline, useTournamentText } from './drawText';
 import { TournamentStatusPill } from './TournamentStatusPill';
 
 export function TournamentList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactNode {

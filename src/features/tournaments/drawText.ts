@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import type { TournamentSummary } from '@/api/generated';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { formatDateRange, formatDayAndTime } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { SIDES, type Side } from '@/scoring';
@@ -67,8 +68,4 @@ export function formatCourt(t: Translate, { court }: Fixture): string | null {
 /** "Today 10:00 · Court 1" */
 export function formatSlot(t: Translate, fixture: Fixture): string {
   return joinCaption(fixture.scheduledAt && formatDayAndTime(fixture.scheduledAt), formatCourt(t, fixture));
-}
-
-export function joinCaption(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -1,10 +1,11 @@
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { joinCaption } from '@/components/match/matchCaptions';
 import { createStyles, radii, spacing } from '@/theme';
 
 import { type DrawModel, findEntrantSide, type Fixture } from '../drawModel';
-import { formatCourt, formatSlot, formatState, joinCaption, useTournamentText } from '../drawText';
+import { formatCourt, formatSlot, formatState, useTournamentText } from '../drawText';
 import { FixtureCard, type FixtureViewProps, useCardMetrics } from './FixtureCard';
 import { RoundPicker } from './RoundPicker';
 

@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { joinCaption } from '@/components/match/matchCaptions';
 import { Row } from '@/components/Row';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SportGlyph } from '@/components/SportGlyph';
@@ -10,7 +11,7 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { BAR_MAX_FONT_SCALE, spacing, useTheme } from '@/theme';
 
 import type { DrawModel } from '../drawModel';
-import { formatDates, formatDiscipline, joinCaption, useTournamentText } from '../drawText';
+import { formatDates, formatDiscipline, useTournamentText } from '../drawText';
 import { EntrantList } from '../entrants/EntrantList';
 import { FixtureSheet } from '../fixture/FixtureSheet';
 import { TournamentStatusPill } from '../TournamentStatusPill';

@@ -3,6 +3,7 @@ import { type RefreshControlProps, useWindowDimensions, View } from 'react-nativ
 
 import { Divider } from '@/components/Divider';
 import { Icon } from '@/components/Icon';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -11,7 +12,7 @@ import type { Side } from '@/scoring';
 import { CONTROL_MAX_FONT_SCALE, createStyles, radii, spacing } from '@/theme';
 
 import { type DrawModel, findEntrantSide, type Fixture } from '../drawModel';
-import { formatRound, formatSide, joinCaption, useTournamentText } from '../drawText';
+import { formatRound, formatSide, useTournamentText } from '../drawText';
 
 const CAPTION_HEIGHT = 20;
 const LINE_HEIGHT = 38;

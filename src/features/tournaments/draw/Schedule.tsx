@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
@@ -10,7 +11,7 @@ import { formatDayAndTime } from '@/format/dates';
 import { spacing } from '@/theme';
 
 import { type DrawModel, type Fixture, getEntrantSchedule, getSchedule } from '../drawModel';
-import { formatCourt, formatRound, formatState, joinCaption, useTournamentText } from '../drawText';
+import { formatCourt, formatRound, formatState, useTournamentText } from '../drawText';
 import { FixtureCard, type FixtureViewProps } from './FixtureCard';
 
 const FILTERS = ['upcoming', 'finished', 'own'] as const;

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ScoringOptions, Standing } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { ListCard } from '@/components/ListCard';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -11,7 +12,7 @@ import { formatOrdinal, formatScorePair } from '@/format/numbers';
 import { CONTROL_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
 import { type DrawModel, findEntrant, getEntrantName } from '../drawModel';
-import { joinCaption, type Translate, useTournamentText } from '../drawText';
+import { type Translate, useTournamentText } from '../drawText';
 import { useCardMetrics } from './FixtureCard';
 
 type Units = { sets: string | null; points: string };

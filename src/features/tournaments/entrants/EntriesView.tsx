@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Hero } from '@/components/Hero';
 import { Icon, type IconName } from '@/components/Icon';
+import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { Row } from '@/components/Row';
 import { useOptionsSummary } from '@/components/scoringOptions/useOptionsSummary';
@@ -17,7 +18,7 @@ import { Text } from '@/components/Text';
 import { useDisclosure } from '@/components/useDisclosure';
 
 import { type DrawModel, MAX_ENTRANT_COUNT } from '../drawModel';
-import { formatDates, formatDiscipline, joinCaption, useTournamentText } from '../drawText';
+import { formatDates, formatDiscipline, useTournamentText } from '../drawText';
 import { AddEntrantSheet } from './AddEntrantSheet';
 import { EntrantList } from './EntrantList';
 import { PasteSheet } from './PasteSheet';
