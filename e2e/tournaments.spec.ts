@@ -5,7 +5,7 @@ import { expect, test } from './support/test';
 
 async function typeStraightSetsWin(page: Page, winner: string, loser: string) {
   await page.getByRole('button', { name: new RegExp(`: ${winner} v ${loser}\\.`) }).click();
-  await page.getByRole('button', { name: /^Type the result/ }).click();
+  await page.getByRole('button', { name: /^Enter the score/ }).click();
   for (const setName of ['Set 1', 'Set 2']) {
     await page.getByLabel(`${setName}, ${winner}`).fill('6');
     await page.getByLabel(`${setName}, ${loser}`).fill('3');

@@ -124,5 +124,5 @@ const useStyles = createStyles(({ colors }) => ({
   // These widths hold a long word at 200%. Whatever does not fit beside them moves below.
   largeContent: { minWidth: 200 },
   largeText: { flexBasis: 160 },
-  largeControl: { marginLeft: 'auto', paddingBottom: spacing.sm },
+  largeControl: { marginLeft: 'auto', paddingVertical: spacing.xs },
 }));

@@ -70,7 +70,7 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
       trailing={
         side &&
         match.winner && (
-          <Outcome gap={isLargeText ? 'sm' : 'none'} align="flex-end">
+          <Outcome gap={isLargeText ? 'sm' : 'none'} align="flex-end" style={isLargeText && { width: '100%' }}>
             <Text variant="label" tone={isWin ? 'primary' : 'muted'}>
               {t(isWin ? 'outcomes.won' : 'outcomes.lost')}
             </Text>

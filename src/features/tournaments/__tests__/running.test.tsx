@@ -50,7 +50,7 @@ test('after a cold start with no network, the next match is scored and later syn
   await renderApp({ server, services });
   await pressButton('See draw');
   await pressButton(OWN_FIXTURE);
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Score live' })).at(-1)!);
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Start scoring' })).at(-1)!);
   await pressButton('Point to Ana Bello');
   server.network.isOffline = false;
   await advanceTime(60_000);
@@ -67,7 +67,7 @@ test('a result typed with no network shows in the bracket at once', async () => 
   await pressButton(OWN_FIXTURE);
   server.network.isOffline = true;
 
-  await pressButton(/^Type the result/);
+  await pressButton(/^Enter the score/);
   for (const setName of ['Set 1', 'Set 2']) {
     fireEvent.changeText(await screen.findByLabelText(`${setName}, Maya Okafor`), '6');
     fireEvent.changeText(screen.getByLabelText(`${setName}, Ana Bello`), '2');
@@ -83,7 +83,7 @@ test('a player is offered no walkover and no move', async () => {
 
   await pressButton(OWN_FIXTURE);
 
-  expect(await screen.findByText('Type the result')).toBeOnTheScreen();
+  expect(await screen.findByText('Enter the score')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Walkover|Move match)$/)).toBeNull();
 });
 
