@@ -10,6 +10,7 @@ export type ScreenCase = {
   fault?: 'pending' | 'serverError' | 'offline';
 };
 
+/** Consecutive cases of one path share the screen's state, so its untouched case comes first. */
 export const SCREENS: Record<string, ScreenCase> = {
   'sign-in': { path: '/', account: 'signedOut' },
   'sign-in-error': { path: '/', account: 'signedOut', taps: ['Email me a code'] },
@@ -75,9 +76,9 @@ export const SCREENS: Record<string, ScreenCase> = {
   'tournament-bracket': { path: '/tournaments/:knockout' },
   'tournament-schedule': { path: '/tournaments/:knockout', taps: ['Schedule'] },
   'tournament-entrants': { path: '/tournaments/:knockout', taps: ['Entrants'] },
+  'tournament-standings': { path: '/tournaments/:roundRobin' },
   'tournament-fixture': { path: '/tournaments/:roundRobin', taps: ['Schedule', /Maya Okafor/] },
   'tournament-link': { path: '/tournaments/:knockout', taps: ['Public link'] },
-  'tournament-standings': { path: '/tournaments/:roundRobin' },
   'tournament-open': { path: '/tournaments/:openTournament' },
   'tournament-preview': { path: '/tournaments/:openTournament/preview' },
   'tournament-champion': { path: '/tournaments/:completeTournament/champion' },
