@@ -5,3 +5,8 @@ def acquire_advisory_lock(key: str) -> None:
     """Wait for the PostgreSQL advisory lock named `key`, and hold it until the transaction ends."""
     with connection.cursor() as cursor:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
+
+
+def serialise_deletions() -> None:
+    """Run account and club deletions one at a time, because their cascades lock rows in no fixed order."""
+    acquire_advisory_lock("deletion")

@@ -9,7 +9,7 @@ from rallybook.achievements.records import delete_partnerships, get_partner_ids
 from rallybook.clubs.roles import lock_club
 from rallybook.common.images import delete_image_on_commit
 from rallybook.common.live_updates import disconnect_user
-from rallybook.common.locks import acquire_advisory_lock
+from rallybook.common.locks import serialise_deletions
 from rallybook.matches.models import FORMER_PLAYER_NAME, Match
 from rallybook.matches.selectors import get_open_matches
 from rallybook.matches.services.deletion import delete_unshared_matches, release_player
@@ -59,8 +59,7 @@ def delete_account_by_code(*, email: str, code: str, now: datetime) -> bool:
 
 def _lock_affected_rows(user: User) -> None:
     """Lock matches, users and clubs before any ladder or tournament, as confirms and removals do."""
-    # Two deletions would lock each other's notifications in no fixed order, so they run one at a time.
-    acquire_advisory_lock("delete_account")
+    serialise_deletions()
     lock_user_matches(user)
     player_ids = {player_id for match in get_open_matches(user) for player_id in match.user_ids}
     lock_users({user.id, *player_ids, *get_partner_ids(user)})
