@@ -5,7 +5,6 @@ from pathlib import Path
 
 import django_stubs_ext
 import environ
-import fontpkg
 from celery.schedules import crontab
 
 # Makes generic Django classes such as ModelAdmin[User] subscriptable at run time.
@@ -86,8 +85,6 @@ USE_I18N = False
 
 STATIC_URL = "static/"
 STATIC_ROOT = BASE_DIR / "staticfiles"
-# The web pages use the app's typeface, and load nothing from another host.
-STATICFILES_DIRS = [("fonts", fontpkg.path("Inter").parent)]
 
 # Database
 

@@ -1,10 +1,3 @@
-@font-face {
-  font-family: Inter;
-  font-display: swap;
-  font-weight: 400 700;
-  src: url('../fonts/Inter[opsz,wght].ttf');
-}
-
 :root {
   --column-width: 680px;
   --page: #f6f8f6;
@@ -46,7 +39,7 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font: 16px/1.55 Inter, system-ui, sans-serif;
+  font: 16px/1.55 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
