@@ -70,7 +70,7 @@ export const SCREENS: Record<string, ScreenCase> = {
   rival: { path: '/rivals/:rival' },
   fixtures: { path: '/fixtures' },
   fixture: { path: '/fixtures/:fixture' },
-  'fixture-new': { path: '/fixtures/new?matchId=:confirmedMatch' },
+  'fixture-new': { path: '/fixtures/new?groupId=:club' },
   'fixture-edit': { path: '/fixtures/:fixture/edit' },
 
   'tournament-bracket': { path: '/tournaments/:knockout' },
