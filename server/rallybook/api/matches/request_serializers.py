@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from rallybook.api.matches.fields import Json
+from rallybook.api.matches.fields import Json, ShallowCopySerializer
 from rallybook.api.matches.scoring_serializers import EventBatchField, SetScoreSerializer
 from rallybook.api.matches.setup_serializers import MatchSetupSerializer
 from rallybook.common.choices import Side, Sport
@@ -31,7 +31,7 @@ class SyncMatchSerializer(MatchSetupSerializer):
         return attrs | _validate_ending(attrs) | _validate_context(attrs)
 
 
-class SyncRequestSerializer(serializers.Serializer[Json]):
+class SyncRequestSerializer(ShallowCopySerializer[Json]):
     match = SyncMatchSerializer()
     events = EventBatchField()
 

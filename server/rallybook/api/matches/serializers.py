@@ -5,7 +5,7 @@ from typing import Any
 from django.db.models import QuerySet
 from rest_framework import serializers
 
-from rallybook.api.matches.fields import BlankAsNullChoiceField, Json
+from rallybook.api.matches.fields import BlankAsNullChoiceField, Json, ShallowCopySerializer
 from rallybook.api.matches.scoring_serializers import ScoreEventField, ScoringOptionsField, SetScoreSerializer
 from rallybook.api.ratings import RatingChangeSerializer
 from rallybook.common.choices import Side, Sport
@@ -19,14 +19,14 @@ def prefetch_match_replies(matches: QuerySet[Match]) -> QuerySet[Match]:
     return prefetch_players(matches).prefetch_related("rating_changes")
 
 
-class MatchPlayerSerializer(serializers.Serializer[Participant]):
+class MatchPlayerSerializer(ShallowCopySerializer[Participant]):
     userId = serializers.UUIDField(source="user_id", allow_null=True, help_text="Null for a guest or a former player.")
     displayName = serializers.CharField(source="display_name")
     photoUrl = serializers.ImageField(source="user.photo", allow_null=True)
     isGuest = serializers.BooleanField(source="is_guest")
 
 
-class MatchSerializer(serializers.Serializer[Match]):
+class MatchSerializer(ShallowCopySerializer[Match]):
     id = serializers.UUIDField(source="match.id")
     sport = serializers.ChoiceField(Sport.choices, source="match.sport")
     format = serializers.ChoiceField(MatchFormat.choices, source="match.format")
