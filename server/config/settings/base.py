@@ -58,6 +58,7 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    "rallybook.api.middleware.DatabaseOutageMiddleware",
     "rallybook.api.middleware.force_sync_middleware",
 ]
 

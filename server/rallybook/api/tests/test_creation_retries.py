@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -6,6 +7,7 @@ from django.utils import timezone
 
 from rallybook.accounts.tests.factories import UserFactory
 from rallybook.clubs.tests.factories import ClubFactory
+from rallybook.common.tests.concurrency import run_concurrently
 from rallybook.tournaments.tests.factories import SETUP_BODY
 from rallybook.workflows.tests.helpers import OPTIONS
 
@@ -31,6 +33,14 @@ def test_retry_returns_the_first_row(api_client, user, url):
 
     assert first_reply["id"] == body["id"]
     assert second_reply == first_reply
+
+
+def test_overlapping_attempts_return_one_row(transactional_db, create_client, user, url):
+    body = build_body(url, user, str(uuid4()))
+
+    responses = run_concurrently([partial(create_client(user).post, url, body, format="json") for _ in range(4)])
+
+    assert [response.json()["id"] for response in responses] == [body["id"]] * 4
 
 
 def test_id_of_another_users_row_is_refused(api_client, create_client, user, url):

@@ -59,6 +59,14 @@ def test_database_outage_is_service_unavailable(api_client, path):
         assert get_error(api_client.get(path)) == (503, "service_unavailable")
 
 
+def test_database_outage_is_explained_on_a_web_page(anonymous_client):
+    with connection.execute_wrapper(Mock(side_effect=OperationalError)):
+        response = anonymous_client.get("/t/AAAAAAAAAAAAAAAA")
+
+    assert response.status_code == 503
+    assert "Try again in a minute" in response.text
+
+
 def test_bucket_outage_is_service_unavailable(api_client, monkeypatch):
     monkeypatch.setattr(InMemoryStorage, "save", Mock(side_effect=EndpointConnectionError(endpoint_url="bucket")))
 
