@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -23,16 +24,21 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** A portal whose content is modal for as long as it is mounted. */
+/**
+ * A portal whose content is modal. When a notification or a link opens another screen, the content is unmounted until
+ * its own screen is focused again, so the caller's state, such as typed text, survives.
+ */
 export function ModalPortal({ children }: { children: ReactNode }): ReactNode {
   const changeModalCount = use(ModalCountContext);
+  const isFocused = useIsFocused();
 
   useEffect(() => {
+    if (!isFocused) return;
     changeModalCount?.(1);
     return () => changeModalCount?.(-1);
-  }, [changeModalCount]);
+  }, [changeModalCount, isFocused]);
 
-  return <Portal>{children}</Portal>;
+  return isFocused && <Portal>{children}</Portal>;
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

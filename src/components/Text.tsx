@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { textVariants, useTheme, type TextVariant } from '@/theme';
+import { FontScalingContext, textVariants, useTheme, type TextVariant } from '@/theme';
 
 import { TEXT_TONE_ROLES, type TextTone } from './tones';
 
@@ -36,10 +36,12 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const isFontScalingAllowed = use(FontScalingContext);
   const variantStyle = textVariants[variant];
 
   return (
     <NativeText
+      allowFontScaling={isFontScalingAllowed}
       maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
       {...props}
       style={[

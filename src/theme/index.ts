@@ -1,6 +1,7 @@
 export * from './colors';
 export * from './createStyles';
 export * from './fontAssets';
+export * from './FontScalingContext';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './ThemeProvider';

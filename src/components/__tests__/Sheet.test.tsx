@@ -12,6 +12,8 @@ import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { useDisclosure } from '../useDisclosure';
 
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+
 const OPTIONS = [
   { value: 'weekly', label: 'Weekly' },
   { value: 'fortnightly', label: 'Fortnightly' },

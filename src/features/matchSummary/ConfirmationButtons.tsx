@@ -41,7 +41,7 @@ export function ConfirmationButtons({ match, size, onConfirmed }: Props): ReactE
           onPress={() => confirmation.mutate({ path: { id: match.id }, body: { revision: match.revision } })}
         />
       </ButtonRow>
-      <DisputeSheet match={match} isOpen={disputeSheet.isOpen} onClose={disputeSheet.close} />
+      {disputeSheet.isOpen && <DisputeSheet match={match} onClose={disputeSheet.close} />}
     </>
   );
 }

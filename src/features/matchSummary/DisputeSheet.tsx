@@ -16,9 +16,9 @@ import { useRefetchOnConflict } from './useRefetchOnConflict';
 
 const REASON_MAX_LENGTH = 140;
 
-type Props = { match: Match; isOpen: boolean; onClose: () => void };
+type Props = { match: Match; onClose: () => void };
 
-export function DisputeSheet({ match, isOpen, onClose }: Props): ReactElement {
+export function DisputeSheet({ match, onClose }: Props): ReactElement {
   const { t } = useTranslation('matchSummary');
   const [reason, setReason] = useState('');
   const dispute = useMutation({
@@ -35,7 +35,7 @@ export function DisputeSheet({ match, isOpen, onClose }: Props): ReactElement {
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       hasUnsavedInput={reason !== ''}
       title={t('dispute.sheetTitle')}

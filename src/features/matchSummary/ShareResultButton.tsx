@@ -19,7 +19,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 import { formatLongDate } from '@/format/dates';
 import { useServices } from '@/services/context';
 import type { MatchView } from '@/sync';
-import { spacing } from '@/theme';
+import { FontScalingContext, spacing } from '@/theme';
 
 import { formatHeadline } from './headline';
 
@@ -76,7 +76,9 @@ export function ShareResultButton({ match }: { match: MatchView }): ReactElement
       >
         {/* Android flattens a view that draws nothing itself, and could then not capture it. */}
         <View ref={cardRef} collapsable={false}>
-          <ResultCard match={match} />
+          <FontScalingContext value={false}>
+            <ResultCard match={match} />
+          </FontScalingContext>
         </View>
         <FieldError message={status === 'failed' ? t('share.failed') : undefined} />
       </Sheet>

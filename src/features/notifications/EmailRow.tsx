@@ -32,12 +32,12 @@ export function EmailRow(): ReactElement {
         isDisabled={optOut.isPending}
         onValueChange={(isOn) => (isOn ? sheet.open() : optOut.mutate({ body: { contactEmail: null } }))}
       />
-      <OptInSheet isOpen={sheet.isOpen} onClose={sheet.close} />
+      {sheet.isOpen && <OptInSheet onClose={sheet.close} />}
     </>
   );
 }
 
-function OptInSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): ReactElement {
+function OptInSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['notifications', 'signIn']);
   const schema = z.object({
     contactEmail: z
@@ -59,7 +59,7 @@ function OptInSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }): 
 
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       hasUnsavedInput={formState.isDirty}
       title={t('email.sheetTitle')}
