@@ -38,7 +38,7 @@ export const watch = {
   ending: { title: 'End early?', message: 'The score is kept. Ratings won’t change.', winner: 'Winner: {{name}}' },
   logReplaced: {
     title: 'Score updated',
-    message: 'Your phone had a different score, which is now being used.',
+    message: 'Your phone’s score is now used. Your last taps here didn’t count.',
     dismiss: 'OK',
   },
   conflict: {
