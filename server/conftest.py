@@ -13,6 +13,11 @@ def user(db):
 
 
 @pytest.fixture
+def opponent(db):
+    return UserFactory()
+
+
+@pytest.fixture
 def create_client(db):
     """Return a function that makes an API client with a real session of the given user."""
 

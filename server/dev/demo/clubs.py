@@ -3,7 +3,7 @@ from datetime import timedelta
 
 import time_machine
 
-from dev.demo.world import DemoWorld
+from dev.demo.context import SeedContext
 from rallybook.clubs.models import Club, ClubKind, ClubRole
 from rallybook.clubs.services import create_club, join_club
 from rallybook.common.choices import Sport
@@ -15,7 +15,7 @@ class _DemoClub:
     name: str
     sports: list[str]
     owner: str
-    # Space-separated keys of `DemoWorld.users`.
+    # Space-separated keys of `SeedContext.users`.
     members: str
 
 
@@ -40,16 +40,16 @@ _CLUBS = {
 }
 
 
-def seed_clubs(world: DemoWorld) -> None:
-    with time_machine.travel(world.now - timedelta(days=364)):
+def seed_clubs(context: SeedContext) -> None:
+    with time_machine.travel(context.now - timedelta(days=364)):
         for key, demo_club in _CLUBS.items():
-            world.clubs[key] = _seed_club(world, demo_club)
-    world.clubs["riverside"].memberships.filter(user=world.users["priya"]).update(role=ClubRole.ORGANISER)
+            context.clubs[key] = _seed_club(context, demo_club)
+    context.clubs["riverside"].memberships.filter(user=context.users["priya"]).update(role=ClubRole.ORGANISER)
 
 
-def _seed_club(world: DemoWorld, demo_club: _DemoClub) -> Club:
-    owner = world.users[demo_club.owner]
+def _seed_club(context: SeedContext, demo_club: _DemoClub) -> Club:
+    owner = context.users[demo_club.owner]
     club = create_club(owner=owner, kind=demo_club.kind, name=demo_club.name, sports=demo_club.sports)
     for key in demo_club.members.split():
-        join_club(user=world.users[key], invite_code=club.invite_code)
+        join_club(user=context.users[key], invite_code=club.invite_code)
     return club

@@ -1,4 +1,4 @@
-from dev.demo.world import DemoWorld
+from dev.demo.context import SeedContext
 from rallybook.clubs.friend_services import accept_friend_request, send_friend_request
 from rallybook.clubs.models import ReportReason
 from rallybook.clubs.moderation import create_report
@@ -7,8 +7,8 @@ _FRIENDS = {"maya": "priya tom daniel sofia zoe wei", "tom": "james oliver priya
 _UNANSWERED_REQUESTS = (("hannah", "maya"), ("maya", "kenji"))
 
 
-def seed_friends(world: DemoWorld) -> None:
-    users = world.users
+def seed_friends(context: SeedContext) -> None:
+    users = context.users
     for key, friend_keys in _FRIENDS.items():
         for friend_key in friend_keys.split():
             send_friend_request(sender=users[key], user_id=users[friend_key].id)

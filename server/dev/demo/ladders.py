@@ -2,8 +2,8 @@ from datetime import datetime, timedelta
 
 import time_machine
 
+from dev.demo.context import SeedContext
 from dev.demo.match_simulation import DEMO_OPTIONS, confirm_demo_match, submit_demo_match
-from dev.demo.world import DemoWorld
 from rallybook.challenges.models import Challenge
 from rallybook.challenges.rivals import add_rival
 from rallybook.challenges.services.endings import expire_overdue_challenges
@@ -42,41 +42,43 @@ _SQUASH_RESULTS = [
 ]
 
 
-def seed_ladders(world: DemoWorld) -> None:
-    squash = _seed_ladder(world, "Winter squash ladder", Sport.SQUASH, _SQUASH_ORDER, days_ago=50)
-    _seed_ladder(world, "Tennis singles ladder", Sport.TENNIS, "daniel priya kenji sofia tom marcus", days_ago=55)
+def seed_ladders(context: SeedContext) -> None:
+    squash = _seed_ladder(context, "Winter squash ladder", Sport.SQUASH, _SQUASH_ORDER, days_ago=50)
+    _seed_ladder(context, "Tennis singles ladder", Sport.TENNIS, "daniel priya kenji sofia tom marcus", days_ago=55)
     for days_ago, challenger, defender, is_won in _SQUASH_RESULTS:
-        _play_challenge(world, squash, challenger, defender, world.now - timedelta(days=days_ago), is_won=is_won)
-    _seed_ended_challenges(world)
-    Notification.objects.filter(created_at__lt=world.now - timedelta(days=4), read_at=None).update(read_at=world.now)
-    _seed_open_challenges(world, squash)
+        _play_challenge(context, squash, challenger, defender, context.now - timedelta(days=days_ago), is_won=is_won)
+    _seed_ended_challenges(context)
+    Notification.objects.filter(created_at__lt=context.now - timedelta(days=4), read_at=None).update(
+        read_at=context.now
+    )
+    _seed_open_challenges(context, squash)
     for key in ("tom", "daniel", "priya"):
-        add_rival(user=world.users["maya"], user_id=world.users[key].id)
+        add_rival(user=context.users["maya"], user_id=context.users[key].id)
 
 
-def _seed_ladder(world: DemoWorld, name: str, sport: Sport, order: str, *, days_ago: int) -> Ladder:
-    organiser = world.users["priya"]
-    with time_machine.travel(world.now - timedelta(days=days_ago)):
+def _seed_ladder(context: SeedContext, name: str, sport: Sport, order: str, *, days_ago: int) -> Ladder:
+    organiser = context.users["priya"]
+    with time_machine.travel(context.now - timedelta(days=days_ago)):
         ladder = create_ladder(
             organiser=organiser,
-            club_id=world.clubs["riverside"].id,
+            club_id=context.clubs["riverside"].id,
             name=name,
             sport=sport,
             options=DEMO_OPTIONS[sport],
         )
-        add_players(organiser=organiser, ladder_id=ladder.id, user_ids=[world.users[key].id for key in order.split()])
+        add_players(organiser=organiser, ladder_id=ladder.id, user_ids=[context.users[key].id for key in order.split()])
     return ladder
 
 
 def _play_challenge(
-    world: DemoWorld, ladder: Ladder, challenger: str, defender: str, at: datetime, *, is_won: bool
+    context: SeedContext, ladder: Ladder, challenger: str, defender: str, at: datetime, *, is_won: bool
 ) -> None:
     sent_at = at - timedelta(days=1)
-    challenge = _send_challenge(world, challenger, defender, ladder.sport, sent_at, lead_days=1, ladder=ladder)
+    challenge = _send_challenge(context, challenger, defender, ladder.sport, sent_at, lead_days=1, ladder=ladder)
     with time_machine.travel(sent_at):
         accept_challenge(user=challenge.recipient, challenge_id=challenge.id, now=sent_at)
     match = submit_demo_match(
-        world,
+        context,
         ladder.sport,
         [challenger],
         [defender],
@@ -88,11 +90,11 @@ def _play_challenge(
     confirm_demo_match(match)
 
 
-def _seed_ended_challenges(world: DemoWorld) -> None:
-    sent_at = world.now - timedelta(days=13)
-    declined = _send_challenge(world, "maya", "daniel", Sport.TENNIS, sent_at, lead_days=2)
-    withdrawn = _send_challenge(world, "lucas", "maya", Sport.PADEL, sent_at, lead_days=3)
-    expired = _send_challenge(world, "maya", "grace", Sport.BADMINTON, sent_at, lead_days=4)
+def _seed_ended_challenges(context: SeedContext) -> None:
+    sent_at = context.now - timedelta(days=13)
+    declined = _send_challenge(context, "maya", "daniel", Sport.TENNIS, sent_at, lead_days=2)
+    withdrawn = _send_challenge(context, "lucas", "maya", Sport.PADEL, sent_at, lead_days=3)
+    expired = _send_challenge(context, "maya", "grace", Sport.BADMINTON, sent_at, lead_days=4)
     with time_machine.travel(sent_at):
         decline_challenge(user=declined.recipient, challenge_id=declined.id, now=sent_at)
         withdraw_challenge(user=withdrawn.sender, challenge_id=withdrawn.id, now=sent_at)
@@ -100,20 +102,20 @@ def _seed_ended_challenges(world: DemoWorld) -> None:
         expire_overdue_challenges(now=expired.expires_at)
 
 
-def _seed_open_challenges(world: DemoWorld, squash: Ladder) -> None:
-    sent_at = world.now - timedelta(hours=20)
+def _seed_open_challenges(context: SeedContext, squash: Ladder) -> None:
+    sent_at = context.now - timedelta(hours=20)
     message = "Court 2 is free. That sixth place looks comfortable."
-    _send_challenge(world, "sofia", "maya", Sport.SQUASH, sent_at, lead_days=4, ladder=squash, message=message)
-    _send_challenge(world, "maya", "wei", Sport.BADMINTON, sent_at, lead_days=6)
+    _send_challenge(context, "sofia", "maya", Sport.SQUASH, sent_at, lead_days=4, ladder=squash, message=message)
+    _send_challenge(context, "maya", "wei", Sport.BADMINTON, sent_at, lead_days=6)
     for challenge in (
-        _send_challenge(world, "maya", "tom", Sport.TENNIS, sent_at, lead_days=3, message="Loser buys the coffee."),
-        _send_challenge(world, "hannah", "grace", Sport.SQUASH, sent_at, lead_days=2, ladder=squash),
+        _send_challenge(context, "maya", "tom", Sport.TENNIS, sent_at, lead_days=3, message="Loser buys the coffee."),
+        _send_challenge(context, "hannah", "grace", Sport.SQUASH, sent_at, lead_days=2, ladder=squash),
     ):
-        accept_challenge(user=challenge.recipient, challenge_id=challenge.id, now=world.now)
+        accept_challenge(user=challenge.recipient, challenge_id=challenge.id, now=context.now)
 
 
 def _send_challenge(
-    world: DemoWorld,
+    context: SeedContext,
     sender: str,
     recipient: str,
     sport: str,
@@ -125,8 +127,8 @@ def _send_challenge(
 ) -> Challenge:
     with time_machine.travel(sent_at):
         return send_challenge(
-            sender=world.users[sender],
-            recipient_id=world.users[recipient].id,
+            sender=context.users[sender],
+            recipient_id=context.users[recipient].id,
             sport=sport,
             proposed_at=(sent_at + timedelta(days=lead_days)).replace(hour=18, minute=30, second=0, microsecond=0),
             message=message,

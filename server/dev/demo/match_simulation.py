@@ -7,7 +7,7 @@ from uuid import UUID
 
 import time_machine
 
-from dev.demo.world import DemoWorld
+from dev.demo.context import SeedContext
 from rallybook.accounts.models import User
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import ContextType, MatchFormat, MatchStatus
@@ -63,7 +63,7 @@ _SKILLS = {
 
 
 def submit_demo_match(
-    world: DemoWorld,
+    context: SeedContext,
     sport: str,
     side_a: list[str],
     side_b: list[str],
@@ -79,23 +79,23 @@ def submit_demo_match(
     """Score a match as the first player of `side_a` and submit it, or leave it live after `live_event_count` events.
 
     `scorer` replaces that player.
-    A side holds keys of `world.users`; any other name is a guest. Skill decides the match unless `winner` is given.
+    A side holds keys of `context.users`; any other name is a guest. Skill decides the match unless `winner` is given.
     """
     formats = get_formats(sport)
     setup = MatchSetup(
         sport=sport,
         format=MatchFormat.TEAM if MatchFormat.TEAM in formats else formats[len(side_a) - 1],
         options=options or DEMO_OPTIONS[sport],
-        side_a=[_build_player_ref(world, name) for name in side_a],
-        side_b=[_build_player_ref(world, name) for name in side_b],
+        side_a=[_build_player_ref(context, name) for name in side_a],
+        side_b=[_build_player_ref(context, name) for name in side_b],
         context_type=context_type,
         context_id=context_id,
     )
     edge = {"A": 6.0, "B": -6.0}[winner] if winner else _get_skill(side_a) - _get_skill(side_b)
-    actions = simulate_match(world.random, setup, 0.5 + edge / 100, winner)[:live_event_count]
+    actions = simulate_match(context.random, setup, 0.5 + edge / 100, winner)[:live_event_count]
     ended_at = started_at + len(actions) * _RALLY_DURATION
     request = SyncRequest(
-        match_id=UUID(int=world.random.getrandbits(128), version=4),
+        match_id=UUID(int=context.random.getrandbits(128), version=4),
         setup=setup,
         status=MatchStatus.LIVE if live_event_count else MatchStatus.AWAITING_CONFIRM,
         started_at=started_at,
@@ -103,7 +103,7 @@ def submit_demo_match(
         events=build_log(actions, started_at),
     )
     with time_machine.travel(ended_at):
-        return sync_match(scorer=scorer or world.users[side_a[0]], request=request, now=ended_at)
+        return sync_match(scorer=scorer or context.users[side_a[0]], request=request, now=ended_at)
 
 
 def confirm_demo_match(match: Match) -> Match:
@@ -116,8 +116,8 @@ def confirm_demo_match(match: Match) -> Match:
         return confirm_match(user=confirmer, match_id=match.id, revision=match.revision, now=confirmed_at)
 
 
-def _build_player_ref(world: DemoWorld, name: str) -> PlayerRef:
-    return PlayerRef(user_id=world.users[name].id) if name in world.users else PlayerRef(guest_name=name)
+def _build_player_ref(context: SeedContext, name: str) -> PlayerRef:
+    return PlayerRef(user_id=context.users[name].id) if name in context.users else PlayerRef(guest_name=name)
 
 
 def _get_skill(side: list[str]) -> float:

@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 
 from django.db.models import F
 
+from dev.demo.context import SeedContext
 from dev.demo.match_simulation import confirm_demo_match, submit_demo_match
-from dev.demo.world import DemoWorld
 from rallybook.common.choices import Sport
 from rallybook.matches.services.confirmation import dispute_match
 from rallybook.notifications.models import Notification
@@ -21,7 +21,7 @@ class _Series:
     sport: Sport
     match_count: int
     side_size: int
-    # Space-separated keys of `DemoWorld.users`. A capitalised name is a guest.
+    # Space-separated keys of `SeedContext.users`. A capitalised name is a guest.
     pool: str
     regular: str = ""
 
@@ -46,54 +46,56 @@ _SERIES = [
 ]
 
 
-def seed_matches(world: DemoWorld) -> None:
-    schedule = [(started_at, series) for series in _SERIES for started_at in _draw_start_times(world, series)]
+def seed_matches(context: SeedContext) -> None:
+    schedule = [(started_at, series) for series in _SERIES for started_at in _draw_start_times(context, series)]
     for started_at, series in sorted(schedule, key=lambda entry: entry[0]):
-        _play_series_match(world, series, started_at)
-    Notification.objects.filter(created_at__lt=world.now - timedelta(days=4)).update(read_at=F("created_at"))
-    _seed_open_matches(world)
+        _play_series_match(context, series, started_at)
+    Notification.objects.filter(created_at__lt=context.now - timedelta(days=4)).update(read_at=F("created_at"))
+    _seed_open_matches(context)
 
 
-def _draw_start_times(world: DemoWorld, series: _Series) -> Iterator[datetime]:
+def _draw_start_times(context: SeedContext, series: _Series) -> Iterator[datetime]:
     interval_days = _HISTORY_DAY_COUNT / series.match_count
     for index in range(series.match_count):
-        day = world.now - timedelta(days=2 + int((index + world.random.random()) * interval_days))
-        yield day.replace(hour=world.random.randint(9, 19), minute=world.random.choice([0, 30]), second=0)
+        day = context.now - timedelta(days=2 + int((index + context.random.random()) * interval_days))
+        yield day.replace(hour=context.random.randint(9, 19), minute=context.random.choice([0, 30]), second=0)
 
 
-def _play_series_match(world: DemoWorld, series: _Series, started_at: datetime) -> None:
+def _play_series_match(context: SeedContext, series: _Series, started_at: datetime) -> None:
     regulars = series.regular.split()
     pool = [name for name in series.pool.split() if name not in regulars]
-    players = regulars + world.random.sample(pool, 2 * series.side_size - len(regulars))
+    players = regulars + context.random.sample(pool, 2 * series.side_size - len(regulars))
     side_a, side_b = players[: series.side_size], players[series.side_size :]
-    if side_b[0] in world.users and world.random.random() < 0.4:
+    if side_b[0] in context.users and context.random.random() < 0.4:
         side_a, side_b = side_b, side_a
-    club = world.clubs[series.club]
+    club = context.clubs[series.club]
     confirm_demo_match(
         submit_demo_match(
-            world, series.sport, side_a, side_b, started_at=started_at, context_type=club.kind, context_id=club.id
+            context, series.sport, side_a, side_b, started_at=started_at, context_type=club.kind, context_id=club.id
         )
     )
 
 
-def _seed_open_matches(world: DemoWorld) -> None:
+def _seed_open_matches(context: SeedContext) -> None:
     """Give Maya one disputed result, one result to confirm and one live match."""
     disputed = submit_demo_match(
-        world, Sport.BADMINTON, ["maya"], ["aisha"], started_at=world.now - timedelta(hours=30), winner="A"
+        context, Sport.BADMINTON, ["maya"], ["aisha"], started_at=context.now - timedelta(hours=30), winner="A"
     )
     dispute_match(
-        user=world.users["aisha"],
+        user=context.users["aisha"],
         match_id=disputed.id,
         revision=disputed.revision,
         reason="I had the first game closer.",
     )
-    submit_demo_match(world, Sport.TENNIS, ["sofia"], ["maya"], started_at=world.now - timedelta(hours=8), winner="B")
     submit_demo_match(
-        world,
+        context, Sport.TENNIS, ["sofia"], ["maya"], started_at=context.now - timedelta(hours=8), winner="B"
+    )
+    submit_demo_match(
+        context,
         Sport.TENNIS,
         ["maya"],
         ["lucas"],
-        started_at=world.now - timedelta(minutes=45),
+        started_at=context.now - timedelta(minutes=45),
         winner="A",
         live_event_count=88,
     )

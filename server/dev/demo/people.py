@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import time_machine
 
-from dev.demo.world import DemoWorld
+from dev.demo.context import SeedContext
 from rallybook.accounts.services import get_or_create_player, update_profile
 from rallybook.billing.models import Subscription
 from rallybook.billing.services import update_member_until
@@ -37,10 +37,10 @@ _PEOPLE: dict[str, tuple[str, list[str]]] = {
 _PAYING_MEMBERS = ("maya", "daniel", "wei")
 
 
-def seed_people(world: DemoWorld) -> None:
-    with time_machine.travel(world.now - timedelta(days=365)):
+def seed_people(context: SeedContext) -> None:
+    with time_machine.travel(context.now - timedelta(days=365)):
         for key, (display_name, home_sports) in _PEOPLE.items():
-            world.users[key] = update_profile(
+            context.users[key] = update_profile(
                 user=get_or_create_player(email=f"{key}@example.com"),
                 display_name=display_name,
                 home_sports=home_sports,
@@ -49,7 +49,7 @@ def seed_people(world: DemoWorld) -> None:
 
     # Granted as an operator does in Django admin.
     for key in _PAYING_MEMBERS:
-        user = world.users[key]
-        Subscription.objects.create(user=user, expires_at=world.now + timedelta(days=300), note="Demo data")
+        user = context.users[key]
+        Subscription.objects.create(user=user, expires_at=context.now + timedelta(days=300), note="Demo data")
         update_member_until(user.id)
         user.refresh_from_db()

@@ -32,7 +32,7 @@ class OwnFriendCodeError(InvalidInputError):
 
 
 class PersonUnavailableError(InvalidInputError):
-    """The same for a stranger and for a block, so that a block is never revealed."""
+    """The same for an unrelated user and for a block, so that a block is never revealed."""
 
     code = "player_unavailable"
     message = "The caller may not name this player."

@@ -48,7 +48,7 @@ def get_friend_code_owner(user: User, friend_code: str) -> User:
 
 
 def get_relationship(user: User, other_id: UUID) -> Relationship:
-    """Return how `user` stands with another player. A stranger, an unknown id and a blocker all look alike."""
+    """Return how `user` stands with another player. An unrelated user, an unknown id and a blocker all look alike."""
     links = {
         RelationshipStatus.BLOCKED: Block.objects.filter(blocker=user, blocked_id=other_id),
         RelationshipStatus.FRIENDS: Friendship.objects.filter(user=user, friend_id=other_id),

@@ -7,6 +7,6 @@ def acquire_advisory_lock(key: str) -> None:
         cursor.execute("SELECT pg_advisory_xact_lock(hashtextextended(%s, 0))", [key])
 
 
-def serialise_deletions() -> None:
+def acquire_deletion_lock() -> None:
     """Run account and club deletions one at a time, because their cascades lock rows in no fixed order."""
     acquire_advisory_lock("deletion")

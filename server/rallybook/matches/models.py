@@ -103,16 +103,34 @@ class Match(UUIDModel):
         return self.club_id is not None and self.context_type in event_types
 
 
-class Participant(models.Model):
+class AbstractPlayer(models.Model):
     """A registered player, a guest, or (with neither `user` nor `guest_name`) a deleted account."""
 
+    position = models.PositiveSmallIntegerField()
+    user = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
+    guest_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
+
+    class Meta:
+        abstract = True
+
+    def __str__(self) -> str:
+        return self.display_name
+
+    @property
+    def is_guest(self) -> bool:
+        return bool(self.guest_name)
+
+    @property
+    def display_name(self) -> str:
+        return self.user.display_name if self.user else self.guest_name or FORMER_PLAYER_NAME
+
+
+class Participant(AbstractPlayer):
     match = models.ForeignKey(Match, on_delete=models.CASCADE, related_name="participants", db_index=False)
     side = models.CharField(max_length=1, choices=Side.choices)
-    position = models.PositiveSmallIntegerField()
     user = models.ForeignKey(
         User, on_delete=models.SET_NULL, null=True, blank=True, related_name="participations", db_index=False
     )
-    guest_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
     is_hidden = models.BooleanField(default=False, help_text="Hidden from this player's history; it still counts.")
 
     # Copied from the match by `save_match`, so that a player's history and records read one index.
@@ -138,17 +156,6 @@ class Participant(models.Model):
                 name="participant_record",
             ),
         ]
-
-    def __str__(self) -> str:
-        return self.display_name
-
-    @property
-    def is_guest(self) -> bool:
-        return bool(self.guest_name)
-
-    @property
-    def display_name(self) -> str:
-        return self.user.display_name if self.user else self.guest_name or FORMER_PLAYER_NAME
 
 
 class MatchLog(models.Model):

@@ -7,8 +7,7 @@ from itertools import accumulate
 from operator import sub
 from uuid import UUID
 
-from django.db.models import Count, Q, Sum
-from django.db.models.expressions import Combinable
+from django.db.models import Count, Expression, Q, Sum
 
 from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_known_players, get_membership
@@ -50,7 +49,7 @@ def get_standings(viewer: User, player: User, club_id: UUID) -> list[ClubStandin
     club = get_membership(viewer.id, club_id).club
     club_ratings = SportRating.objects.filter(user__club_memberships__club=club, matches_played__gt=0)
     ratings = list(club_ratings.filter(user=player))
-    aggregates: dict[str, Combinable] = {}
+    aggregates: dict[str, Expression] = {}
     for rating in ratings:
         aggregates[f"{rating.sport}_rank"] = Count("id", filter=_build_higher_rank_filter(rating, player)) + 1
         aggregates[f"{rating.sport}_count"] = Count("id", filter=Q(sport=rating.sport))

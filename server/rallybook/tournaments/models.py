@@ -5,12 +5,11 @@ from django.db import models
 from django.db.models import Q
 from django.utils.functional import cached_property
 
-from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
 from rallybook.clubs.models import Club
 from rallybook.common.choices import Side, Sport
 from rallybook.common.models import UUIDModel
 from rallybook.matches.choices import MatchFormat
-from rallybook.matches.models import FORMER_PLAYER_NAME, Match
+from rallybook.matches.models import AbstractPlayer, Match
 
 MIN_ENTRANT_COUNT = 4
 MAX_ENTRANT_COUNT = 64
@@ -105,24 +104,8 @@ class Entrant(UUIDModel):
         return " & ".join(names) if len(names) <= 2 else f"{names[0]} +{len(names) - 1}"
 
 
-class EntrantPlayer(models.Model):
-    """A registered player, a guest, or (with neither `user` nor `guest_name`) a deleted account."""
-
+class EntrantPlayer(AbstractPlayer):
     entrant = models.ForeignKey(Entrant, on_delete=models.CASCADE, related_name="roster")
-    position = models.PositiveSmallIntegerField()
-    user = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, blank=True, related_name="+")
-    guest_name = models.CharField(max_length=DISPLAY_NAME_MAX_LENGTH, blank=True)
-
-    def __str__(self) -> str:
-        return self.display_name
-
-    @property
-    def is_guest(self) -> bool:
-        return bool(self.guest_name)
-
-    @property
-    def display_name(self) -> str:
-        return self.user.display_name if self.user else self.guest_name or FORMER_PLAYER_NAME
 
 
 class TournamentFixture(UUIDModel):

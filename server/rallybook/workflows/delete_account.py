@@ -9,7 +9,7 @@ from rallybook.achievements.records import delete_partnerships, get_partner_ids
 from rallybook.clubs.roles import lock_club
 from rallybook.common.images import delete_image_on_commit
 from rallybook.common.live_updates import disconnect_user
-from rallybook.common.locks import serialise_deletions
+from rallybook.common.locks import acquire_deletion_lock
 from rallybook.matches.models import FORMER_PLAYER_NAME, Match
 from rallybook.matches.selectors import get_open_matches
 from rallybook.matches.services.deletion import delete_unshared_matches, release_player
@@ -59,7 +59,7 @@ def delete_account_by_code(*, email: str, code: str, now: datetime) -> bool:
 
 def _lock_affected_rows(user: User) -> None:
     """Lock matches, users and clubs before any ladder or tournament, as confirms and removals do."""
-    serialise_deletions()
+    acquire_deletion_lock()
     lock_user_matches(user)
     player_ids = {player_id for match in get_open_matches(user) for player_id in match.user_ids}
     lock_users({user.id, *player_ids, *get_partner_ids(user)})

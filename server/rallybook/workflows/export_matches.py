@@ -93,7 +93,7 @@ def _describe_match(row: _MatchRow, names: _NamesBySide, user: User) -> dict[str
         "Time": f"{started_at:%H:%M}",
         "Sport": Sport(row.sport).label.capitalize(),
         "Format": MatchFormat(row.match__format).label,
-        "Club": _keep_as_text(row.match__club__name or ""),
+        "Club": _escape_formula(row.match__club__name or ""),
         "Your side": _join_names(names[row.match_id, row.side]),
         "Opponents": _join_names(names[row.match_id, _get_other_side(row.side)]),
         "Score": " ".join(_format_set(set_score, row.side, row.match__options__kind) for set_score in row.match__sets),
@@ -117,8 +117,8 @@ def _format_set(set_score: Mapping[str, Any], side: str, scoring_kind: str) -> s
 
 
 def _join_names(names: list[str]) -> str:
-    return _keep_as_text(" & ".join(names))
+    return _escape_formula(" & ".join(names))
 
 
-def _keep_as_text(text: str) -> str:
+def _escape_formula(text: str) -> str:
     return f"'{text}" if text.startswith(_NON_TEXT_PREFIXES) else text

@@ -55,19 +55,19 @@ def check_reply(client, schema_case, path, query, body):
     schema_case.validate_response(response, checks=[status_code_conformance, response_schema_conformance])
 
 
-@pytest.mark.parametrize(("scene_class", "case"), ROWS)
-def test_replies_conform_to_the_schema(scene_class, case, create_client):
+@pytest.mark.parametrize(("scenario_class", "case"), ROWS)
+def test_replies_conform_to_the_schema(scenario_class, case, create_client):
     operation = OPERATIONS[case.method, normalize_route(case.url)]
-    scene = scene_class("member" if case.access.member == OK else "owner")
-    path, _, query_string = format_url(case.url, scene).partition("?")
-    valid_query, valid_body = parse_qs(query_string), case.body and case.body(scene)
-    client = create_client(scene.caller)
+    scenario = scenario_class("member" if case.access.member == OK else "owner")
+    path, _, query_string = format_url(case.url, scenario).partition("?")
+    valid_query, valid_body = parse_qs(query_string), case.body and case.body(scenario)
+    client = create_client(scenario.caller)
     path_parameters = {parameter.name: "unused" for parameter in operation.path_parameters}
 
     check_reply(client, operation.Case(path_parameters=path_parameters), path, valid_query, valid_body)
-    User.objects.filter(id=scene.caller.id).update(member_until=None)
+    User.objects.filter(id=scenario.caller.id).update(member_until=None)
     check_reply(client, operation.Case(path_parameters=path_parameters), path, valid_query, valid_body)
-    User.objects.filter(id=scene.caller.id).update(member_until=scene.caller.member_until)
+    User.objects.filter(id=scenario.caller.id).update(member_until=scenario.caller.member_until)
 
     @settings(max_examples=EXAMPLE_COUNT, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
     @given(data=st.data(), schema_case=operation.as_strategy())

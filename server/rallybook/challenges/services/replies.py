@@ -36,7 +36,7 @@ def decline_challenge(*, user: User, challenge_id: UUID, now: datetime) -> Chall
     """The recipient may also decline after accepting."""
     challenge = _lock_own_challenge(user, challenge_id)
     _check_role(user, challenge.recipient_id)
-    _call_off(challenge, ChallengeStatus.DECLINED, user, now)
+    _end_unplayed_challenge(challenge, ChallengeStatus.DECLINED, user, now)
     return challenge
 
 
@@ -44,7 +44,7 @@ def decline_challenge(*, user: User, challenge_id: UUID, now: datetime) -> Chall
 def withdraw_challenge(*, user: User, challenge_id: UUID, now: datetime) -> Challenge:
     challenge = _lock_own_challenge(user, challenge_id)
     _check_role(user, challenge.sender_id)
-    _call_off(challenge, ChallengeStatus.WITHDRAWN, user, now)
+    _end_unplayed_challenge(challenge, ChallengeStatus.WITHDRAWN, user, now)
     return challenge
 
 
@@ -62,7 +62,7 @@ def reschedule_challenge(*, user: User, challenge_id: UUID, proposed_at: datetim
     return challenge
 
 
-def _call_off(challenge: Challenge, status: ChallengeStatus, user: User, now: datetime) -> None:
+def _end_unplayed_challenge(challenge: Challenge, status: ChallengeStatus, user: User, now: datetime) -> None:
     if challenge.status == status:
         return
     _check_changeable(challenge, now)

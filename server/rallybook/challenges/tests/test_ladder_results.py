@@ -14,18 +14,13 @@ from rallybook.challenges.tests.helpers import (
     submit_challenge_result,
 )
 from rallybook.common.tests.concurrency import run_concurrently
-from rallybook.ladders.tests.factories import create_named_users, create_test_ladder, get_order, get_owner
+from rallybook.ladders.tests.factories import create_test_ladder, get_order, get_owner
 from rallybook.matches.scoring.tests.notation import parse_score
 from rallybook.matches.services.organiser_results import TypedResult
 from rallybook.workflows.correct_result import correct_result, void_result
 from rallybook.workflows.manage_ladder import update_ladder
 from rallybook.workflows.remove_member import leave_club
 from rallybook.workflows.tests.helpers import confirm_as_opponent, play_match
-
-
-@pytest.fixture
-def players(db):
-    return dict(zip("ABCDE", create_named_users("ABCDE"), strict=True))
 
 
 @pytest.fixture

@@ -12,16 +12,11 @@ from rallybook.challenges.tests.helpers import (
     submit_challenge_result,
 )
 from rallybook.ladders.services import reorder_player
-from rallybook.ladders.tests.factories import create_named_users, create_test_ladder, get_order, get_owner
+from rallybook.ladders.tests.factories import create_test_ladder, get_order, get_owner
 from rallybook.matches.errors import ContextUnavailableError
 from rallybook.workflows.tests.helpers import confirm_as_opponent
 
 HOUR = timedelta(hours=1)
-
-
-@pytest.fixture
-def players(db):
-    return dict(zip("ABCDE", create_named_users("ABCDE"), strict=True))
 
 
 @pytest.fixture

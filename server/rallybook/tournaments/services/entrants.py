@@ -73,7 +73,7 @@ def remove_entrant(*, user: User, tournament_id: UUID, entrant_id: UUID) -> None
     tournament, entrant = _lock_own_entrant(user, tournament_id, entrant_id)
     if tournament.is_drawn:
         raise DrawPublishedError
-    _take_out_entrant(tournament, entrant)
+    _withdraw_or_delete_entrant(tournament, entrant)
 
 
 @transaction.atomic
@@ -82,7 +82,7 @@ def withdraw_entrant(*, user: User, tournament_id: UUID, entrant_id: UUID) -> No
     tournament, entrant = _lock_own_entrant(user, tournament_id, entrant_id)
     if not tournament.is_drawn:
         raise DrawNotPublishedError
-    _take_out_entrant(tournament, entrant)
+    _withdraw_or_delete_entrant(tournament, entrant)
 
 
 @transaction.atomic
@@ -111,10 +111,10 @@ def remove_player_from_tournaments(*, user_id: UUID, club_id: UUID) -> None:
                 entries.filter(entrant=entrant).delete()
                 publish_tournament_change(tournament)
             else:
-                _take_out_entrant(tournament, entrant)
+                _withdraw_or_delete_entrant(tournament, entrant)
 
 
-def _take_out_entrant(tournament: Tournament, entrant: Entrant) -> None:
+def _withdraw_or_delete_entrant(tournament: Tournament, entrant: Entrant) -> None:
     if entrant.is_withdrawn or tournament.status == TournamentStatus.COMPLETE:
         return
     if tournament.status != TournamentStatus.DRAFT:

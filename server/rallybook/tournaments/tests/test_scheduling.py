@@ -32,8 +32,8 @@ def format_slots(schedule):
     return [(pairing.round, f"{slot.starts_at.astimezone(LONDON):%d %H:%M}") for pairing, slot in schedule.items()]
 
 
-def assert_no_overlap(bookings, timetable):
-    ordered = sorted(bookings)
+def assert_no_overlap(intervals, timetable):
+    ordered = sorted(intervals)
     for (resource, start), (next_resource, next_start) in pairwise(ordered):
         assert resource != next_resource or next_start - start >= timetable.slot_duration
 

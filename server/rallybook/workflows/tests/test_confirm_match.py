@@ -1,7 +1,6 @@
 from datetime import timedelta
 from unittest import mock
 
-import pytest
 from django.utils import timezone
 
 from rallybook.accounts.tests.factories import UserFactory
@@ -13,11 +12,6 @@ from rallybook.workflows.tasks import auto_confirm_matches
 from rallybook.workflows.tests.helpers import play_match, submit_match
 
 WINDOW = timedelta(hours=72)
-
-
-@pytest.fixture
-def opponent(db):
-    return UserFactory()
 
 
 def get_status(match):

@@ -20,11 +20,6 @@ def organiser(db):
 
 
 @pytest.fixture
-def opponent(db):
-    return UserFactory()
-
-
-@pytest.fixture
 def club_match(organiser, user, opponent):
     """A 6-0 6-4 win for `user`."""
     club = ClubFactory(members=[organiser, user, opponent])

@@ -84,7 +84,7 @@ def test_members_are_listed_by_name(create_client):
 
 
 @pytest.mark.parametrize("path", ["/clubs/{}", "/clubs/{}/members"])
-def test_club_is_hidden_from_a_stranger(api_client, path):
+def test_club_is_hidden_from_an_unrelated_user(api_client, path):
     club = ClubFactory(members=[UserFactory()])
 
     assert api_client.get(path.format(club.id)).status_code == 404

@@ -124,7 +124,7 @@ def test_last_member_to_leave_deletes_the_club(api_client, club):
 def test_owner_and_successor_leaving_at_once_leave_an_owner(user, create_client, club):
     successor, remaining_member = add_member(club, days_ago=2), add_member(club, days_ago=1)
 
-    run_concurrently([partial(create_client(leaver).post, f"/clubs/{club.id}/leave") for leaver in (user, successor)])
+    run_concurrently([partial(create_client(member).post, f"/clubs/{club.id}/leave") for member in (user, successor)])
 
     assert get_roles(club) == {remaining_member.id: "owner"}
 

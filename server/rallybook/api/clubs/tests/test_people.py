@@ -35,10 +35,10 @@ def test_query_count_is_independent_of_the_people_count(user, api_client, django
         api_client.get("/people")
 
 
-def test_strangers_and_unknown_ids_are_unavailable(user):
-    club_mate, stranger = UserFactory.create_batch(2)
+def test_unrelated_users_and_unknown_ids_are_unavailable(user):
+    club_mate, unrelated_user = UserFactory.create_batch(2)
     ClubFactory(members=[user, club_mate])
 
-    available_ids = get_available_player_ids(user, [user.id, club_mate.id, stranger.id, uuid4()])
+    available_ids = get_available_player_ids(user, [user.id, club_mate.id, unrelated_user.id, uuid4()])
 
     assert available_ids == {user.id, club_mate.id}

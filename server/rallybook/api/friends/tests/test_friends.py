@@ -28,7 +28,7 @@ def send_request(client, other):
     return client.post("/friend-requests", {"userId": other.id})
 
 
-def test_code_makes_strangers_friends_who_may_play_each_other(user, api_client, create_client):
+def test_code_makes_unrelated_users_friends_who_may_play_each_other(user, api_client, create_client):
     friend = FriendCode.objects.create(user=UserFactory(), code="AB3D9XK2").user
 
     api_client.post("/friends/add", {"friendCode": "ab3d-9xk2"})

@@ -38,7 +38,7 @@ async def open_socket(transactional_db):
     """Return a function that opens a socket. Given a user, it also authenticates with a new session."""
     sockets = []
 
-    async def open_for(user=None, path="/live"):
+    async def connect_socket(user=None, path="/live"):
         socket = LiveSocket(application, {"type": "websocket", "path": path})
         sockets.append(socket)
         await socket.send_input({"type": "websocket.connect"})
@@ -48,7 +48,7 @@ async def open_socket(transactional_db):
             assert await socket.send_request(type="authenticate", token=token) == {"type": "ready"}
         return socket
 
-    yield open_for
+    yield connect_socket
     for socket in sockets:
         await socket.send_input({"type": "websocket.disconnect", "code": 1000})
         await socket.wait(REPLY_TIMEOUT_SECONDS)

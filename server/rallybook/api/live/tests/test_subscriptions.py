@@ -1,6 +1,6 @@
 import asyncio
 from types import SimpleNamespace
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 from channels.db import database_sync_to_async
@@ -19,8 +19,8 @@ publish = database_sync_to_async(publish_change)
 
 
 @pytest.fixture
-def scene(transactional_db):
-    owner, member, stranger = UserFactory.create_batch(3)
+def scenario(transactional_db):
+    owner, member, unrelated_user = UserFactory.create_batch(3)
     club = ClubFactory(members=[owner, member])
     club_match = submit_match(owner, "Ana", log="A", status="live", context_type="club", context_id=club.id)
     topics = {
@@ -31,7 +31,7 @@ def scene(transactional_db):
         "tournament": f"tournament.{create_running_tournament(build_guest_names(4), organiser=owner, club=club).id}",
         "draft": f"tournament.{create_draft(build_guest_names(4), organiser=owner, club=club).id}",
     }
-    return SimpleNamespace(owner=owner, member=member, stranger=stranger, topics=topics)
+    return SimpleNamespace(owner=owner, member=member, unrelated_user=unrelated_user, topics=topics)
 
 
 @pytest.mark.parametrize(
@@ -39,14 +39,14 @@ def scene(transactional_db):
     [
         ("owner", ["owner's account", "club", "club match", "private match", "tournament", "draft"]),
         ("member", ["club", "club match", "tournament"]),
-        ("stranger", []),
+        ("unrelated_user", []),
     ],
 )
-async def test_changes_reach_only_those_who_may_see_the_topic(open_socket, scene, role, expected_names):
-    socket = await open_socket(getattr(scene, role))
+async def test_changes_reach_only_those_who_may_see_the_topic(open_socket, scenario, role, expected_names):
+    socket = await open_socket(getattr(scenario, role))
 
-    replies = {name: await socket.subscribe_to(topic) for name, topic in scene.topics.items()}
-    for name, topic in scene.topics.items():
+    replies = {name: await socket.subscribe_to(topic) for name, topic in scenario.topics.items()}
+    for name, topic in scenario.topics.items():
         await publish(topic, name)
 
     assert [name for name, reply in replies.items() if reply["type"] == "subscribed"] == expected_names
@@ -54,7 +54,7 @@ async def test_changes_reach_only_those_who_may_see_the_topic(open_socket, scene
     assert await socket.receive_nothing()
 
 
-@pytest.mark.parametrize("topic", ["", "user", "user.7", "sockets.{id}", "user.{id.hex}", f"match.{uuid4()}"])
+@pytest.mark.parametrize("topic", ["", "user", "user.7", "sockets.{id}", "user.{id.hex}", f"match.{UUID(int=1)}"])
 async def test_unknown_topic_is_refused(open_socket, user, topic):
     socket = await open_socket(user)
 
@@ -74,11 +74,11 @@ async def test_unsubscribing_stops_the_changes(open_socket, user):
     assert await socket.receive_nothing()
 
 
-async def test_subscription_count_is_limited(open_socket, scene, monkeypatch):
+async def test_subscription_count_is_limited(open_socket, scenario, monkeypatch):
     monkeypatch.setattr(consumer, "MAX_SUBSCRIPTION_COUNT", 1)
-    socket = await open_socket(scene.owner)
+    socket = await open_socket(scenario.owner)
 
-    replies = [await socket.subscribe_to(scene.topics[name]) for name in ("club", "club", "tournament")]
+    replies = [await socket.subscribe_to(scenario.topics[name]) for name in ("club", "club", "tournament")]
 
     assert [reply.get("code") for reply in replies] == [None, None, "too_many_subscriptions"]
 

@@ -3,7 +3,6 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from rallybook.accounts.tests.factories import UserFactory
 from rallybook.clubs.tests.factories import ClubFactory
 from rallybook.matches.scoring.tests.notation import parse_score
 from rallybook.workflows.tests.helpers import OPTIONS, build_events
@@ -49,11 +48,6 @@ class MatchClient:
 
     def get(self):
         return self.scorer_client.get(self.url).json()
-
-
-@pytest.fixture
-def opponent(db):
-    return UserFactory()
 
 
 @pytest.fixture

@@ -99,7 +99,7 @@ def test_losing_side_confirms_when_the_scorer_did_not_play(match, club_mates, cr
     assert match.confirm().status_code == 200
 
 
-def test_stranger_gets_not_found_on_every_route(match, create_client):
+def test_unrelated_user_gets_not_found_on_every_route(match, create_client):
     match.submit()
     client = create_client(UserFactory())
 

@@ -65,7 +65,7 @@ def test_basketball_team_match_takes_baskets_and_periods(match):
     assert [(period["pointsA"], period["pointsB"]) for period in reply["sets"]] == [(3, 2), (1, 0)]
 
 
-def test_stranger_and_unknown_id_get_the_same_error(match):
+def test_unrelated_user_and_unknown_id_get_the_same_error(match):
     responses = [match.sync(sideB=[{"userId": str(user_id)}]) for user_id in (UserFactory().id, uuid4())]
 
     assert get_error(responses[0]) == (400, "player_unavailable")

@@ -32,14 +32,14 @@ def test_blocked_player_cannot_start_a_match(user, blocked_player):
         submit_match(blocked_player, user)
 
 
-def test_blocked_player_gets_the_same_replies_as_a_stranger(user, create_client, blocked_player):
-    blocked_client, stranger_client = create_client(blocked_player), create_client(UserFactory())
+def test_blocked_player_gets_the_same_replies_as_an_unrelated_user(user, create_client, blocked_player):
+    blocked_client, unrelated_user_client = create_client(blocked_player), create_client(UserFactory())
 
     for send in (
         lambda client: client.post("/friend-requests", {"userId": user.id}),
         lambda client: client.get(f"/players/{user.id}/relationship"),
     ):
-        assert send(blocked_client).json() == send(stranger_client).json()
+        assert send(blocked_client).json() == send(unrelated_user_client).json()
 
 
 def test_blocked_player_cannot_use_the_friend_code(user, create_client, blocked_player):

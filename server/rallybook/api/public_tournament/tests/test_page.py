@@ -17,13 +17,13 @@ NAMES = ["Ana", "Ben", "Chen", "Dara", "Eli", "Femi"]
 def share_tournament(user):
     """Return a function that creates a tournament that `user` organises, and returns it with its public URL."""
 
-    def share(entrants=NAMES, create=create_running_tournament, **setup):
+    def create_public_tournament(entrants=NAMES, create=create_running_tournament, **setup):
         tournament = create(entrants, organiser=user, **setup)
         enable_public_link(user=user, tournament_id=tournament.id)
         tournament.refresh_from_db()
         return tournament, f"/t/{tournament.public_token}"
 
-    return share
+    return create_public_tournament
 
 
 def read_region(response, region_id):

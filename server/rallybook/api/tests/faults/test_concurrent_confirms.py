@@ -22,7 +22,7 @@ from rallybook.workflows.tests.helpers import submit_match
 pytestmark = pytest.mark.usefixtures("transactional_db")
 
 
-class Scene:
+class Scenario:
     """A club with 14 ladder results, 24 tournament results and 12 doubles results that await confirmation."""
 
     def __init__(self, create_client):
@@ -60,8 +60,8 @@ class Scene:
 
 
 @pytest.fixture
-def scene(create_client):
-    return Scene(create_client)
+def scenario(create_client):
+    return Scenario(create_client)
 
 
 def assert_results_applied_once():
@@ -75,37 +75,37 @@ def assert_results_applied_once():
         assert record.win_count + record.loss_count == confirmed.count()
 
 
-def test_each_confirm_applies_once(scene):
-    responses = run_concurrently(scene.build_confirms())
+def test_each_confirm_applies_once(scenario):
+    responses = run_concurrently(scenario.build_confirms())
 
     assert [response.status_code for response in responses] == [200] * 50
     assert_results_applied_once()
     assert Challenge.objects.filter(status="played").count() == 14
     assert TournamentFixture.objects.exclude(winner="").count() == 24
-    assert [sorted(get_order(ladder)) for ladder in scene.ladders] == [list("ABCDEFGH")] * 2
+    assert [sorted(get_order(ladder)) for ladder in scenario.ladders] == [list("ABCDEFGH")] * 2
 
 
-def test_confirms_survive_account_deletions_and_removals(scene):
-    deletions = [scene.build_request(player.id, "delete", "/me") for player in scene.players[:3]]
+def test_confirms_survive_account_deletions_and_removals(scenario):
+    deletions = [scenario.build_request(player.id, "delete", "/me") for player in scenario.players[:3]]
     removals = [
-        scene.build_request(scene.owner.id, "delete", f"/clubs/{scene.club.id}/members/{player.id}")
-        for player in scene.players[3:5]
+        scenario.build_request(scenario.owner.id, "delete", f"/clubs/{scenario.club.id}/members/{player.id}")
+        for player in scenario.players[3:5]
     ]
 
-    statuses = [response.status_code for response in run_concurrently(deletions + removals + scene.build_confirms())]
+    statuses = [response.status_code for response in run_concurrently(deletions + removals + scenario.build_confirms())]
 
     assert statuses[:5] == [204] * 5
     # A deleted player's own confirm is refused, and so is that of a result which the deletion abandoned.
     assert set(statuses[5:]) <= {200, 401, 404, 409}
     assert statuses.count(200) == Match.objects.filter(status="confirmed").count()
     assert_results_applied_once()
-    assert [sorted(get_order(ladder)) for ladder in scene.ladders] == [list("FGH")] * 2
+    assert [sorted(get_order(ladder)) for ladder in scenario.ladders] == [list("FGH")] * 2
 
 
-def test_confirms_survive_the_deletion_of_their_club(scene):
-    deletion = scene.build_request(scene.owner.id, "delete", f"/clubs/{scene.club.id}")
+def test_confirms_survive_the_deletion_of_their_club(scenario):
+    deletion = scenario.build_request(scenario.owner.id, "delete", f"/clubs/{scenario.club.id}")
 
-    responses = run_concurrently([deletion, *scene.build_confirms()])
+    responses = run_concurrently([deletion, *scenario.build_confirms()])
 
     assert [response.status_code for response in responses] == [204] + [200] * 50
     assert_results_applied_once()

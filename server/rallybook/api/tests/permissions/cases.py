@@ -1,4 +1,4 @@
-"""The vocabulary of the permission tables. Each module in `tables` exports `CASES` and the `Scene` that they use."""
+"""The vocabulary of the permission tables. Each module in `tables` exports `CASES` and the `Scenario` that they use."""
 
 from collections.abc import Callable
 from dataclasses import dataclass, fields
@@ -16,7 +16,7 @@ class Access:
     """The expected status for each role. Use `dataclasses.replace` to vary one of the constants below."""
 
     signed_out: int = 401
-    stranger: int = 404
+    unrelated_user: int = 404
     removed_member: int = 404
     member: int = OK
     organiser: int = OK
@@ -25,18 +25,18 @@ class Access:
 
 ROLES = [field.name for field in fields(Access)]
 
-PUBLIC = Access(signed_out=OK, stranger=OK, removed_member=OK)
-SIGNED_IN = Access(stranger=OK, removed_member=OK)
+PUBLIC = Access(signed_out=OK, unrelated_user=OK, removed_member=OK)
+SIGNED_IN = Access(unrelated_user=OK, removed_member=OK)
 MEMBERS = Access()
 ORGANISERS = Access(member=403)
 OWNER = Access(member=403, organiser=403)
-# For a row that is private to `Scene.member`.
+# For a row that is private to `Scenario.member`.
 ONLY_MEMBER = Access(organiser=404, owner=404)
 # For a user id in the body that only a club mate may name.
-CLUB_MATES = Access(stranger=400, removed_member=400)
+CLUB_MATES = Access(unrelated_user=400, removed_member=400)
 
 
-class ClubScene:
+class ClubScenario:
     """A club with one user in each role. A subclass adds its subject's rows as cached properties.
 
     Everyone has the paid plan, so that only the role decides. `removed_member` belongs to the club until the request
@@ -45,15 +45,15 @@ class ClubScene:
 
     def __init__(self, role):
         users = UserFactory.create_batch(6, paying=True)
-        self.stranger, self.owner, self.organiser, self.member, self.removed_member, self.club_mate = users
+        self.unrelated_user, self.owner, self.organiser, self.member, self.removed_member, self.club_mate = users
         self.club = ClubFactory(members=users[1:])
         self.club.memberships.filter(user=self.organiser).update(role=ClubRole.ORGANISER)
-        self.caller = self.stranger if role == "signed_out" else getattr(self, role)
+        self.caller = self.unrelated_user if role == "signed_out" else getattr(self, role)
 
 
 @dataclass(frozen=True)
 class Case:
-    """`url` is a format string over the scene's attributes, such as `/clubs/{club.id}`. `body` takes the scene."""
+    """`url` is formatted with the scenario's attributes, as in `/clubs/{club.id}`. `body` takes the scenario."""
 
     method: str
     url: str

@@ -9,7 +9,7 @@ import pytest
 from rallybook.api.tests.permissions import tables
 
 TABLES = [import_module(f"{tables.__name__}.{module.name}") for module in pkgutil.iter_modules(tables.__path__)]
-ROWS = [pytest.param(table.Scene, case, id=f"{case.method} {case.url}") for table in TABLES for case in table.CASES]
+ROWS = [pytest.param(table.Scenario, case, id=f"{case.method} {case.url}") for table in TABLES for case in table.CASES]
 
 
 def normalize_route(route):
@@ -17,5 +17,5 @@ def normalize_route(route):
     return re.sub(r"<.+?>|\{.+?\}", "*", route.partition("?")[0]).strip("/")
 
 
-def format_url(url, scene):
-    return re.sub(r"\{(.+?)\}", lambda field: f"{{0.{field[1]}}}".format(scene), url)
+def format_url(url, scenario):
+    return re.sub(r"\{(.+?)\}", lambda field: f"{{0.{field[1]}}}".format(scenario), url)

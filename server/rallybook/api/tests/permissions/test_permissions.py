@@ -26,12 +26,12 @@ def test_tables_list_exactly_the_routes():
 
 
 @pytest.mark.parametrize("role", ROLES)
-@pytest.mark.parametrize(("scene_class", "case"), ROWS)
-def test_status_matches_the_table(scene_class, case, role, create_client, anonymous_client):
-    scene = scene_class(role)
-    url, body = format_url(case.url, scene), case.body and case.body(scene)
-    remove_member(organiser=scene.owner, club_id=scene.club.id, user_id=scene.removed_member.id)
-    client = anonymous_client if role == "signed_out" else create_client(scene.caller)
+@pytest.mark.parametrize(("scenario_class", "case"), ROWS)
+def test_status_matches_the_table(scenario_class, case, role, create_client, anonymous_client):
+    scenario = scenario_class(role)
+    url, body = format_url(case.url, scenario), case.body and case.body(scenario)
+    remove_member(organiser=scenario.owner, club_id=scenario.club.id, user_id=scenario.removed_member.id)
+    client = anonymous_client if role == "signed_out" else create_client(scenario.caller)
     content_type = "application/octet-stream" if isinstance(body, bytes) else None
 
     response = getattr(client, case.method.lower())(url, body, content_type=content_type)

@@ -12,7 +12,7 @@ SCORING_ROUTES = {"GET matches", "GET matches/open", "GET matches/*", "POST matc
 
 # test_permissions.py checks that the tables list every route.
 ROWS = [
-    pytest.param(table.Scene, case, id=f"{case.method} {case.url}")
+    pytest.param(table.Scenario, case, id=f"{case.method} {case.url}")
     for table in TABLES
     for case in table.CASES
     if case.access != PUBLIC
@@ -24,12 +24,12 @@ def watch_client(create_client, user):
     return create_client(user, DeviceKind.WATCH)
 
 
-@pytest.mark.parametrize(("scene_class", "case"), ROWS)
-def test_watch_reaches_only_the_scoring_routes(scene_class, case, create_client):
-    scene = scene_class("owner")
-    client = create_client(scene.caller, DeviceKind.WATCH)
+@pytest.mark.parametrize(("scenario_class", "case"), ROWS)
+def test_watch_reaches_only_the_scoring_routes(scenario_class, case, create_client):
+    scenario = scenario_class("owner")
+    client = create_client(scenario.caller, DeviceKind.WATCH)
 
-    response = client.generic(case.method, format_url(case.url, scene))
+    response = client.generic(case.method, format_url(case.url, scenario))
 
     is_refused = response.status_code == 403 and response.json()["message"] == HasAllowedSession.message
     assert is_refused != (f"{case.method} {normalize_route(case.url)}" in SCORING_ROUTES)

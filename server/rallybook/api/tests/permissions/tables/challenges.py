@@ -9,14 +9,14 @@ from rallybook.api.tests.permissions.cases import (
     SIGNED_IN,
     Access,
     Case,
-    ClubScene,
+    ClubScenario,
 )
 from rallybook.challenges.tests.helpers import arrange_challenge, send_test_challenge
 from rallybook.ladders.tests.factories import create_test_ladder
 from rallybook.workflows.tests.helpers import OPTIONS
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def ladder(self):
         return create_test_ladder([self.club_mate, self.member, self.removed_member], self.club)
@@ -30,22 +30,22 @@ class Scene(ClubScene):
         return send_test_challenge(self.member, self.club_mate)
 
 
-def build_challenge_body(scene):
-    return {"toId": scene.club_mate.id, "sport": "tennis", "proposedAt": timezone.now()}
+def build_challenge_body(scenario):
+    return {"toId": scenario.club_mate.id, "sport": "tennis", "proposedAt": timezone.now()}
 
 
-def build_sync_body(scene, ladder=None):
+def build_sync_body(scenario, ladder=None):
     match = {
-        "id": scene.club.id,
+        "id": scenario.club.id,
         "sport": "tennis",
         "format": "singles",
         "options": OPTIONS["sets"],
-        "sideA": [{"userId": scene.member.id}],
-        "sideB": [{"userId": scene.club_mate.id}],
+        "sideA": [{"userId": scenario.member.id}],
+        "sideB": [{"userId": scenario.club_mate.id}],
         "status": "live",
         "startedAt": timezone.now(),
         "contextType": "challenge",
-        "contextId": arrange_challenge(scene.member, scene.club_mate, ladder).id,
+        "contextId": arrange_challenge(scenario.member, scenario.club_mate, ladder).id,
     }
     return {"match": match, "events": []}
 
@@ -57,17 +57,22 @@ CASES = [
         "POST",
         "/challenges",
         Access(organiser=400, owner=400),
-        lambda scene: build_challenge_body(scene) | {"ladderId": scene.ladder.id},
+        lambda scenario: build_challenge_body(scenario) | {"ladderId": scenario.ladder.id},
     ),
     Case("GET", "/challenges/{received.id}", ONLY_MEMBER),
     Case("POST", "/challenges/{received.id}/accept", ONLY_MEMBER),
     Case("POST", "/challenges/{received.id}/decline", ONLY_MEMBER),
     Case("POST", "/challenges/{sent.id}/withdraw", ONLY_MEMBER),
-    Case("POST", "/challenges/{sent.id}/reschedule", ONLY_MEMBER, lambda scene: {"proposedAt": timezone.now()}),
-    Case("POST", "/matches/sync", Access(stranger=400, removed_member=400, organiser=400, owner=400), build_sync_body),
-    Case("POST", "/matches/sync", CLUB_MATES, lambda scene: build_sync_body(scene, scene.ladder)),
+    Case("POST", "/challenges/{sent.id}/reschedule", ONLY_MEMBER, lambda scenario: {"proposedAt": timezone.now()}),
+    Case(
+        "POST",
+        "/matches/sync",
+        Access(unrelated_user=400, removed_member=400, organiser=400, owner=400),
+        build_sync_body,
+    ),
+    Case("POST", "/matches/sync", CLUB_MATES, lambda scenario: build_sync_body(scenario, scenario.ladder)),
     Case("GET", "/rivals", SIGNED_IN),
-    Case("POST", "/rivals", CLUB_MATES, lambda scene: {"userId": scene.club_mate.id}),
+    Case("POST", "/rivals", CLUB_MATES, lambda scenario: {"userId": scenario.club_mate.id}),
     Case("GET", "/rivals/{club_mate.id}", MEMBERS),
     Case("DELETE", "/rivals/{club_mate.id}", SIGNED_IN),
 ]

@@ -9,13 +9,13 @@ from rallybook.api.tests.permissions.cases import (
     ORGANISERS,
     SIGNED_IN,
     Case,
-    ClubScene,
+    ClubScenario,
 )
 from rallybook.fixtures.tests.factories import create_test_fixture
 from rallybook.workflows.tests.helpers import OPTIONS
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def fixture(self):
         """A fixture of the club in which `member` does not play."""
@@ -26,31 +26,33 @@ class Scene(ClubScene):
         return create_test_fixture(self.club_mate, self.member)
 
 
-def build_setup(scene):
+def build_setup(scenario):
     return {
         "sport": "tennis",
         "format": "singles",
         "options": OPTIONS["sets"],
-        "sideA": [{"userId": scene.club_mate.id}],
+        "sideA": [{"userId": scenario.club_mate.id}],
         "sideB": [{"guestName": "Alex"}],
     }
 
 
-def build_fixture_body(scene):
-    return build_setup(scene) | {"cadence": "weekly", "nextAt": timezone.now()}
+def build_fixture_body(scenario):
+    return build_setup(scenario) | {"cadence": "weekly", "nextAt": timezone.now()}
 
 
-def build_sync_body(scene):
-    context = {"contextType": "fixture", "contextId": scene.fixture.next_occurrence_id}
-    match = {"id": scene.club.id, "status": "live", "startedAt": timezone.now()}
-    return {"match": build_setup(scene) | context | match, "events": []}
+def build_sync_body(scenario):
+    context = {"contextType": "fixture", "contextId": scenario.fixture.next_occurrence_id}
+    match = {"id": scenario.club.id, "status": "live", "startedAt": timezone.now()}
+    return {"match": build_setup(scenario) | context | match, "events": []}
 
 
 CASES = [
     Case("GET", "/fixtures", SIGNED_IN),
     Case("GET", "/fixtures?groupId={club.id}", MEMBERS),
     Case("POST", "/fixtures", CLUB_MATES, build_fixture_body),
-    Case("POST", "/fixtures", ORGANISERS, lambda scene: build_fixture_body(scene) | {"groupId": scene.club.id}),
+    Case(
+        "POST", "/fixtures", ORGANISERS, lambda scenario: build_fixture_body(scenario) | {"groupId": scenario.club.id}
+    ),
     Case("GET", "/fixtures/{fixture.id}", MEMBERS),
     Case("GET", "/fixtures/{private_fixture.id}", ONLY_MEMBER),
     Case("PUT", "/fixtures/{fixture.id}", ORGANISERS, build_fixture_body),
@@ -58,7 +60,7 @@ CASES = [
         "POST",
         "/fixtures/{fixture.id}/skip",
         ORGANISERS,
-        lambda scene: {"occurrenceId": scene.fixture.next_occurrence_id},
+        lambda scenario: {"occurrenceId": scenario.fixture.next_occurrence_id},
     ),
     Case("POST", "/fixtures/{fixture.id}/pause", ORGANISERS),
     Case("POST", "/fixtures/{fixture.id}/resume", ORGANISERS),

@@ -1,5 +1,5 @@
-from rallybook.api.tests.permissions.cases import MEMBERS, Case, ClubScene
+from rallybook.api.tests.permissions.cases import MEMBERS, Case, ClubScenario
 
-Scene = ClubScene
+Scenario = ClubScenario
 
 CASES = [Case("GET", "/clubs/{club.id}/live-matches", MEMBERS)]

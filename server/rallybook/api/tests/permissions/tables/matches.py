@@ -2,7 +2,7 @@ from functools import cached_property
 from uuid import uuid4
 
 from rallybook.accounts.tests.factories import UserFactory
-from rallybook.api.tests.permissions.cases import CLUB_MATES, MEMBERS, ORGANISERS, SIGNED_IN, Access, Case, ClubScene
+from rallybook.api.tests.permissions.cases import CLUB_MATES, MEMBERS, ORGANISERS, SIGNED_IN, Access, Case, ClubScenario
 from rallybook.matches.choices import ContextType
 from rallybook.matches.models import Match
 from rallybook.matches.scoring.tests.notation import parse_score
@@ -13,7 +13,7 @@ RESULT = {"sets": parse_score(OPTIONS["sets"], "3-6 4-6")}
 ONLY_PLAYER = Access(organiser=403, owner=403)
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def received(self):
         """A result that `member` may confirm."""
@@ -59,19 +59,27 @@ CASES = [
     Case("GET", "/matches", SIGNED_IN),
     Case("GET", "/matches/open", SIGNED_IN),
     Case("GET", "/matches/results?contextId={club.id}", SIGNED_IN),
-    Case("POST", "/matches/sync", SIGNED_IN, lambda scene: scene.build_sync()),
-    Case("POST", "/matches/sync", CLUB_MATES, lambda scene: scene.build_sync(sideB=[{"userId": scene.club_mate.id}])),
+    Case("POST", "/matches/sync", SIGNED_IN, lambda scenario: scenario.build_sync()),
     Case(
-        "POST", "/matches/sync", CLUB_MATES, lambda scene: scene.build_sync(contextType="club", contextId=scene.club.id)
+        "POST",
+        "/matches/sync",
+        CLUB_MATES,
+        lambda scenario: scenario.build_sync(sideB=[{"userId": scenario.club_mate.id}]),
     ),
-    Case("POST", "/matches/sync", ONLY_PLAYER, lambda scene: scene.build_sync(id=scene.scored.id, revision=1)),
+    Case(
+        "POST",
+        "/matches/sync",
+        CLUB_MATES,
+        lambda scenario: scenario.build_sync(contextType="club", contextId=scenario.club.id),
+    ),
+    Case("POST", "/matches/sync", ONLY_PLAYER, lambda scenario: scenario.build_sync(id=scenario.scored.id, revision=1)),
     Case("GET", "/matches/{received.id}", MEMBERS),
     Case("GET", "/matches/{private.id}", Access(member=404, organiser=404, owner=404)),
     Case("DELETE", "/matches/{scored.id}", ONLY_PLAYER),
-    Case("POST", "/matches/{received.id}/confirm", ONLY_PLAYER, lambda scene: {"revision": 1}),
-    Case("POST", "/matches/{received.id}/dispute", ONLY_PLAYER, lambda scene: {"revision": 1}),
+    Case("POST", "/matches/{received.id}/confirm", ONLY_PLAYER, lambda scenario: {"revision": 1}),
+    Case("POST", "/matches/{received.id}/dispute", ONLY_PLAYER, lambda scenario: {"revision": 1}),
     Case("GET", "/matches/{received.id}/organiser-review", MEMBERS),
-    Case("POST", "/matches/{in_event.id}/settle", ORGANISERS, lambda scene: {"revision": 1}),
-    Case("POST", "/matches/{confirmed.id}/correct", ORGANISERS, lambda scene: {"revision": 1, "result": RESULT}),
-    Case("POST", "/matches/{confirmed.id}/void", ORGANISERS, lambda scene: {"revision": 1}),
+    Case("POST", "/matches/{in_event.id}/settle", ORGANISERS, lambda scenario: {"revision": 1}),
+    Case("POST", "/matches/{confirmed.id}/correct", ORGANISERS, lambda scenario: {"revision": 1, "result": RESULT}),
+    Case("POST", "/matches/{confirmed.id}/void", ORGANISERS, lambda scenario: {"revision": 1}),
 ]

@@ -1,11 +1,11 @@
 from functools import cached_property
 
 from rallybook.accounts.tests.factories import UserFactory
-from rallybook.api.tests.permissions.cases import CLUB_MATES, MEMBERS, ONLY_MEMBER, SIGNED_IN, Case, ClubScene
+from rallybook.api.tests.permissions.cases import CLUB_MATES, MEMBERS, ONLY_MEMBER, SIGNED_IN, Case, ClubScenario
 from rallybook.workflows.tests.helpers import play_match
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def played(self):
         return play_match(self.member, self.club_mate)
@@ -20,13 +20,13 @@ class Scene(ClubScene):
 
 CASES = [
     Case("GET", "/matches/opponents", SIGNED_IN),
-    Case("PUT", "/matches/{played.id}/visibility", ONLY_MEMBER, lambda scene: {"isHidden": True}),
+    Case("PUT", "/matches/{played.id}/visibility", ONLY_MEMBER, lambda scenario: {"isHidden": True}),
     Case("GET", "/players/{club_mate.id}", MEMBERS),
     Case("GET", "/players/{past_opponent.id}", ONLY_MEMBER),
     Case("GET", "/players/{caller.id}/standings?clubId={club.id}", MEMBERS),
     Case("GET", "/players/{club_mate.id}/rating-history?sport=tennis", MEMBERS),
     Case("GET", "/forecast?sport=tennis&sideA={caller.id}&sideB={club_mate.id}", CLUB_MATES),
     Case("GET", "/streak", SIGNED_IN),
-    Case("PUT", "/streak/freeze-setting", SIGNED_IN, lambda scene: {"isFreezeEnabled": False}),
+    Case("PUT", "/streak/freeze-setting", SIGNED_IN, lambda scenario: {"isFreezeEnabled": False}),
     Case("GET", "/achievements", SIGNED_IN),
 ]

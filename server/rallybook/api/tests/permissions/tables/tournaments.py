@@ -1,6 +1,6 @@
 from functools import cached_property
 
-from rallybook.api.tests.permissions.cases import MEMBERS, ORGANISERS, SIGNED_IN, Access, Case, ClubScene
+from rallybook.api.tests.permissions.cases import MEMBERS, ORGANISERS, SIGNED_IN, Access, Case, ClubScenario
 from rallybook.tournaments.services.setup import open_entries
 from rallybook.tournaments.tests.factories import SETUP_BODY, build_guest_names, create_draft, create_running_tournament
 
@@ -8,7 +8,7 @@ from rallybook.tournaments.tests.factories import SETUP_BODY, build_guest_names,
 DRAFT_ORGANISERS = Access(member=404)
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def draft(self):
         return create_draft(build_guest_names(4), organiser=self.owner, club=self.club)
@@ -45,7 +45,7 @@ class Scene(ClubScene):
 
 CASES = [
     Case("GET", "/tournaments?groupId={club.id}", MEMBERS),
-    Case("POST", "/tournaments", ORGANISERS, lambda scene: SETUP_BODY | {"groupId": scene.club.id}),
+    Case("POST", "/tournaments", ORGANISERS, lambda scenario: SETUP_BODY | {"groupId": scenario.club.id}),
     Case("GET", "/tournaments/running", SIGNED_IN),
     Case("GET", "/tournaments/{draft.id}", DRAFT_ORGANISERS),
     Case("GET", "/tournaments/{running.id}", MEMBERS),
@@ -59,7 +59,7 @@ CASES = [
         "POST",
         "/tournaments/{opened.id}/entrants",
         MEMBERS,
-        lambda scene: {"entrants": [[{"userId": scene.caller.id}]]},
+        lambda scenario: {"entrants": [[{"userId": scenario.caller.id}]]},
     ),
     Case("DELETE", "/tournaments/{opened.id}/entrants/{open_entrant.id}", ORGANISERS),
     Case("POST", "/tournaments/{running.id}/entrants/{guest_entrant.id}/withdraw", ORGANISERS),

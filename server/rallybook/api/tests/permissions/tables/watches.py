@@ -3,10 +3,10 @@ from functools import cached_property
 from django.utils import timezone
 
 from rallybook.accounts.watch_pairing import approve_pairing, start_pairing
-from rallybook.api.tests.permissions.cases import ONLY_MEMBER, PUBLIC, SIGNED_IN, Case, ClubScene
+from rallybook.api.tests.permissions.cases import ONLY_MEMBER, PUBLIC, SIGNED_IN, Case, ClubScenario
 
 
-class Scene(ClubScene):
+class Scenario(ClubScenario):
     @cached_property
     def offer(self):
         return start_pairing(now=timezone.now())
@@ -18,8 +18,8 @@ class Scene(ClubScene):
 
 CASES = [
     Case("POST", "/watch-pairings", PUBLIC),
-    Case("POST", "/watch-pairings/poll", PUBLIC, lambda scene: {"secret": scene.offer.secret}),
-    Case("POST", "/watch-pairings/approve", SIGNED_IN, lambda scene: {"code": scene.offer.code}),
+    Case("POST", "/watch-pairings/poll", PUBLIC, lambda scenario: {"secret": scenario.offer.secret}),
+    Case("POST", "/watch-pairings/approve", SIGNED_IN, lambda scenario: {"code": scenario.offer.code}),
     Case("GET", "/watches", SIGNED_IN),
     Case("DELETE", "/watches/{watch.id}", ONLY_MEMBER),
 ]

@@ -7,7 +7,7 @@ from rallybook.clubs.models import Club
 
 
 @dataclass
-class DemoWorld:
+class SeedContext:
     """What the seed functions have created so far, for later ones to build on."""
 
     now: datetime
