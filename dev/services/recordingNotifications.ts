@@ -7,7 +7,7 @@ import type {
 
 type Options = { permission?: NotificationPermission; answer?: NotificationPermission };
 
-export type RecordingNotifications = DeviceNotifications & {
+type RecordingNotifications = DeviceNotifications & {
   reminders: Reminder[];
   promptCount: number;
   tapNotification(subject: NotificationSubject): void;

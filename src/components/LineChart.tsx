@@ -9,18 +9,18 @@ type LineChartProps = {
   values: readonly number[];
   /** The accessible description. */
   label: string;
-  /** The value of the dashed line that the area is filled to. Defaults to the first value. */
-  baseline?: number;
   height?: number;
 };
 
 /** Keeps the stroke and the end marker inside the canvas. */
 const INSET = 6;
 
-export function LineChart({ values, label, baseline = values[0] ?? 0, height = 110 }: LineChartProps): ReactNode {
+/** The area is filled to a dashed line at the first value. */
+export function LineChart({ values, label, height = 110 }: LineChartProps): ReactNode {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 
+  const baseline = values[0] ?? 0;
   const min = Math.min(baseline, ...values);
   const range = Math.max(baseline, ...values) - min;
   const endX = width - INSET;

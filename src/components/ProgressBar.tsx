@@ -8,10 +8,9 @@ type ProgressBarProps = {
   progress: number;
   /** The accessible name. */
   label: string;
-  color?: string;
 };
 
-export function ProgressBar({ progress, label, color }: ProgressBarProps): ReactNode {
+export function ProgressBar({ progress, label }: ProgressBarProps): ReactNode {
   const styles = useStyles();
   const percent = Math.round(Math.min(Math.max(progress, 0), 1) * 100);
 
@@ -25,7 +24,7 @@ export function ProgressBar({ progress, label, color }: ProgressBarProps): React
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%` }, color !== undefined && { backgroundColor: color }]} />
+      <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }

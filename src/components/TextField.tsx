@@ -13,27 +13,23 @@ export type TextFieldProps = InputProps & {
   error?: string;
   /** Shows the length of `value` out of `maxLength`. */
   hasCounter?: boolean;
-  /** Keeps `label` as the accessible name only. */
-  isLabelHidden?: boolean;
 };
 
-export function TextField({ label, hint, error, hasCounter, isLabelHidden, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, hasCounter, ...inputProps }: TextFieldProps): ReactNode {
   const { value = '', maxLength } = inputProps;
 
   return (
     <Stack gap="sm">
-      {!isLabelHidden && (
-        <Row>
-          <Text variant="label" isFlexible>
-            {label}
+      <Row>
+        <Text variant="label" isFlexible>
+          {label}
+        </Text>
+        {hasCounter && (
+          <Text variant="caption" tone="muted" isTabular>
+            {value.length}/{maxLength}
           </Text>
-          {hasCounter && (
-            <Text variant="caption" tone="muted" isTabular>
-              {value.length}/{maxLength}
-            </Text>
-          )}
-        </Row>
-      )}
+        )}
+      </Row>
       <InputBox aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
       <FieldError message={error} />
       {hint && !error ? (

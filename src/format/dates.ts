@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
@@ -9,8 +10,6 @@ import i18next from 'i18next';
 
 /** A string is ISO 8601. Output is in the device's time zone. */
 type DateInput = Date | string;
-
-const MINUTE_MS = 60_000;
 
 // parseISO reads a date without a time as local midnight; `new Date` would read it as UTC.
 function parseDate(date: DateInput): Date {
@@ -71,13 +70,13 @@ export function formatDateRange(start: DateInput, end: DateInput, now = new Date
 /** "in 2 days", "5 minutes ago", or "just now" within a minute of `now`. */
 export function formatTimeFromNow(date: DateInput, now = new Date()): string {
   const parsed = parseDate(date);
-  if (Math.abs(parsed.getTime() - now.getTime()) < MINUTE_MS) return i18next.t('days.justNow');
+  if (Math.abs(parsed.getTime() - now.getTime()) < millisecondsInMinute) return i18next.t('days.justNow');
   return formatDistanceStrict(parsed, now, { addSuffix: true });
 }
 
 /** "42 min" or "1 h 06". */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const totalMinutes = Math.round(durationMs / millisecondsInMinute);
   if (totalMinutes < 60) return i18next.t('duration.minutes', { minutes: totalMinutes });
   return i18next.t('duration.hours', {
     hours: Math.floor(totalMinutes / 60),

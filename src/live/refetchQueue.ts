@@ -4,7 +4,7 @@ import { hashKey, matchQuery, type QueryClient, type QueryFilters, type QueryKey
 export const BATCH_DELAY_MS = 150;
 export const MIN_REFETCH_INTERVAL_MS = 1_500;
 
-export type RefetchQueue = { enqueue(queryKeys: QueryKey[]): void; cancel(): void };
+type RefetchQueue = { enqueue(queryKeys: QueryKey[]): void; cancel(): void };
 
 /** Coalesces changes, so that a burst refetches each query on screen once, and a steady stream once per interval. */
 export function createRefetchQueue(queryClient: QueryClient): RefetchQueue {

@@ -18,7 +18,7 @@ import type { ScoreModel } from './useScoreModel';
 
 const t = i18next.getFixedT(null, ['liveScoring', 'scoring']);
 
-export function formatSetName(state: MatchState): string {
+export function formatCurrentSetName(state: MatchState): string {
   const { key, number } = getSetName(state.config, getCurrentSet(state).index);
   return t(`scoring:setNames.${key}`, { number });
 }
@@ -107,7 +107,7 @@ function listCalls(model: ScoreModel, previousState: MatchState, event: ScoreAct
     case 'serve':
       return [formatServerCall(model)];
     case 'periodEnd':
-      return [formatSetName(state), formatPointsCall(model)];
+      return [formatCurrentSetName(state), formatPointsCall(model)];
     case 'undo':
       return [t('call.undone'), formatPointsCall(model)];
     case 'point':

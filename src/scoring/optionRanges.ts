@@ -1,6 +1,6 @@
 import type { PointsOptions, ScoringOptions, SetsOptions } from './types';
 
-export type OptionRange = { min: number; max: number; step: number };
+type OptionRange = { min: number; max: number; step: number };
 
 export const OPTION_RANGES = {
   bestOf: { min: 1, max: 7, step: 2 },

@@ -23,7 +23,7 @@ export type PresetId =
   | 'firstTo15'
   | 'firstTo21';
 
-export type ScoringPreset = { id: PresetId; options: ScoringOptions };
+type ScoringPreset = { id: PresetId; options: ScoringOptions };
 
 const TENNIS: SetsOptions = {
   kind: 'sets',

@@ -26,7 +26,7 @@ export function isDecidingSet(options: BestOfOptions, setIndex: number): boolean
 }
 
 /** The games all at which a set goes to a tiebreak: 0 in a match tiebreak, null in an advantage set. */
-export function getTiebreakGames(options: SetsOptions, setIndex: number): number | null {
+function getTiebreakGames(options: SetsOptions, setIndex: number): number | null {
   if (isDecidingSet(options, setIndex)) {
     if (options.finalSetRule === 'advantage') return null;
     if (options.finalSetRule === 'matchTiebreak') return 0;

@@ -2,7 +2,7 @@ import { isMatchTiebreak } from './rules';
 import type { MatchConfig, PeriodsOptions, Sport } from './types';
 
 /** A key of the `scoring:setNames` strings, with the number to interpolate. */
-export type SetName = {
+type SetName = {
   key: 'set' | 'game' | 'period' | 'quarter' | 'half' | 'overtime' | 'laterOvertime' | 'matchTiebreak' | 'firstTo';
   number: number;
 };

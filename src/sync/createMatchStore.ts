@@ -12,7 +12,7 @@ import { createUploadQueue, type UploadQueue } from './uploadQueue';
 /** How many synced, finished matches stay on the device, so that their summaries open offline. */
 const RETAINED_MATCH_COUNT = 10;
 
-export type MatchStoreOptions = {
+type MatchStoreOptions = {
   accountId: string;
   device: Device;
   storage: KeyValueStorage;

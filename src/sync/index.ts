@@ -5,7 +5,7 @@ export { getRematchContext, isBlocked, isInProgress } from './localMatch';
 export { MatchStoreProvider } from './MatchStoreProvider';
 export { toMatchView, type MatchView } from './matchView';
 export type { KeyValueStorage } from './recordStorage';
-export { findUnavailablePlayers, isContextRefusal, type Refusal } from './refusals';
+export type { Refusal } from './refusals';
 export {
   useContextIds,
   useLocalMatch,
@@ -22,7 +22,6 @@ export type {
   MatchPlayer,
   MatchSetup,
   ServerResult,
-  SyncIssue,
   TypedResult,
 } from './types';
 export { useMatchView, useMergedMatchViews } from './viewHooks';

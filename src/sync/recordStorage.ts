@@ -9,7 +9,7 @@ export type KeyValueStorage = {
   removeItem(key: string): Promise<void>;
 };
 
-export type RecordStorage = {
+type RecordStorage = {
   loadRecords(): Promise<{ records: MatchRecord[]; unreadableCount: number }>;
   /** Queues a write, or a removal when `record` is null. A later call for the same id supersedes a waiting one. */
   queueWrite(id: string, record: MatchRecord | null): void;

@@ -6,7 +6,7 @@ import { HttpError, type Router } from './router';
 
 export type TestUser = { id: string; email: string; token: string; displayName: string };
 
-export type UserOptions = Partial<Me> & { email?: string };
+type UserOptions = Partial<Me> & { email?: string };
 
 function normalizeEmail(email: string): string {
   return email.trim().toLowerCase();

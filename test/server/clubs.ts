@@ -6,7 +6,7 @@ import type { Accounts } from './accounts';
 import { buildPageReply, HttpError, type Router } from './router';
 
 /** The first of `members` is the owner. */
-export type ClubOptions = Partial<Club> & { members: { id: string }[] };
+type ClubOptions = Partial<Club> & { members: { id: string }[] };
 
 type StoredClub = { club: Club; memberIds: string[] };
 

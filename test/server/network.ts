@@ -5,7 +5,7 @@ import { buildErrorReply, type HttpReply, type HttpRequest } from './router';
 /** `delay` times the request out and holds it until `deliverDelayedRequests`, which is how requests get reordered. */
 export type NetworkFault = 'dropRequest' | 'dropReply' | 'repeat' | 'delay';
 
-export type Network = {
+type Network = {
   isOffline: boolean;
   /** While set, every request is answered with this status and reaches no route. */
   failureStatus: number | null;

@@ -10,16 +10,16 @@ export type HttpRequest = {
 
 export type HttpReply = { status?: number; body?: unknown };
 
-export type RouteRequest<Body> = Pick<HttpRequest, 'query'> & { params: Record<string, string>; body: Body; user: Me };
+type RouteRequest<Body> = Pick<HttpRequest, 'query'> & { params: Record<string, string>; body: Body; user: Me };
 
 /** `Body` is the handler's own claim about the request, since the JSON arrives untyped. */
-export type AddRoute = <Body>(
+type AddRoute = <Body>(
   method: string,
   pattern: string,
   handle: (request: RouteRequest<Body>) => HttpReply,
 ) => void;
 
-export type AddPublicRoute = <Body>(method: string, pattern: string, handle: (body: Body) => HttpReply) => void;
+type AddPublicRoute = <Body>(method: string, pattern: string, handle: (body: Body) => HttpReply) => void;
 
 /** Thrown by a handler to reply in the API's error format. */
 export class HttpError extends Error {

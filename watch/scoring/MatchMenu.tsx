@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHardwareBack } from '@/components/useHardwareBack';
-import { formatSetName } from '@/liveMatch/scoreText';
+import { formatCurrentSetName } from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo, getLeader, getPlayedSets, type ScoreAction, type Side } from '@/scoring';
 import { useMatchActions } from '@/sync/storeHooks';
@@ -37,7 +37,7 @@ export function MatchMenu({ model, userId, onBack, onLeave }: PageProps & { onLe
     return <ServerPrompt match={match} userId={userId} onChoose={changeServer} onCancel={onBack} />;
   }
   return (
-    <RoundScreen title={formatSetName(state)}>
+    <RoundScreen title={formatCurrentSetName(state)}>
       <Button variant="primary" label={t('ending.cancel')} onPress={onBack} />
       {match.options.kind === 'periods' && !match.options.targetPoints && (
         <Button variant="accent" label={t('controls.endPeriod')} onPress={() => recordAction({ type: 'periodEnd' })} />

@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatScorePair } from '@/format/numbers';
-import { formatServe, formatServeCall, formatSetName, formatSituation, formatStakeCall } from '@/liveMatch/scoreText';
+import {
+  formatServe,
+  formatServeCall,
+  formatCurrentSetName,
+  formatSituation,
+  formatStakeCall,
+} from '@/liveMatch/scoreText';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { canUndo } from '@/scoring';
 import { radii, spacing } from '@/theme/metrics';
@@ -25,12 +31,12 @@ function formatProgress({ match, state }: LiveMatchModel, userId: string): strin
   const { kind } = match.options;
   const { sets, setsWon } = state;
   if (kind === 'sets' && sets.length <= MAX_LISTED_SET_COUNT) return formatShortScore(match, sets, userId);
-  if (kind === 'periods' || sets.length === 1) return formatSetName(state);
+  if (kind === 'periods' || sets.length === 1) return formatCurrentSetName(state);
   const [firstSide, secondSide] = orderSides(match, userId);
   const score = formatScorePair(setsWon[firstSide], setsWon[secondSide]);
   return kind === 'sets'
     ? i18next.t('setsAndGames', { ns: 'watch', sets: score, games: formatShortScore(match, sets.slice(-1), userId) })
-    : `${formatSetName(state)} · ${score}`;
+    : `${formatCurrentSetName(state)} · ${score}`;
 }
 
 function useCue(model: LiveMatchModel): string | null {

@@ -1,11 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCodeMessage } from '@/api/errors';
-import { formatSideName } from '@/format/names';
+import { useRefusalRemedy } from '@/liveMatch/useRefusalRemedy';
 import { getPlayedSets, replayMatch } from '@/scoring';
 import type { LocalMatch, Refusal, ServerResult } from '@/sync';
-import { findUnavailablePlayers, isContextRefusal } from '@/sync/refusals';
 import { useMatchActions } from '@/sync/storeHooks';
 
 import { Button } from '../components/Button';
@@ -55,27 +53,10 @@ function ConflictScreen({ match, userId, serverResult, onClose }: Props & { serv
   );
 }
 
-function useRemedy(match: LocalMatch, refusal: Refusal): { message: string; label: string; apply(): void } {
-  const { t } = useTranslation(['watch', 'common']);
-  const { convertPlayerToGuest, detachContext, dismissSyncIssue } = useMatchActions();
-  const players = findUnavailablePlayers(match, refusal);
-  if (players.length > 0) {
-    return {
-      message: t('refusal.playerUnavailable', { name: formatSideName(players.map(({ displayName }) => displayName)) }),
-      label: t('refusal.keepAsGuest'),
-      apply: () => players.forEach(({ userId }) => userId && convertPlayerToGuest(match.id, userId)),
-    };
-  }
-  const message = getErrorCodeMessage(refusal.code);
-  return isContextRefusal(refusal)
-    ? { message, label: t('refusal.detach'), apply: () => detachContext(match.id) }
-    : { message, label: t('common:actions.retry'), apply: () => dismissSyncIssue(match.id) };
-}
-
 function RefusalScreen({ match, refusal, onClose }: Props & { refusal: Refusal }): ReactNode {
   const { t } = useTranslation(['watch', 'common']);
   const { discardLocalChanges } = useMatchActions();
-  const remedy = useRemedy(match, refusal);
+  const { message, action } = useRefusalRemedy(match, refusal, 'watch');
   const [isDiscarding, setIsDiscarding] = useState(false);
 
   if (isDiscarding) {
@@ -87,8 +68,8 @@ function RefusalScreen({ match, refusal, onClose }: Props & { refusal: Refusal }
     );
   }
   return (
-    <RoundScreen title={t('refusal.title')} message={remedy.message}>
-      <Button variant="primary" label={remedy.label} onPress={remedy.apply} />
+    <RoundScreen title={t('refusal.title')} message={message}>
+      <Button variant="primary" {...action} />
       <Button label={t('refusal.discard')} onPress={() => setIsDiscarding(true)} />
       <Button variant="text" label={t('common:actions.back')} onPress={onClose} />
     </RoundScreen>

@@ -12,7 +12,7 @@ export const SYNC_STATE_COLORS = {
   unsaved: colors.dangerText,
 };
 
-export type SyncState = keyof typeof SYNC_STATE_COLORS;
+type SyncState = keyof typeof SYNC_STATE_COLORS;
 
 /** The most urgent state that applies. */
 export function useSyncState(isReachable: boolean): SyncState {

@@ -17,24 +17,15 @@ import { findRatingChange } from './matchSides';
 import { getDisplayStatus, MatchStatusPill } from './MatchStatusPill';
 import { openMatch } from './openMatch';
 
-type Props = {
-  match: MatchView;
-  /** Defaults to `openMatch`. */
-  onPress?: () => void;
-};
-
 /** Both sides with their scores. A confirmed match shows the user's rating change, if any, in place of its status. */
-export function MatchCard({ match: listedMatch, onPress }: Props): ReactElement {
+export function MatchCard({ match: listedMatch }: { match: MatchView }): ReactElement {
   const match = useFollowedMatch(listedMatch);
   const { colors } = useTheme();
   const user = useCurrentUser();
   const ratingChange = getDisplayStatus(match) === 'confirmed' ? findRatingChange(match, user.id) : undefined;
 
   return (
-    <Card
-      onPress={onPress ?? (() => openMatch(match, user.id))}
-      edgeColor={isInProgress(match) ? colors.primaryText : undefined}
-    >
+    <Card onPress={() => openMatch(match, user.id)} edgeColor={isInProgress(match) ? colors.primaryText : undefined}>
       <Stack gap="xs">
         <Row justify="space-between" isWrapping>
           <Row gap="xs" style={{ flexShrink: 1 }}>

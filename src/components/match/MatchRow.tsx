@@ -18,14 +18,6 @@ import { findRatingChange, findUserSide, getSideNames } from './matchSides';
 import { getDisplayStatus, MatchStatusPill } from './MatchStatusPill';
 import { openMatch } from './openMatch';
 
-type Props = {
-  match: MatchView;
-  /** The player whose opponent, outcome and rating change are shown. Defaults to the signed-in user. */
-  playerId?: string;
-  /** Defaults to `openMatch`. */
-  onPress?: () => void;
-};
-
 /** One `Text` per set: a single one would also wrap at a dash, in the middle of a set's score. */
 function ScoreLine({ text }: { text: string }): ReactElement {
   return (
@@ -40,12 +32,12 @@ function ScoreLine({ text }: { text: string }): ReactElement {
 }
 
 /** A match as one row of a `ListCard`. */
-export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
+export function MatchRow({ match }: { match: MatchView }): ReactElement {
   const { t } = useTranslation('matches');
   const user = useCurrentUser();
-  const side = findUserSide(match, playerId ?? user.id);
+  const side = findUserSide(match, user.id);
   const names = getSideNames(match);
-  const ratingChange = findRatingChange(match, playerId ?? user.id);
+  const ratingChange = findRatingChange(match, user.id);
   const isWin = match.winner === side;
   const isLargeText = useIsLargeText();
   const Outcome = isLargeText ? Row : Stack;
@@ -78,7 +70,7 @@ export function MatchRow({ match, playerId, onPress }: Props): ReactElement {
           </Outcome>
         )
       }
-      onPress={onPress ?? (() => openMatch(match, user.id))}
+      onPress={() => openMatch(match, user.id)}
     />
   );
 }

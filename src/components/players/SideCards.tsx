@@ -28,13 +28,11 @@ type Props = {
   sport: Sport;
   format: MatchFormat;
   sides: BySide<MatchPlayer[]>;
-  candidates?: MatchPlayer[];
-  isGuestAllowed?: boolean;
   onChange: (sides: BySide<MatchPlayer[]>) => void;
 };
 
 /** Edits both sides of a match: a tap on a player removes them, and a tap on an empty slot fills it. */
-export function SideCards({ sport, format, sides, onChange, ...pickerProps }: Props): ReactNode {
+export function SideCards({ sport, format, sides, onChange }: Props): ReactNode {
   const { t } = useTranslation('matchSetup');
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -80,7 +78,6 @@ export function SideCards({ sport, format, sides, onChange, ...pickerProps }: Pr
       ))}
       {pickingSide && (
         <PlayerPickerSheet
-          {...pickerProps}
           isOpen
           onClose={() => setPickingSide(null)}
           sport={sport}

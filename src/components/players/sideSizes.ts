@@ -1,4 +1,4 @@
-import type { MatchFormat } from '@/scoring';
+import { type BySide, mapSides, type MatchFormat } from '@/scoring';
 import type { MatchPlayer } from '@/sync';
 
 export const SIDE_SIZES: Record<MatchFormat, { min: number; max: number }> = {
@@ -12,6 +12,9 @@ export function isSideComplete(format: MatchFormat, players: MatchPlayer[]): boo
 }
 
 /** Drops the players for whom `format` has no room. */
-export function trimSide(format: MatchFormat, players: MatchPlayer[]): MatchPlayer[] {
-  return players.slice(0, SIDE_SIZES[format].max);
+export function changeFormat<Draft extends { format: MatchFormat; sides: BySide<MatchPlayer[]> }>(
+  draft: Draft,
+  format: MatchFormat,
+): Draft {
+  return { ...draft, format, sides: mapSides((side) => draft.sides[side].slice(0, SIDE_SIZES[format].max)) };
 }

@@ -20,8 +20,8 @@ import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
 import { useMatchView } from '@/sync';
 
-import { CallOffDialog } from './CallOffDialog';
-import { getOpponent, needsReply, useChallengeMatch } from './challengeMatch';
+import { CancelChallengeDialog } from './CancelChallengeDialog';
+import { getChallengeOpponent, needsReply, useChallengeMatch } from './challengeMatch';
 import { ChallengeStatusPill } from './ChallengeStatusPill';
 import { RescheduleSheet } from './RescheduleSheet';
 
@@ -55,10 +55,10 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }): React
   const { t } = useTranslation(['challenges', 'common', 'arrangedMatch']);
   const user = useCurrentUser();
   const rescheduleSheet = useDisclosure();
-  const callOffDialog = useDisclosure();
+  const cancelDialog = useDisclosure();
   const optionsSummary = useOptionsSummary(useChallengeMatch(challenge).setup.options);
   const { status, sender, recipient, ladder, message } = challenge;
-  const opponent = getOpponent(challenge, user.id);
+  const opponent = getChallengeOpponent(challenge, user.id);
   const isSender = sender.id === user.id;
   const isChangeable = (status === 'pending' || status === 'accepted') && !challenge.matchId;
   const stake = t(isSender ? 'stakes.sender' : 'stakes.recipient', { name: getFirstName(opponent.displayName) });
@@ -108,13 +108,13 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }): React
           <ListRow
             icon="close"
             title={t(isSender ? 'actions.withdraw' : 'actions.decline')}
-            onPress={callOffDialog.open}
+            onPress={cancelDialog.open}
             isDestructive
           />
         )}
       </ListCard>
       <RescheduleSheet challenge={challenge} isOpen={rescheduleSheet.isOpen} onClose={rescheduleSheet.close} />
-      <CallOffDialog challenge={challenge} isOpen={callOffDialog.isOpen} onClose={callOffDialog.close} />
+      <CancelChallengeDialog challenge={challenge} isOpen={cancelDialog.isOpen} onClose={cancelDialog.close} />
     </>
   );
 }

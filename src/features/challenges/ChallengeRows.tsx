@@ -11,7 +11,7 @@ import { joinCaption } from '@/components/match/matchCaptions';
 import { formatDate, formatDayAndTime } from '@/format/dates';
 import { useCurrentUser } from '@/session/currentUser';
 
-import { getOpponent, useChallengeMatch } from './challengeMatch';
+import { getChallengeOpponent, useChallengeMatch } from './challengeMatch';
 import { ChallengeStatusPill } from './ChallengeStatusPill';
 
 /** "Tomorrow 18:30 · Winter ladder", or "3 Jan · Tennis" for one that has ended. */
@@ -22,7 +22,7 @@ export function formatChallengeCaption({ status, proposedAt, ladder, sport }: Ch
 }
 
 export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
-  const { id, displayName, photoUrl } = getOpponent(challenge, useCurrentUser().id);
+  const { id, displayName, photoUrl } = getChallengeOpponent(challenge, useCurrentUser().id);
   return (
     <ListRow
       leading={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
@@ -36,7 +36,7 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElem
 
 export function AcceptedChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation('challenges');
-  const opponent = getOpponent(challenge, useCurrentUser().id);
+  const opponent = getChallengeOpponent(challenge, useCurrentUser().id);
   return (
     <ArrangedMatchRow
       match={useChallengeMatch(challenge)}

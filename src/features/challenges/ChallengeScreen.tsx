@@ -19,7 +19,7 @@ import { useCurrentUser } from '@/session/currentUser';
 import { useOpenChallenges } from '@/session/useOpenChallenges';
 
 import { ChallengeDetails } from './ChallengeDetails';
-import { getOpponent, needsReply, useChallengeMatch } from './challengeMatch';
+import { getChallengeOpponent, needsReply, useChallengeMatch } from './challengeMatch';
 import { ReplyButtons } from './ReplyButtons';
 
 function useShareAction({ id, sender, recipient, sport, proposedAt, message }: Challenge): ButtonAction {
@@ -53,7 +53,7 @@ function ChallengeFooter({ challenge }: { challenge: Challenge }): ReactElement 
   if (needsReply(challenge, user.id)) return <ReplyButtons challenge={challenge} />;
   if (challenge.status === 'pending') return <Button {...shareAction} icon="share-variant-outline" />;
   if (challenge.status === 'accepted' || challenge.matchId) return <ArrangedMatchButtons match={match} />;
-  const params = { toId: getOpponent(challenge, user.id).id, sport: challenge.sport };
+  const params = { toId: getChallengeOpponent(challenge, user.id).id, sport: challenge.sport };
   return (
     <Button
       variant="secondary"

@@ -9,7 +9,7 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { showToast } from '@/components/Toast';
 import { useDisclosure } from '@/components/useDisclosure';
 
-import { CallOffDialog } from './CallOffDialog';
+import { CancelChallengeDialog } from './CancelChallengeDialog';
 
 export function ReplyButtons({ challenge, size }: { challenge: Challenge; size?: 'small' }): ReactElement {
   const { t } = useTranslation('challenges');
@@ -26,7 +26,7 @@ export function ReplyButtons({ challenge, size }: { challenge: Challenge; size?:
           onPress={() => accept.mutate({ path: { id: challenge.id } })}
         />
       </ButtonRow>
-      <CallOffDialog challenge={challenge} isOpen={dialog.isOpen} onClose={dialog.close} />
+      <CancelChallengeDialog challenge={challenge} isOpen={dialog.isOpen} onClose={dialog.close} />
     </>
   );
 }

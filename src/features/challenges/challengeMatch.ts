@@ -4,7 +4,7 @@ import { toMatchPlayer } from '@/components/players/toMatchPlayer';
 import { getDefaultOptions, SPORT_FORMATS } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 
-export function getOpponent({ sender, recipient }: LadderChallenge, userId: string): Person {
+export function getChallengeOpponent({ sender, recipient }: LadderChallenge, userId: string): Person {
   return recipient.id === userId ? sender : recipient;
 }
 

@@ -19,7 +19,7 @@ const NAME_MAX_LENGTH = 60;
 const MAX_CHALLENGE_RANGE = 10;
 const MARK_DIRTY = { shouldDirty: true };
 
-export type LadderValues = {
+type LadderValues = {
   name: string;
   sport: Sport;
   options: ScoringOptions;

@@ -9,7 +9,7 @@ import { canUndo } from '@/scoring';
 import type { LocalMatch } from '@/sync';
 import { createStyles, spacing } from '@/theme';
 
-import { formatSetName } from '@/liveMatch/scoreText';
+import { formatCurrentSetName } from '@/liveMatch/scoreText';
 import { useLiveMatch } from '@/liveMatch/useLiveMatch';
 import { useScoreFeedback } from '@/liveMatch/useScoreFeedback';
 import { ControlBar } from './ControlBar';
@@ -42,7 +42,7 @@ export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <LiveHeader
         sport={match.sport}
-        setName={winner ? null : formatSetName(model.state)}
+        setName={winner ? null : formatCurrentSetName(model.state)}
         startedAt={match.startedAt}
       />
       {notices}

@@ -1,42 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorCodeMessage } from '@/api/errors';
-import { Button, type ButtonAction } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { goBack } from '@/components/goBack';
 import { useDisclosure } from '@/components/useDisclosure';
-import { formatSideName } from '@/format/names';
-import { findUnavailablePlayers, isContextRefusal, type MatchView, type Refusal, useMatchActions } from '@/sync';
+import { useRefusalRemedy } from '@/liveMatch/useRefusalRemedy';
+import { type MatchView, type Refusal, useMatchActions } from '@/sync';
 
 import { FirstResult } from './FirstResult';
 import { IssueCard } from './IssueCard';
-
-function useRemedy(match: MatchView, refusal: Refusal): { message: string; action: ButtonAction } {
-  const { t } = useTranslation(['matchSummary', 'common']);
-  const { convertPlayerToGuest, detachContext, dismissSyncIssue } = useMatchActions();
-  const players = findUnavailablePlayers(match, refusal);
-  if (players.length > 0) {
-    const convertPlayers = (): void =>
-      players.forEach(({ userId }) => userId && convertPlayerToGuest(match.id, userId));
-    return {
-      message: t('refusal.playerUnavailable', { name: formatSideName(players.map(({ displayName }) => displayName)) }),
-      action: { label: t('refusal.keepAsGuest'), onPress: convertPlayers },
-    };
-  }
-  const action = isContextRefusal(refusal)
-    ? { label: t('refusal.detach'), onPress: () => detachContext(match.id) }
-    : { label: t('common:actions.retry'), onPress: () => dismissSyncIssue(match.id) };
-  return { message: getErrorCodeMessage(refusal.code), action };
-}
 
 type Props = { match: MatchView; refusal: Refusal; hasServerResult: boolean };
 
 export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactElement {
   const { t } = useTranslation('matchSummary');
   const { deleteMatch, discardLocalChanges, dismissSyncIssue } = useMatchActions();
-  const { message, action } = useRemedy(match, refusal);
+  const { message, action } = useRefusalRemedy(match, refusal, 'matchSummary');
   const discardDialog = useDisclosure();
 
   // Only a refused deletion leaves no local change behind.

@@ -13,7 +13,7 @@ import {
 
 export type Outcome = 'joined' | 'restored' | 'queued' | 'cancelled' | 'pending' | 'error' | 'nothingToRestore';
 
-export type Buyer = { billing: Billing; accountId: string };
+type Buyer = { billing: Billing; accountId: string };
 
 /** Returns false if the receipts stay queued. Rejects with the server's refusal if it accepted none of them. */
 async function submitReceipts(accountId: string, receipts: Receipt[]): Promise<boolean> {

@@ -11,7 +11,7 @@ import { FormatControl } from '@/components/FormatControl';
 import { ListCard } from '@/components/ListCard';
 import { getSideNames } from '@/components/match/matchSides';
 import { SideCards } from '@/components/players/SideCards';
-import { isSideComplete } from '@/components/players/sideSizes';
+import { changeFormat, isSideComplete } from '@/components/players/sideSizes';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
 import { Screen } from '@/components/Screen';
 import { SportGrid } from '@/components/SportGrid';
@@ -25,7 +25,7 @@ import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
 
 import { ContextRow } from './ContextRow';
 import { FirstServerRow } from './FirstServerRow';
-import { changeFormat, changeSport, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
+import { changeSport, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
 import { type NewMatchParams, useInitialDraft } from './useInitialDraft';
 
 const formSchema = z.object({

@@ -1,14 +1,5 @@
-import { trimSide } from '@/components/players/sideSizes';
-import {
-  type BySide,
-  getDefaultOptions,
-  mapSides,
-  type MatchConfig,
-  type MatchFormat,
-  type Side,
-  type Sport,
-  SPORT_FORMATS,
-} from '@/scoring';
+import { changeFormat } from '@/components/players/sideSizes';
+import { type BySide, getDefaultOptions, type MatchConfig, type Side, type Sport, SPORT_FORMATS } from '@/scoring';
 import type { MatchContext, MatchPlayer, MatchSetup } from '@/sync';
 
 export type MatchDraft = MatchConfig & {
@@ -17,10 +8,6 @@ export type MatchDraft = MatchConfig & {
   rated: boolean;
   context: MatchContext | null;
 };
-
-export function changeFormat(draft: MatchDraft, format: MatchFormat): MatchDraft {
-  return { ...draft, format, sides: mapSides((side) => trimSide(format, draft.sides[side])) };
-}
 
 /** Takes the format and options last used for `sport`. `recentMatches` is newest first. */
 export function changeSport(draft: MatchDraft, sport: Sport, recentMatches: MatchSetup[]): MatchDraft {

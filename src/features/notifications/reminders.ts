@@ -1,4 +1,5 @@
 import { addWeeks } from 'date-fns/addWeeks';
+import { millisecondsInMinute } from 'date-fns/constants';
 import i18next from 'i18next';
 
 import type { Challenge, Draw, RecurringFixture, Tournament } from '@/api/generated';
@@ -7,9 +8,8 @@ import { formatSideName } from '@/format/names';
 import type { Sport } from '@/scoring';
 import type { Reminder } from '@/services/notifications';
 
-const MINUTE_MS = 60_000;
-const DEFAULT_LEAD_MS = 60 * MINUTE_MS;
-const TOURNAMENT_LEAD_MS = 15 * MINUTE_MS;
+const DEFAULT_LEAD_MS = 60 * millisecondsInMinute;
+const TOURNAMENT_LEAD_MS = 15 * millisecondsInMinute;
 /** Several are scheduled, so that reminders continue through weeks in which the app is not opened. */
 const FIXTURE_OCCURRENCE_COUNT = 4;
 /** iOS keeps 64 scheduled notifications for an app. */

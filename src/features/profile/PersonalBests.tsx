@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -9,8 +10,6 @@ import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { formatDuration } from '@/format/dates';
 import { getDefaultOptions, type Sport } from '@/scoring';
-
-const MINUTE_MS = 60_000;
 
 /** A kind that is not listed is skipped: the peak rating has its own tile, and a newer server may add kinds. */
 const LISTED_KINDS = ['winRun', 'pointRun', 'comeback', 'winMargin', 'opponentRating', 'duration'] as const;
@@ -24,7 +23,7 @@ function formatBest(t: TFunction<'profile'>, kind: (typeof LISTED_KINDS)[number]
     case 'winMargin':
       return t(getDefaultOptions(sport).kind === 'sets' ? 'bests.byGames' : 'bests.byPoints', { count });
     case 'duration':
-      return formatDuration(count * MINUTE_MS);
+      return formatDuration(count * millisecondsInMinute);
     case 'pointRun':
     case 'opponentRating':
       return String(count);

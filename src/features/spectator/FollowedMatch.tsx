@@ -14,7 +14,7 @@ import { Row } from '@/components/Row';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useIsLiveInterrupted } from '@/live/liveContext';
-import { formatSetName } from '@/liveMatch/scoreText';
+import { formatCurrentSetName } from '@/liveMatch/scoreText';
 import { useScoreModel } from '@/liveMatch/useScoreModel';
 import { SIDES } from '@/scoring';
 import { isInProgress } from '@/sync';
@@ -42,7 +42,7 @@ export function FollowedMatch({ match }: { match: MatchDetail }): ReactNode {
           maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           isFlexible
         >
-          {joinCaption(t(`common:sports.${match.sport}`), isInPlay && formatSetName(model.state))}
+          {joinCaption(t(`common:sports.${match.sport}`), isInPlay && formatCurrentSetName(model.state))}
         </Text>
         {isInPlay && <ConnectionPill isPaused={match.status === 'paused'} />}
       </Row>

@@ -1,6 +1,7 @@
+import { changeFormat } from '@/components/players/sideSizes';
 import { getDefaultOptions, SCORING_PRESETS } from '@/scoring';
 
-import { changeFormat, changeSport, copyMatch, createBlankDraft, toMatchSetup } from '../matchDraft';
+import { changeSport, copyMatch, createBlankDraft, toMatchSetup } from '../matchDraft';
 
 const maya = { userId: 'maya', displayName: 'Maya' };
 const tom = { userId: 'tom', displayName: 'Tom' };

@@ -1,8 +1,9 @@
 import type { Draw, Entrant, Tournament, TournamentFixture } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
-import { buildPageReply, createInMemoryServer, type TestUser } from '@test/server';
+import { createClubMates } from '@test/clubMates';
+import { buildPageReply, type TestUser } from '@test/server';
 
-export const TOURNAMENT_ID = buildId(1);
+const TOURNAMENT_ID = buildId(1);
 export const TOURNAMENT_URL = `/tournaments/${TOURNAMENT_ID}`;
 
 export function buildId(number: number) {
@@ -73,11 +74,8 @@ export function buildTournament(fields: Partial<Tournament> = {}): Tournament {
 }
 
 /** A running knockout in which Maya meets a guest and Tom meets another. The server replies with `draw` as it is then. */
-export function createKnockoutWorld(tournamentFields: Partial<Tournament> = {}) {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor' });
-  const tom = server.addUser({ displayName: 'Tom Hartley' });
-  const club = server.addClub({ name: 'Riverside', members: [maya, tom] });
+export function createKnockoutScenario(tournamentFields: Partial<Tournament> = {}) {
+  const { server, maya, tom, club } = createClubMates();
   const draw: Draw = {
     tournament: buildTournament({ groupId: club.id, ...tournamentFields }),
     entrants: buildEntrants(maya, tom, 'Chen Sato', 'Ana Bello'),

@@ -14,7 +14,7 @@ const PLAYER_SEPARATORS: Record<MatchFormat, RegExp> = {
   team: /[,;\t]/,
 };
 
-export type ParsedList = {
+type ParsedList = {
   sides: MatchPlayer[][];
   /** The lines whose players are entered already, or appear earlier in the list. */
   skippedLines: string[];

@@ -10,12 +10,12 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
 
-import { getOpponent } from './challengeMatch';
+import { getChallengeOpponent } from './challengeMatch';
 
 type Props = { challenge: Challenge; isOpen: boolean; onClose: () => void };
 
 /** Withdraws the challenge for its sender, and declines it for its recipient. */
-export function CallOffDialog({ challenge, isOpen, onClose }: Props): ReactElement {
+export function CancelChallengeDialog({ challenge, isOpen, onClose }: Props): ReactElement {
   const { t } = useTranslation('challenges');
   const user = useCurrentUser();
   const isSender = challenge.sender.id === user.id;
@@ -25,7 +25,7 @@ export function CallOffDialog({ challenge, isOpen, onClose }: Props): ReactEleme
     ...INLINE_ERROR,
     onSuccess: onClose,
   });
-  const name = getFirstName(getOpponent(challenge, user.id).displayName);
+  const name = getFirstName(getChallengeOpponent(challenge, user.id).displayName);
   const withdrawKey = challenge.ladder ? 'withdraw.ladderMessage' : 'withdraw.message';
   const declineKey = challenge.ladder?.hasForfeits ? 'decline.forfeitMessage' : 'decline.message';
 
