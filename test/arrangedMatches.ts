@@ -1,23 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import type { Challenge, Person, RecurringFixture } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
 
-import { createInMemoryServer, type InMemoryServer, type TestUser } from './server';
+import type { InMemoryServer, TestUser } from './server';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function addDaysToNow(dayCount: number): string {
   return new Date(Date.now() + dayCount * DAY_MS).toISOString();
-}
-
-export function createClubMates({ isMember = false } = {}) {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor', homeSports: ['tennis'], isMember });
-  const tom = server.addUser({ displayName: 'Tom Hartley' });
-  return { server, maya, tom, club: server.addClub({ name: 'Riverside', members: [maya, tom] }) };
 }
 
 export function toPerson({ id, displayName }: Pick<TestUser, 'id' | 'displayName'>): Person {
@@ -59,12 +52,6 @@ export function buildFixture(playerA: TestUser, playerB: TestUser, fields: Parti
     canManage: true,
     ...fields,
   } satisfies RecurringFixture;
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  // A dialog's button can repeat the label of the button that opened it.
-  const [button] = (await screen.findAllByRole('button', { name })).reverse();
-  if (button) fireEvent.press(button);
 }
 
 /** Waits for a request to `path` with `method`, and returns the JSON body of the last one. */

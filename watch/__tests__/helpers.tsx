@@ -4,10 +4,11 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { client } from '@/api/generated/client.gen';
 import { getDefaultOptions, SPORT_FORMATS, type Sport } from '@/scoring';
 import { createSessionStore } from '@/session/sessionStore';
+import { createClubMates } from '@test/clubMates';
 import { createFakeServices } from '@test/fakeServices';
 import { advanceTime } from '@test/renderApp';
 import { parseLog } from '@test/scoreNotation';
-import { createInMemoryServer, type InMemoryServer } from '@test/server';
+import { type InMemoryServer } from '@test/server';
 
 import { WatchApp } from '../WatchApp';
 
@@ -19,11 +20,8 @@ export const SYNC_DELAY_MS = 60_000;
 
 beforeAll(() => jest.useFakeTimers());
 
-export function createWorld() {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor' });
-  const tom = server.addUser({ displayName: 'Tom Lindqvist' });
-  server.addClub({ name: 'Riverside', members: [maya, tom] });
+export function createWatchScenario() {
+  const { server, maya, tom } = createClubMates();
 
   /** Adds Maya's match against Tom, as her phone has synced it. */
   function addPhoneMatch({ sport = 'tennis', log = '' }: { sport?: Sport; log?: string } = {}) {
@@ -67,11 +65,11 @@ export async function renderWatch(server: InMemoryServer, user?: { id: string; t
 
 /** Opens a match of Maya's against Tom on her watch. */
 export async function openPhoneMatch(options: { sport?: Sport; log?: string } = {}) {
-  const world = createWorld();
-  const id = world.addPhoneMatch(options);
-  const watch = await renderWatch(world.server, world.maya);
+  const scenario = createWatchScenario();
+  const id = scenario.addPhoneMatch(options);
+  const watch = await renderWatch(scenario.server, scenario.maya);
   await pressButton(/ v Tom/);
-  return { ...world, ...watch, id, getServerMatch: () => world.server.getMatch(id, world.maya) };
+  return { ...scenario, ...watch, id, getServerMatch: () => scenario.server.getMatch(id, scenario.maya) };
 }
 
 export async function pressButton(name: string | RegExp, delayMs = TAP_INTERVAL_MS) {

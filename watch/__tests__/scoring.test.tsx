@@ -6,7 +6,7 @@ import { mockBackButton } from '@test/backButton';
 import { advanceTime } from '@test/renderApp';
 
 import { KEEP_AWAKE_TIMEOUT_MS } from '../components/KeepAwake';
-import { createWorld, getZoneLabel, openPhoneMatch, pressButton, renderWatch } from './helpers';
+import { createWatchScenario, getZoneLabel, openPhoneMatch, pressButton, renderWatch } from './helpers';
 
 const MAYA_ZONE = /^Point to Maya/;
 const MENU = /^Match options/;
@@ -42,7 +42,7 @@ test('basketball scores 1, 2 and 3, and ends a period', async () => {
   const { getServerMatch } = await openPhoneMatch({ sport: 'basketball' });
 
   await pressButton('Add 3 to Maya Okafor');
-  await pressButton('Add 2 to Tom Lindqvist');
+  await pressButton('Add 2 to Tom Hartley');
   await pressButton(MENU);
   await pressButton('End period');
   await pressButton('Add 1 to Maya Okafor');
@@ -130,7 +130,7 @@ test('the serve marker can be corrected', async () => {
 test('a deciding volleyball set asks who serves', async () => {
   await openPhoneMatch({ sport: 'volleyball', log: 'A*25 B*25 A*25 B*25' });
 
-  await pressButton('Tom Lindqvist');
+  await pressButton('Tom Hartley');
 
   expect(getZoneLabel('Tom')).toContain('Serving');
 });
@@ -183,7 +183,7 @@ test.each([
 });
 
 test('a quick match repeats the last match, with the user on top', async () => {
-  const { server, maya, tom } = createWorld();
+  const { server, maya, tom } = createWatchScenario();
   server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], status: 'confirmed' });
   await renderWatch(server, maya);
 
@@ -197,7 +197,7 @@ test('a quick match repeats the last match, with the user on top', async () => {
 });
 
 test('a match that someone else scores is not offered', async () => {
-  const { server, tom, addPhoneMatch } = createWorld();
+  const { server, tom, addPhoneMatch } = createWatchScenario();
   addPhoneMatch();
 
   await renderWatch(server, tom);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTime } from '@test/renderApp';
 
-import { createWorld, getZoneLabel, openPhoneMatch, pressButton, renderWatch, SYNC_DELAY_MS } from './helpers';
+import { createWatchScenario, getZoneLabel, openPhoneMatch, pressButton, renderWatch, SYNC_DELAY_MS } from './helpers';
 
 const MAYA_ZONE = /^Point to Maya/;
 
@@ -34,7 +34,7 @@ test('a paused match reopens on the list', async () => {
 });
 
 test('the phone’s match and the quick match are available after a start with no network', async () => {
-  const { server, maya, addPhoneMatch } = createWorld();
+  const { server, maya, addPhoneMatch } = createWatchScenario();
   server.addMatch({ creator: maya, sideA: [maya], sideB: ['Priya'], status: 'confirmed' });
   addPhoneMatch();
   const { restart } = await renderWatch(server, maya);
@@ -112,9 +112,9 @@ test('a failed save is shown while scoring', async () => {
 });
 
 test('a result refused for an unavailable player is kept with a guest', async () => {
-  const { server, maya } = createWorld();
-  const stranger = server.addUser({ displayName: 'Jon Reyes' });
-  server.addMatch({ creator: maya, sideA: [maya], sideB: [stranger], status: 'confirmed' });
+  const { server, maya } = createWatchScenario();
+  const unrelatedUser = server.addUser({ displayName: 'Jon Reyes' });
+  server.addMatch({ creator: maya, sideA: [maya], sideB: [unrelatedUser], status: 'confirmed' });
   await renderWatch(server, maya);
   await pressButton(/^Quick match/);
   await pressButton('You');

@@ -2,7 +2,7 @@ import { buildTypedSet } from '@/scoring';
 
 import type { MatchSetup, TypedResult } from '../types';
 import {
-  createClubMates,
+  createSyncScenario,
   flushPromises,
   scorePoints,
   startDevice,
@@ -14,7 +14,7 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 async function startOnBothDevices() {
-  const { server, maya, tom, setup } = createClubMates();
+  const { server, maya, tom, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya });
   const watch = await startDevice({ server, user: maya, device: 'watch' });
   const id = phone.actions.createMatch({ ...setup, firstServer: 'B' });

@@ -6,7 +6,7 @@ import { replayMatch } from '@/scoring';
 import type { MatchStore } from '../createMatchStore';
 import { isInProgress } from '../localMatch';
 import type { Device } from '../types';
-import { createClubMates, createMemoryStorage, flushPromises, scorePoints, startDevice } from './testDevice';
+import { createSyncScenario, createMemoryStorage, flushPromises, scorePoints, startDevice } from './testDevice';
 
 const LATENCY_MS = 50;
 const DEVICES = ['phone', 'watch'] as const;
@@ -41,7 +41,7 @@ function getSubmittedResult(server: InMemoryServer, id: string) {
 }
 
 async function runScenario(steps: Step[]) {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const storages = { phone: createMemoryStorage(), watch: createMemoryStorage() };
   const openApp = (device: Device) =>
     startDevice({ server, user: maya, device, storage: storages[device], latencyMs: LATENCY_MS });

@@ -1,7 +1,7 @@
 import { getDefaultOptions, getPointLabels, replayMatch } from '@/scoring';
 
 import {
-  createClubMates,
+  createSyncScenario,
   createMemoryStorage,
   flushPromises,
   scorePoints,
@@ -13,7 +13,7 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 async function startOfflineMatch() {
-  const { server, maya, tom, setup } = createClubMates();
+  const { server, maya, tom, setup } = createSyncScenario();
   server.network.isOffline = true;
   const phone = await startDevice({ server, user: maya });
   const id = phone.actions.createMatch(setup);
@@ -51,7 +51,7 @@ test('killed offline at 4-3, 30-15, the app reopens with the same score, server 
 });
 
 test('killed after every tap, before the reply, the app stores each point once', async () => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const options = { server, user: maya, storage: createMemoryStorage(), latencyMs: 100 };
   let phone = await startDevice(options);
   const id = phone.actions.createMatch(setup);

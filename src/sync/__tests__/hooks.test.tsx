@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { MatchStoreProvider, useLocalMatch, useMergedMatchViews, useQueueStatus } from '..';
-import { createClubMates, createDevice, flushPromises, scorePoints, startDevice, submitWin } from './testDevice';
+import { createSyncScenario, createDevice, flushPromises, scorePoints, startDevice, submitWin } from './testDevice';
 
 jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 
@@ -24,7 +24,7 @@ async function renderWithStore<Value>(store: ReturnType<typeof createDevice>, us
 }
 
 test('useLocalMatch does not re-render for another match', async () => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya });
   const [id, otherId] = [phone.actions.createMatch(setup), phone.actions.createMatch(setup)];
   const useMatch = jest.fn(() => useLocalMatch(id));
@@ -38,7 +38,7 @@ test('useLocalMatch does not re-render for another match', async () => {
 });
 
 test('useMergedMatchViews does not re-render a screen that has lost focus', async () => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya });
   const id = phone.actions.createMatch(setup);
   jest.mocked(useIsFocused).mockReturnValue(false);
@@ -56,7 +56,7 @@ test.each([
   ['reconnecting', NetInfo.addEventListener, 0, { isConnected: true }],
   ['returning to the foreground', AppState.addEventListener, 1, 'active'],
 ])('%s retries at once', async (_description, addEventListener, listenerIndex, event) => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const phone = createDevice({ server, user: maya });
   const status = await renderWithStore(phone, useQueueStatus);
   server.network.isOffline = true;
@@ -73,7 +73,7 @@ test.each([
 });
 
 test('useMergedMatchViews adds unsynced matches, marked, and removes queued deletions', async () => {
-  const { server, maya, tom, setup } = createClubMates();
+  const { server, maya, tom, setup } = createSyncScenario();
   const result = { creator: maya, sideA: [maya], sideB: [tom], startedAt: '2020-01-01T10:00:00Z' };
   const [keptId, deletedId] = [server.addMatch(result), server.addMatch(result)];
   const serverMatches = [keptId, deletedId].flatMap((id) => server.getMatch(id) ?? []);
@@ -92,7 +92,7 @@ test('useMergedMatchViews adds unsynced matches, marked, and removes queued dele
 });
 
 test('useMergedMatchViews prefers the server’s copy of a synced match', async () => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya });
   const id = phone.actions.createMatch(setup);
   submitWin(phone, id);

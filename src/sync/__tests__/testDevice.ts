@@ -75,7 +75,7 @@ export async function startDevice(options: DeviceOptions) {
 }
 
 /** Maya and Tom share a club. `setup` is their squash match, with Maya on side A. */
-export function createClubMates() {
+export function createSyncScenario() {
   const server = createInMemoryServer();
   const maya = server.addUser({ displayName: 'Maya' });
   const tom = server.addUser({ displayName: 'Tom' });

@@ -1,11 +1,11 @@
 import { buildErrorReply } from '@test/server';
 
-import { createClubMates, flushPromises, scorePoints, startDevice, submitWin, syncDevice } from './testDevice';
+import { createSyncScenario, flushPromises, scorePoints, startDevice, submitWin, syncDevice } from './testDevice';
 
 beforeEach(() => jest.useFakeTimers());
 
 async function startMatch(latencyMs?: number) {
-  const { server, maya, tom, setup } = createClubMates();
+  const { server, maya, tom, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya, latencyMs });
   const id = phone.actions.createMatch(setup);
   await jest.advanceTimersByTimeAsync(latencyMs ?? 0);
@@ -14,7 +14,7 @@ async function startMatch(latencyMs?: number) {
 }
 
 test('a match scored and submitted offline is stored, and reaches the server once online', async () => {
-  const { server, maya, setup } = createClubMates();
+  const { server, maya, setup } = createSyncScenario();
   server.network.isOffline = true;
   const phone = await startDevice({ server, user: maya });
   const id = phone.actions.createMatch(setup);
@@ -117,11 +117,11 @@ test.each([
 describe('a refused match', () => {
   async function startRefusedMatch() {
     const { server, setup, phone } = await startMatch();
-    const stranger = server.addUser({ displayName: 'Priya' });
-    const id = phone.actions.createMatch({ ...setup, sideB: [{ userId: stranger.id, displayName: 'Priya' }] });
+    const unrelatedUser = server.addUser({ displayName: 'Priya' });
+    const id = phone.actions.createMatch({ ...setup, sideB: [{ userId: unrelatedUser.id, displayName: 'Priya' }] });
     submitWin(phone, id);
     await flushPromises();
-    return { server, setup, phone, stranger, id };
+    return { server, setup, phone, unrelatedUser, id };
   }
 
   test('stays on the phone with the reason, and is not retried', async () => {
@@ -145,9 +145,9 @@ describe('a refused match', () => {
   });
 
   test('syncs once the player is kept as a guest', async () => {
-    const { server, phone, stranger, id } = await startRefusedMatch();
+    const { server, phone, unrelatedUser, id } = await startRefusedMatch();
 
-    phone.actions.convertPlayerToGuest(id, stranger.id);
+    phone.actions.convertPlayerToGuest(id, unrelatedUser.id);
     await flushPromises();
 
     expect(server.getMatch(id)).toMatchObject({

@@ -5,7 +5,7 @@ import { createInMemoryServer } from '@test/server';
 import type { Achievement } from '@/api/generated';
 import { Celebration } from '@/components/Celebration';
 
-function createScene() {
+function createScenario() {
   const server = createInMemoryServer();
   const user = server.addUser({ displayName: 'Maya Okafor' });
   const addMatch = () => server.addMatch({ creator: user, sideA: [user], sideB: ['Sam'], status: 'confirmed' });
@@ -24,14 +24,14 @@ function createScene() {
 }
 
 test('locked achievements show their progress, closest first', async () => {
-  await renderApp({ ...createScene(), url: '/achievements' });
+  await renderApp({ ...createScenario(), url: '/achievements' });
 
   expect(await screen.findByText('1 of 3 unlocked')).toBeOnTheScreen();
   expect(screen.getAllByText(/^7 of/).map((text) => text.props.children)).toEqual(['7 of 10', '7 of 50']);
 });
 
 test('the summary of the unlocking match celebrates on the first view only', async () => {
-  const { server, user, matchId } = createScene();
+  const { server, user, matchId } = createScenario();
   const celebrationCounts = [];
 
   for (let view = 0; view < 2; view += 1) {
@@ -46,7 +46,7 @@ test('the summary of the unlocking match celebrates on the first view only', asy
 });
 
 test('a lost match shows its achievement without confetti', async () => {
-  const { server, user, matchId } = createScene();
+  const { server, user, matchId } = createScenario();
   server.updateMatch(matchId, { winner: 'B' });
 
   await renderApp({ server, user, url: `/matches/${matchId}` });
@@ -57,7 +57,7 @@ test('a lost match shows its achievement without confetti', async () => {
 });
 
 test('the summary of another match shows no achievement', async () => {
-  const { server, user, addMatch } = createScene();
+  const { server, user, addMatch } = createScenario();
   await renderApp({ server, user, url: `/matches/${addMatch()}` });
   await screen.findByText('You won');
   await advanceTime(100);

@@ -4,7 +4,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Challenge } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
-import { addDaysToNow, buildChallenge, createClubMates, pressButton, waitForRequest } from '@test/arrangedMatches';
+import { addDaysToNow, buildChallenge, waitForRequest } from '@test/arrangedMatches';
+import { createClubMates } from '@test/clubMates';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildErrorReply, buildPageReply, createInMemoryServer } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';

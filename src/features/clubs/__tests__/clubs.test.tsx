@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { advanceTime, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -10,28 +11,23 @@ function setUpClub() {
   const server = createInMemoryServer();
   const owner = server.addUser({ displayName: 'Maya Okafor' });
   const member = server.addUser({ displayName: 'Tom Hartley' });
-  const stranger = server.addUser({ displayName: 'Wei Zhang' });
+  const unrelatedUser = server.addUser({ displayName: 'Wei Zhang' });
   const club = server.addClub({ name: 'Riverside', inviteCode: 'AB3D9XK2', members: [owner, member] });
   const listWrites = () => server.requests.filter(({ method }) => method !== 'GET');
-  return { server, owner, member, stranger, club, listWrites };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
+  return { server, owner, member, unrelatedUser, club, listWrites };
 }
 
 test('a user without a club is offered to join or start one', async () => {
-  const { server, stranger } = setUpClub();
-  await renderApp({ server, user: stranger, url: '/clubs' });
+  const { server, unrelatedUser } = setUpClub();
+  await renderApp({ server, user: unrelatedUser, url: '/clubs' });
 
   expect(await screen.findByRole('button', { name: 'Join by code' })).toBeTruthy();
   expect(screen.getByText('Start a club or group')).toBeTruthy();
 });
 
 test('a club without a name is refused beside the field', async () => {
-  const { server, stranger, listWrites } = setUpClub();
-  await renderApp({ server, user: stranger, url: '/clubs/new' });
+  const { server, unrelatedUser, listWrites } = setUpClub();
+  await renderApp({ server, user: unrelatedUser, url: '/clubs/new' });
 
   await pressButton('Create club');
 
@@ -40,8 +36,8 @@ test('a club without a name is refused beside the field', async () => {
 });
 
 test('a retry after a lost reply sends the same club id', async () => {
-  const { server, stranger, listWrites } = setUpClub();
-  await renderApp({ server, user: stranger, url: '/clubs/new' });
+  const { server, unrelatedUser, listWrites } = setUpClub();
+  await renderApp({ server, user: unrelatedUser, url: '/clubs/new' });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Parkside');
   server.network.queueFault('dropReply', '/clubs');
 
@@ -56,8 +52,8 @@ test('a retry after a lost reply sends the same club id', async () => {
 });
 
 test('a pasted invite link joins the club and opens it', async () => {
-  const { server, stranger } = setUpClub();
-  const app = await renderApp({ server, user: stranger, url: '/clubs/join' });
+  const { server, unrelatedUser } = setUpClub();
+  const app = await renderApp({ server, user: unrelatedUser, url: '/clubs/join' });
 
   fireEvent.changeText(await screen.findByLabelText('Invite code'), 'https://api.rallybook.test/join/AB3D9XK2');
   await pressButton('Join');
@@ -67,9 +63,9 @@ test('a pasted invite link joins the club and opens it', async () => {
 });
 
 test('an unknown code is reported beside the field, and stays in it', async () => {
-  const { server, stranger } = setUpClub();
+  const { server, unrelatedUser } = setUpClub();
   server.addRoute('POST', '/clubs/join', () => buildErrorReply(404, 'invite_not_found'));
-  await renderApp({ server, user: stranger, url: '/clubs/join' });
+  await renderApp({ server, user: unrelatedUser, url: '/clubs/join' });
 
   fireEvent.changeText(await screen.findByLabelText('Invite code'), 'zzzz-2222');
   await pressButton('Join');
@@ -79,9 +75,9 @@ test('an unknown code is reported beside the field, and stays in it', async () =
 });
 
 test('a link with a replaced code says so', async () => {
-  const { server, stranger } = setUpClub();
+  const { server, unrelatedUser } = setUpClub();
   server.addRoute('GET', '/invites/:code', () => buildErrorReply(404, 'invite_not_found'));
-  await renderApp({ server, user: stranger, url: '/join/ZZZZ2222' });
+  await renderApp({ server, user: unrelatedUser, url: '/join/ZZZZ2222' });
 
   expect(await screen.findByText('This invite doesn’t work')).toBeTruthy();
 });
@@ -110,8 +106,8 @@ test('a link to a club makes it the current one', async () => {
 });
 
 test('a link to another club explains that the user is not in it', async () => {
-  const { server, stranger, club } = setUpClub();
-  await renderApp({ server, user: stranger, url: `/clubs/${club.id}` });
+  const { server, unrelatedUser, club } = setUpClub();
+  await renderApp({ server, user: unrelatedUser, url: `/clubs/${club.id}` });
 
   expect(await screen.findByText('You’re not in this club')).toBeTruthy();
 });

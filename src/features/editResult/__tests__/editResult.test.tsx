@@ -2,26 +2,24 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDefaultOptions } from '@/scoring';
 import { mockBackButton } from '@test/backButton';
+import { createClubMates } from '@test/clubMates';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { parseScore } from '@test/scoreNotation';
-import { createInMemoryServer } from '@test/server';
 
 async function openDisputedResult() {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor' });
-  const tom = server.addUser({ displayName: 'Tom Lindqvist' });
-  server.addClub({ name: 'Riverside', members: [maya, tom] });
+  const { server, maya, tom } = createClubMates();
   const sets = parseScore(getDefaultOptions('tennis'), '6-3 6-4');
   const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'disputed', sets });
   await renderApp({ server, user: maya, url: `/matches/${matchId}/edit` });
-  return { server, maya, matchId, scoreField: await screen.findByLabelText('Set 2, Tom Lindqvist') };
+  return { server, maya, matchId, scoreField: await screen.findByLabelText('Set 2, Tom Hartley') };
 }
 
 test('editing a disputed result from another device sends it back for confirmation', async () => {
   const { server, maya, matchId, scoreField } = await openDisputedResult();
 
   fireEvent.changeText(scoreField, '2');
-  fireEvent.press(screen.getByRole('button', { name: 'Save result' }));
+  await pressButton('Save result');
 
   await waitFor(() =>
     expect(server.getMatch(matchId, maya)).toMatchObject({
@@ -34,7 +32,7 @@ test('editing a disputed result from another device sends it back for confirmati
 test('Back leaves an unchanged score without a question', async () => {
   await openDisputedResult();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Score a match' })).toBeOnTheScreen();
 });
@@ -43,8 +41,8 @@ test('Back leaves a changed score only after the user agrees to discard it', asy
   const { scoreField } = await openDisputedResult();
   fireEvent.changeText(scoreField, '2');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+  await pressButton('Back');
+  await pressButton('Discard');
 
   expect(await screen.findByRole('button', { name: 'Score a match' })).toBeOnTheScreen();
 });
@@ -55,7 +53,7 @@ test("a changed score survives Android's back button when the user keeps editing
   fireEvent.changeText(scoreField, '2');
 
   backButton.press();
-  fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+  await pressButton('Keep editing');
 
-  expect(await screen.findByLabelText('Set 2, Tom Lindqvist')).toHaveDisplayValue('2');
+  expect(await screen.findByLabelText('Set 2, Tom Hartley')).toHaveDisplayValue('2');
 });

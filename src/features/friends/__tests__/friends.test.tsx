@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildErrorReply, buildPageReply, createInMemoryServer } from '@test/server';
 
-function setUpServer() {
+function createScenario() {
   const server = createInMemoryServer();
   const user = server.addUser({ displayName: 'Maya Okafor' });
   const { id, displayName } = server.addUser({ displayName: 'Tom Hartley' });
@@ -14,7 +15,7 @@ function setUpServer() {
 }
 
 test('an accepted request moves the player into the list', async () => {
-  const { server, user, other, friends } = setUpServer();
+  const { server, user, other, friends } = createScenario();
   server.addRoute('GET', '/friend-requests', () =>
     buildPageReply(friends.length ? [] : [{ user: other, isIncoming: true }]),
   );
@@ -24,14 +25,14 @@ test('an accepted request moves the player into the list', async () => {
   });
   await renderApp({ server, user, url: '/friends' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Accept Tom Hartley' }));
+  await pressButton('Accept Tom Hartley');
 
   expect(await screen.findByText('No rated matches yet')).toBeTruthy();
   await waitFor(() => expect(screen.queryByText('Requests')).toBeNull());
 });
 
 test('a friend link adds the player only when the user agrees', async () => {
-  const { server, user, other, friends } = setUpServer();
+  const { server, user, other, friends } = createScenario();
   server.addRoute('GET', '/friend-codes/AB3D9XK2', () => ({ body: other }));
   server.addRoute('POST', '/friends/add', () => {
     friends.push(other);
@@ -48,7 +49,7 @@ test('a friend link adds the player only when the user agrees', async () => {
 });
 
 test('the user’s own link says that it is theirs', async () => {
-  const { server, user } = setUpServer();
+  const { server, user } = createScenario();
   server.addRoute('GET', '/friend-codes/:code', () => buildErrorReply(400, 'own_friend_code'));
   await renderApp({ server, user, url: '/friends/add/AB3D9XK2' });
 

@@ -1,27 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { mockBackButton } from '@test/backButton';
+import { createClubMates } from '@test/clubMates';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { buildPageReply, createInMemoryServer } from '@test/server';
+import { buildPageReply } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
 
-function createScene() {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor' });
-  const tom = server.addUser({ displayName: 'Tom Hartley' });
-  server.addClub({ name: 'Riverside', members: [maya, tom] });
+function createScenario() {
+  const { server, maya, tom } = createClubMates();
   const result = { creator: maya, sideA: [maya], sideB: [tom] };
   const getLastQuery = () => server.requests.findLast(({ path }) => path === '/matches')?.query;
   return { server, maya, tom, result, getLastQuery };
 }
 
-async function press(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+async function pressControl(name: string | RegExp, role: 'button' | 'radio' = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime(0);
 }
 
 test('a new account is offered its first match', async () => {
-  const { server, maya } = createScene();
+  const { server, maya } = createScenario();
   await renderApp({ server, user: maya, url: '/history' });
 
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
@@ -29,7 +27,7 @@ test('a new account is offered its first match', async () => {
 });
 
 test('matches are grouped under one heading a month, newest first', async () => {
-  const { server, maya, result } = createScene();
+  const { server, maya, result } = createScenario();
   for (const day of ['2026-11-10', '2026-12-10', '2026-12-20'])
     server.addMatch({ ...result, startedAt: `${day}T12:00:00Z` });
   await renderApp({ server, user: maya, url: '/history' });
@@ -40,21 +38,21 @@ test('matches are grouped under one heading a month, newest first', async () => 
 });
 
 test('an unsynced match is marked, and follows the sport filter', async () => {
-  const { server, maya, tom, getLastQuery } = createScene();
+  const { server, maya, tom, getLastQuery } = createScenario();
   server.addRoute('POST', '/matches/sync', () => ({ status: 503 }));
   await storeUnsyncedResult(maya, tom);
   await renderApp({ server, user: maya, url: '/history' });
   expect(await screen.findByText('Not synced')).toBeOnTheScreen();
 
-  await press('Sport');
-  await press('Squash', 'radio');
+  await pressControl('Sport');
+  await pressControl('Squash', 'radio');
 
   expect(await screen.findByText('No matches found')).toBeOnTheScreen();
   expect(getLastQuery()).toMatchObject({ sport: 'squash' });
 });
 
 test('an opponent is found without accents, and a guest is filtered by name', async () => {
-  const { server, maya, tom, result, getLastQuery } = createScene();
+  const { server, maya, tom, result, getLastQuery } = createScenario();
   server.addMatch(result);
   server.addRoute('GET', '/matches/opponents', () =>
     buildPageReply([
@@ -64,23 +62,23 @@ test('an opponent is found without accents, and a guest is filtered by name', as
   );
   await renderApp({ server, user: maya, url: '/history' });
 
-  await press('Opponent');
+  await pressControl('Opponent');
   fireEvent.changeText(screen.getByPlaceholderText('Search opponents'), 'zoe ');
-  await press(/Zoë/);
+  await pressControl(/Zoë/);
 
   expect(getLastQuery()).toMatchObject({ guestName: 'Zoë' });
   expect(screen.queryByText('Tom Hartley')).toBeNull();
 });
 
 test('an end date before the start date moves the start, and both days are included', async () => {
-  const { server, maya, result, getLastQuery } = createScene();
+  const { server, maya, result, getLastQuery } = createScenario();
   server.addMatch(result);
   await renderApp({ server, user: maya, url: '/history' });
 
-  await press('Date');
-  await press(/^To/);
+  await pressControl('Date');
+  await pressControl(/^To/);
   fireEvent.changeText(screen.getByTestId('dateTimePicker'), new Date(2020, 5, 10, 15).toISOString());
-  await press('Show matches');
+  await pressControl('Show matches');
 
   expect(getLastQuery()).toMatchObject({
     playedFrom: new Date(2020, 5, 10).toISOString(),
@@ -89,21 +87,21 @@ test('an end date before the start date moves the start, and both days are inclu
 });
 
 test('an unconfirmed match can be deleted but not hidden', async () => {
-  const { server, maya, result } = createScene();
+  const { server, maya, result } = createScenario();
   const id = server.addMatch(result);
   await renderApp({ server, user: maya, url: '/history' });
 
-  await press(/^Options for Tennis/);
+  await pressControl(/^Options for Tennis/);
   expect(screen.queryByText('Hide from History')).toBeNull();
-  await press('Delete match');
-  await press('Delete');
+  await pressControl('Delete match');
+  await pressControl('Delete');
 
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
   expect(server.getMatch(id)).toBeUndefined();
 });
 
 test('the summary hides a confirmed match, then offers to show it again', async () => {
-  const { server, maya, result } = createScene();
+  const { server, maya, result } = createScenario();
   const id = server.addMatch({ ...result, status: 'confirmed' });
   server.addRoute<{ isHidden: boolean }>('PUT', '/matches/:id/visibility', ({ body }) => {
     server.updateMatch(id, body);
@@ -111,19 +109,19 @@ test('the summary hides a confirmed match, then offers to show it again', async 
   });
   await renderApp({ server, user: maya, url: `/matches/${id}` });
 
-  await press('Match options');
-  await press(/Hide from History/);
+  await pressControl('Match options');
+  await pressControl(/Hide from History/);
   await advanceTime(100);
-  await press('Match options');
+  await pressControl('Match options');
 
   expect(await screen.findByText('Show in History')).toBeOnTheScreen();
 });
 
 test("Android's back button returns from the hidden matches to History", async () => {
   const backButton = mockBackButton();
-  const { server, maya } = createScene();
+  const { server, maya } = createScenario();
   await renderApp({ server, user: maya, url: '/history' });
-  await press('Hidden matches');
+  await pressControl('Hidden matches');
 
   backButton.press();
 

@@ -1,21 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { createClubMates } from '@test/clubMates';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { parseLog } from '@test/scoreNotation';
-import { createInMemoryServer } from '@test/server';
 
 const EMPTY_TITLE = 'No matches yet – score your first';
 
-function createWorld() {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor' });
-  const tom = server.addUser({ displayName: 'Tom Lindqvist' });
-  server.addClub({ name: 'Riverside', members: [maya, tom] });
-  return { server, maya, tom };
-}
-
 test('a new account sees the empty state and the button to score a match', async () => {
-  const { server, maya } = createWorld();
+  const { server, maya } = createClubMates();
 
   await renderApp({ server, user: maya });
 
@@ -24,7 +17,7 @@ test('a new account sees the empty state and the button to score a match', async
 });
 
 test('a match in progress replaces the empty state', async () => {
-  const { server, maya, tom } = createWorld();
+  const { server, maya, tom } = createClubMates();
   server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'live' });
 
   await renderApp({ server, user: maya });
@@ -34,7 +27,7 @@ test('a match in progress replaces the empty state', async () => {
 });
 
 test('a result to confirm is not repeated under the latest results', async () => {
-  const { server, maya, tom } = createWorld();
+  const { server, maya, tom } = createClubMates();
   server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], status: 'awaitingConfirm' });
 
   await renderApp({ server, user: maya });
@@ -45,7 +38,7 @@ test('a result to confirm is not repeated under the latest results', async () =>
 });
 
 test('the card of a match in progress shows the points of the current game', async () => {
-  const { server, maya, tom } = createWorld();
+  const { server, maya, tom } = createClubMates();
   const at = new Date().toISOString();
   const events = parseLog('AAB').map((action, index) => ({ ...action, seq: index + 1, device: 'phone' as const, at }));
   server.addMatch({ creator: tom, sideA: [tom], sideB: [maya], status: 'live', events });
@@ -56,7 +49,7 @@ test('the card of a match in progress shows the points of the current game', asy
 });
 
 test('a cold start with no network starts a match like the last one in two taps', async () => {
-  const { server, maya, tom } = createWorld();
+  const { server, maya, tom } = createClubMates();
   server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'confirmed' });
   const { services, unmount } = await renderApp({ server, user: maya });
   await screen.findByText('Latest results');
@@ -65,8 +58,8 @@ test('a cold start with no network starts a match like the last one in two taps'
   server.network.isOffline = true;
 
   await renderApp({ server, services });
-  fireEvent.press(await screen.findByRole('button', { name: 'Score a match' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Start scoring' }));
+  await pressButton('Score a match');
+  await pressButton('Start scoring');
 
-  expect(await screen.findByRole('button', { name: 'Point to Tom Lindqvist' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Point to Tom Hartley' })).toBeOnTheScreen();
 });

@@ -5,14 +5,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { LadderDetail } from '@/api/generated';
 import { formatDate } from '@/format/dates';
 import { getDefaultOptions } from '@/scoring';
-import {
-  addDaysToNow,
-  buildChallenge,
-  createClubMates,
-  pressButton,
-  toPerson,
-  waitForRequest,
-} from '@test/arrangedMatches';
+import { addDaysToNow, buildChallenge, toPerson, waitForRequest } from '@test/arrangedMatches';
+import { createClubMates } from '@test/clubMates';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildErrorReply, buildPageReply } from '@test/server';
 

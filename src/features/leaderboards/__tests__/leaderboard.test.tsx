@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { LeaderboardRow } from '@/api/generated';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
 
@@ -61,7 +62,7 @@ test('the only member of a club is asked to invite players', async () => {
 test('a free user who taps the filter is shown what membership adds', async () => {
   await renderLeaderboard([1], 1);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'All time · Rating' }));
+  await pressButton('All time · Rating');
 
   expect(await screen.findByText('Advanced leaderboards')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Season' })).toBeNull();
@@ -70,10 +71,10 @@ test('a free user who taps the filter is shown what membership adds', async () =
 test('a member sorts the season by win percentage', async () => {
   const server = await renderLeaderboard([1], 1, true);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'All time · Rating' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Season' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Win %' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButton('All time · Rating');
+  await pressButton('Season');
+  await pressButton('Win %');
+  await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: '1st, Maya Okafor, 75%' })).toBeTruthy();
   expect(server.requests.at(-1)?.query).toMatchObject({ period: 'season', sort: 'winRate' });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { FORMER_PLAYER } from '@test/server/storedMatch';
 import { getDefaultOptions } from '@/scoring';
 
-import { buildEvents, chooseMenuAction, createOpponents, pressButton } from './summaryHelpers';
+import { buildEvents, chooseMenuAction, createOpponents } from './summaryHelpers';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///result.png' }));
 
@@ -17,7 +18,7 @@ describe('an unconfirmed result', () => {
     const { server, maya, result } = createOpponents();
     await renderApp({ server, user: maya, url: `/matches/${server.addMatch(result)}` });
 
-    expect(await screen.findByText(/^Waiting for Tom Lindqvist to confirm/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Waiting for Tom Hartley to confirm/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
   });
 
@@ -28,7 +29,7 @@ describe('an unconfirmed result', () => {
     await pressButton('Confirm');
 
     expect(await screen.findByLabelText('Maya Okafor, rating 1220, +20')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tom Lindqvist, rating 1180, −20')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Tom Hartley, rating 1180, −20')).toBeOnTheScreen();
   });
 
   test('is disputed with the typed reason', async () => {
@@ -142,7 +143,7 @@ describe('a confirmed result', () => {
     await renderApp({ server, user: maya, url: `/matches/${server.addMatch({ ...result, status: 'confirmed' })}` });
     const push = jest.spyOn(router, 'push').mockImplementationOnce(() => undefined);
 
-    await pressButton(/^Tom Lindqvist, rating/);
+    await pressButton(/^Tom Hartley, rating/);
 
     expect(push).toHaveBeenCalledWith(`/players/${tom.id}`);
   });
@@ -164,8 +165,8 @@ test('a scored match shows its statistics', async () => {
   const { server, maya, result } = createOpponents();
   await renderApp({ server, user: maya, url: `/matches/${server.addMatch({ ...result, events: STRAIGHT_SETS })}` });
 
-  expect(await screen.findByLabelText('Points won: Maya Okafor 48, Tom Lindqvist 1')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Break points won: Maya Okafor 6/6, Tom Lindqvist 0/0')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Points won: Maya Okafor 48, Tom Hartley 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Break points won: Maya Okafor 6/6, Tom Hartley 0/0')).toBeOnTheScreen();
 });
 
 test('a set expands to every game and point', async () => {
@@ -175,7 +176,7 @@ test('a set expands to every game and point', async () => {
   await pressButton(/^Set 1/);
 
   expect(screen.getAllByText('Maya Okafor broke')).toHaveLength(3);
-  expect(screen.getByLabelText('Point to Tom Lindqvist, 0–15')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Point to Tom Hartley, 0–15')).toBeOnTheScreen();
 });
 
 test('a match that ran out of time keeps its partial score, is labelled and is unrated', async () => {
@@ -184,7 +185,7 @@ test('a match that ran out of time keeps its partial score, is labelled and is u
   const id = server.addMatch({ ...result, sport: 'badminton', events, status: 'confirmed', endReason: 'timeUp' });
   await renderApp({ server, user: maya, url: `/matches/${id}` });
 
-  expect(await screen.findByLabelText('Maya Okafor against Tom Lindqvist, 21–15, 12–9')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Maya Okafor against Tom Hartley, 21–15, 12–9')).toBeOnTheScreen();
   expect(screen.getByText(/Time up/)).toBeOnTheScreen();
   expect(screen.getByText('The match ended early, so ratings don’t change.')).toBeOnTheScreen();
 });

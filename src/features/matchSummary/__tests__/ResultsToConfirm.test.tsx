@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
-import { createOpponents, pressButton } from './summaryHelpers';
+import { createOpponents } from './summaryHelpers';
 
 test('Home shows the claimed score from the user’s side, and Confirm leads to the rating change', async () => {
   const { server, tom, result } = createOpponents();
@@ -13,7 +14,7 @@ test('Home shows the claimed score from the user’s side, and Confirm leads to 
 
   await pressButton('Confirm');
 
-  expect(await screen.findByLabelText('Tom Lindqvist, rating 1180, −20')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Tom Hartley, rating 1180, −20')).toBeOnTheScreen();
 });
 
 test('a failed confirmation is reported, and the result stays to confirm', async () => {
@@ -34,7 +35,7 @@ test('Home leads the scorer of a disputed result to the reason', async () => {
   server.disputeMatch(server.addMatch(result), tom, 'It was 7–5');
   await renderApp({ server, user: maya });
 
-  fireEvent.press(await screen.findByLabelText('Maya Okafor against Tom Lindqvist, 6–4, 6–3'));
+  fireEvent.press(await screen.findByLabelText('Maya Okafor against Tom Hartley, 6–4, 6–3'));
 
   expect(await screen.findByText('Tom disputed this result')).toBeOnTheScreen();
   expect(screen.getByText('“It was 7–5”')).toBeOnTheScreen();

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildErrorReply } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
 
-import { chooseMenuAction, createOpponents, pressButton } from './summaryHelpers';
+import { chooseMenuAction, createOpponents } from './summaryHelpers';
 
 test('a result that is only on the phone shows in full while offline, marked as not synced', async () => {
   const { server, maya, tom } = createOpponents();
@@ -14,7 +15,7 @@ test('a result that is only on the phone shows in full while offline, marked as 
 
   expect(await screen.findByText('You won')).toBeOnTheScreen();
   expect(screen.getByText('Not synced')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Points won: Maya Okafor 11, Tom Lindqvist 0')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Points won: Maya Okafor 11, Tom Hartley 0')).toBeOnTheScreen();
 });
 
 test('a result that is only on the phone reopens while offline', async () => {
@@ -93,6 +94,6 @@ describe('a revision conflict', () => {
     await pressButton(buttonName);
 
     expect(server.getMatch(id)?.sets).toMatchObject([{ pointsB }]);
-    expect(await screen.findByLabelText(`Maya Okafor against Tom Lindqvist, 11–${pointsB}`)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(`Maya Okafor against Tom Hartley, 11–${pointsB}`)).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import type { MembershipStatus, Receipt } from '@/api/generated';
 import type { Billing } from '@/services/billing';
 import { createFakeBilling } from '@test/fakeBilling';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 
@@ -45,11 +46,6 @@ async function openMembership(billing: Billing | null, initialStatus: Partial<Me
       await advanceTime(100);
     },
   };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 test('buying the selected offer attaches the account token and unlocks the membership', async () => {

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildPageReply, createInMemoryServer } from '@test/server';
 
-function setUpServer() {
+function createScenario() {
   const server = createInMemoryServer();
   const user = server.addUser({ displayName: 'Maya Okafor' });
   const other = server.addUser({ displayName: 'Tom Hartley' });
@@ -12,21 +13,21 @@ function setUpServer() {
 }
 
 test('a report needs a reason', async () => {
-  const { server, user, other } = setUpServer();
+  const { server, user, other } = createScenario();
   await renderApp({ server, user, url: `/report?userId=${other.id}&name=Tom` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Send report' }));
+  await pressButton('Send report');
 
   expect(await screen.findByText('Choose a reason.')).toBeTruthy();
 });
 
 test('a report is sent with its reason and details', async () => {
-  const { server, user, other } = setUpServer();
+  const { server, user, other } = createScenario();
   await renderApp({ server, user, url: `/report?userId=${other.id}&name=Tom` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'False results' }));
+  await pressButton('False results');
   fireEvent.changeText(screen.getByLabelText('What happened? (optional)'), 'We never played.');
-  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+  await pressButton('Send report');
 
   expect(await screen.findByText('Thanks. We’ll look into it.')).toBeTruthy();
   expect(server.requests.find(({ path }) => path === '/reports')?.body).toEqual({
@@ -37,7 +38,7 @@ test('a report is sent with its reason and details', async () => {
 });
 
 test('an unblocked player leaves the list', async () => {
-  const { server, user, other } = setUpServer();
+  const { server, user, other } = createScenario();
   const blockedPlayers = [{ id: other.id, displayName: other.displayName, photoUrl: null }];
   server.addRoute('GET', '/blocks', () => buildPageReply(blockedPlayers));
   server.addRoute('DELETE', `/blocks/${other.id}`, () => {
@@ -46,7 +47,7 @@ test('an unblocked player leaves the list', async () => {
   });
   await renderApp({ server, user, url: '/settings/blocked' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Unblock Tom Hartley' }));
+  await pressButton('Unblock Tom Hartley');
 
   expect(await screen.findByText('No one is blocked')).toBeTruthy();
 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getDefaultOptions } from '@/scoring';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
 import { FORMER_PLAYER } from '@test/server/storedMatch';
 
-function createClubMates() {
+function createClubWithZoe() {
   const server = createInMemoryServer();
   const maya = server.addUser({ displayName: 'Maya Okafor', homeSports: ['tennis'] });
   const zoe = server.addUser({ displayName: 'Zoë O’Neil' });
@@ -13,7 +14,7 @@ function createClubMates() {
   return { server, maya, zoe, club };
 }
 
-async function openNewMatch({ server, maya, zoe, club } = createClubMates()) {
+async function openNewMatch({ server, maya, zoe, club } = createClubWithZoe()) {
   await renderApp({ server, user: maya });
   await screen.findByText('Riverside');
   await pressButton('Score a match');
@@ -24,10 +25,6 @@ async function openNewMatch({ server, maya, zoe, club } = createClubMates()) {
     return getLastSync()?.body;
   }
   return { maya, zoe, club, waitForSyncedMatch };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function pickOpponent(searchText: string, rowName: RegExp) {
@@ -81,7 +78,7 @@ test('does not offer a player who is already in the match', async () => {
 });
 
 test('neither copies nor offers the deleted opponent of the last match', async () => {
-  const clubMates = createClubMates();
+  const clubMates = createClubWithZoe();
   const { server, maya, zoe } = clubMates;
   const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [zoe], status: 'confirmed' });
   server.updateMatch(matchId, { sideB: [FORMER_PLAYER] });
@@ -94,7 +91,7 @@ test('neither copies nor offers the deleted opponent of the last match', async (
 });
 
 test('does not copy a last opponent who has left the club', async () => {
-  const clubMates = createClubMates();
+  const clubMates = createClubWithZoe();
   const { server, maya } = clubMates;
   server.addMatch({ creator: maya, sideA: [maya], sideB: [server.addUser({ displayName: 'Tom' })] });
 
@@ -104,7 +101,7 @@ test('does not copy a last opponent who has left the club', async () => {
 });
 
 test('a rematch with changes of a private match stays out of the current club', async () => {
-  const { server, maya, zoe } = createClubMates();
+  const { server, maya, zoe } = createClubWithZoe();
   const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [zoe], status: 'confirmed' });
 
   await renderApp({ server, user: maya, url: `/matches/new?rematchOf=${matchId}` });

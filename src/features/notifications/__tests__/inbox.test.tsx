@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { MarkRead, Notification } from '@/api/generated';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildPageReply, createInMemoryServer } from '@test/server';
 
@@ -36,7 +37,7 @@ async function openApp(rows: Notification[], url = '/notifications') {
 test('the bell counts unread notifications and opens the inbox', async () => {
   await openApp([buildNotification(), buildNotification({ title: 'Older', isRead: true })], '/');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Notifications, 1 unread' }));
+  await pressButton('Notifications, 1 unread');
 
   expect(await screen.findByText('Older')).toBeVisible();
 });

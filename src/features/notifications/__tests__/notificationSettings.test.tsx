@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import type { MuteCategory } from '@/api/generated';
 import type { NotificationPermission } from '@/services/notifications';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 
@@ -33,7 +34,7 @@ async function pressSwitch(name: RegExp) {
 async function optInToEmail(address: string) {
   await pressSwitch(/Email me/);
   fireEvent.changeText(await screen.findByLabelText('The address that you sign in with'), address);
-  fireEvent.press(screen.getByRole('button', { name: 'Turn on email' }));
+  await pressButton('Turn on email');
   await advanceTime(100);
 }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MatchStatus, OrganiserReview } from '@/api/generated';
 import { getDefaultOptions } from '@/scoring';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { parseScore } from '@test/scoreNotation';
 import { createInMemoryServer } from '@test/server';
@@ -44,9 +45,9 @@ test('a voided match is labelled as voided, not as ended early', async () => {
 test('an organiser corrects a score, starting from the stored one', async () => {
   const getRequestBody = await renderSummary('confirmed', { availableActions: ['corrected'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Correct score' }));
+  await pressButton('Correct score');
   fireEvent.changeText(await screen.findByLabelText('Set 2, Tom Hartley'), '2');
-  fireEvent.press(screen.getByRole('button', { name: 'Save result' }));
+  await pressButton('Save result');
 
   await waitFor(() =>
     expect(getRequestBody('correct')).toMatchObject({ revision: 1, result: { sets: [{ gamesB: 3 }, { gamesB: 2 }] } }),
@@ -56,8 +57,8 @@ test('an organiser corrects a score, starting from the stored one', async () => 
 test('an organiser confirms a disputed result as it is', async () => {
   const getRequestBody = await renderSummary('disputed', { availableActions: ['settled'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Confirm as is' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Confirm' }));
+  await pressButton('Confirm as is');
+  await pressButton('Confirm');
 
   await waitFor(() => expect(getRequestBody('settle')).toEqual({ revision: 1 }));
 });
@@ -65,10 +66,10 @@ test('an organiser confirms a disputed result as it is', async () => {
 test('voiding states its consequence first', async () => {
   const getRequestBody = await renderSummary('confirmed', { availableActions: ['corrected', 'voided'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Void result' }));
+  await pressButton('Void result');
   expect(await screen.findByText(/its rating changes will be reversed/)).toBeTruthy();
   expect(getRequestBody('void')).toBeUndefined();
-  fireEvent.press(screen.getByRole('button', { name: 'Void' }));
+  await pressButton('Void');
 
   await waitFor(() => expect(getRequestBody('void')).toEqual({ revision: 1 }));
 });

@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 
-import { buildSportProfile, createProfileScene } from './profileScene';
+import { buildSportProfile, createProfileScenario } from './profileScenario';
 
 describe('the user’s profile', () => {
   test('shows a free user the rounded rating with its tier, and no chart', async () => {
-    const { server, maya, setProfile } = createProfileScene();
+    const { server, maya, setProfile } = createProfileScenario();
     setProfile(maya, [buildSportProfile()]);
     await renderApp({ server, user: maya, url: '/profile' });
 
@@ -18,7 +19,7 @@ describe('the user’s profile', () => {
   });
 
   test('shows a member the chart and the recent change', async () => {
-    const { server, maya, setProfile } = createProfileScene({ isMember: true });
+    const { server, maya, setProfile } = createProfileScenario({ isMember: true });
     setProfile(maya, [buildSportProfile({}, 1234)]);
     server.addRoute('GET', '/players/:id/rating-history', () => ({
       body: { ratings: [1200, 1216, 1234], changeIn30Days: 34 },
@@ -30,20 +31,20 @@ describe('the user’s profile', () => {
   });
 
   test('shows the statistics of the selected sport', async () => {
-    const { server, maya, setProfile } = createProfileScene();
+    const { server, maya, setProfile } = createProfileScenario();
     setProfile(maya, [buildSportProfile(), buildSportProfile({ sport: 'squash', wins: 1, losses: 3, rating: null })]);
     await renderApp({ server, user: maya, url: '/profile' });
     expect(await screen.findByText('3rd')).toBeOnTheScreen();
     expect(screen.getByText('65%')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Squash' }));
+    await pressButton('Squash');
 
     expect(await screen.findByText('25%')).toBeOnTheScreen();
     expect(screen.getByText('Unrated')).toBeOnTheScreen();
   });
 
   test('opens the match of a personal best, and skips an unknown kind', async () => {
-    const { server, maya, tom, setProfile } = createProfileScene();
+    const { server, maya, tom, setProfile } = createProfileScenario();
     const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [tom], status: 'confirmed' });
     const bests = [
       { kind: 'winMargin', value: 9, matchId },
@@ -61,7 +62,7 @@ describe('the user’s profile', () => {
   });
 
   test('keeps Settings within reach when it fails to load', async () => {
-    const { server, maya } = createProfileScene();
+    const { server, maya } = createProfileScenario();
     await renderApp({ server, user: maya, url: '/profile' });
 
     expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
@@ -71,18 +72,18 @@ describe('the user’s profile', () => {
 
 describe('another player’s profile', () => {
   test('starts a match against a club mate', async () => {
-    const { server, maya, tom, setProfile } = createProfileScene();
+    const { server, maya, tom, setProfile } = createProfileScenario();
     setProfile(tom, []);
     const app = await renderApp({ server, user: maya, url: `/players/${tom.id}` });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Score a match' }));
+    await pressButton('Score a match');
     await advanceTime(0);
 
     expect(app.getPathnameWithParams()).toBe(`/matches/new?opponentId=${tom.id}`);
   });
 
   test('offers no challenge to someone outside the user’s clubs and friends', async () => {
-    const { server, maya, setProfile } = createProfileScene();
+    const { server, maya, setProfile } = createProfileScenario();
     const pastOpponent = server.addUser({ displayName: 'Jon Reyes' });
     setProfile(pastOpponent, [buildSportProfile()]);
     await renderApp({ server, user: maya, url: `/players/${pastOpponent.id}` });
@@ -92,7 +93,7 @@ describe('another player’s profile', () => {
   });
 
   test('says so when it is not available', async () => {
-    const { server, maya, tom } = createProfileScene();
+    const { server, maya, tom } = createProfileScenario();
     await renderApp({ server, user: maya, url: `/players/${tom.id}` });
 
     expect(await screen.findByText('Profile not available')).toBeOnTheScreen();
@@ -100,7 +101,7 @@ describe('another player’s profile', () => {
 });
 
 test('Home keeps the rating card and club standing for a cold start with no network', async () => {
-  const { server, maya, setProfile } = createProfileScene();
+  const { server, maya, setProfile } = createProfileScenario();
   setProfile(maya, [buildSportProfile()]);
   const firstRun = await renderApp({ server, user: maya });
   await screen.findByText('Baseline · 3rd in club');
@@ -117,14 +118,14 @@ test.each([
   [true, 'Maya Okafor 76%'],
   [false, 'Members see who’s the favourite'],
 ])('New match shows the win probability only to a member (isMember: %s)', async (isMember, expectedText) => {
-  const { server, maya, tom, setProfile } = createProfileScene({ isMember });
+  const { server, maya, tom, setProfile } = createProfileScenario({ isMember });
   setProfile(tom, []);
   server.addRoute('GET', '/forecast', () => ({
     body: { sideA: { winProbability: 0.76, changeOnWin: 8 }, sideB: { winProbability: 0.24, changeOnWin: 30 } },
   }));
   await renderApp({ server, user: maya, url: `/players/${tom.id}` });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Score a match' }));
+  await pressButton('Score a match');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createClubMates, pressButton, toPerson, waitForRequest } from '@test/arrangedMatches';
+import { toPerson, waitForRequest } from '@test/arrangedMatches';
+import { createClubMates } from '@test/clubMates';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildPageReply } from '@test/server';
 

@@ -4,6 +4,7 @@ import axios from 'axios';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { Me } from '@/api/generated';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
@@ -26,13 +27,6 @@ async function openSettings({ url = '/settings', profile, hasUnsyncedMatch }: Op
   const app = await renderApp({ server, user, url });
   await screen.findByText('Export my matches');
   return { server, user, app };
-}
-
-/** Presses the last button of that name, which is the dialog's when one is open. */
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole('button', { name });
-  fireEvent.press(buttons.reduce((_, button) => button));
-  await advanceTime(100);
 }
 
 async function readStorage() {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
 
@@ -37,7 +38,7 @@ test('a failed read of the token offers a retry and keeps the session', async ()
   jest.spyOn(services.tokenStorage, 'readToken').mockRejectedValueOnce(new Error('keychain is locked'));
 
   await renderApp({ server, services });
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(await screen.findByText(/, Maya$/)).toBeOnTheScreen();
 });

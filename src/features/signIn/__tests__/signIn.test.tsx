@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { mockBackButton } from '@test/backButton';
 import { createInMemoryServer } from '@test/server';
@@ -9,7 +10,7 @@ const EMAIL = 'maya@example.com';
 
 async function requestCode(email = EMAIL) {
   fireEvent.changeText(await screen.findByLabelText('Email address'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Email me a code' }));
+  await pressButton('Email me a code');
 }
 
 async function signIn(server: ReturnType<typeof createInMemoryServer>) {
@@ -20,7 +21,7 @@ async function signIn(server: ReturnType<typeof createInMemoryServer>) {
 async function completeWelcome(displayName: string) {
   fireEvent.changeText(await screen.findByLabelText('Display name'), displayName);
   fireEvent.press(screen.getByText('Padel'));
-  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 }
 
 test('a first sign-in asks for a name and sports, then opens Home', async () => {

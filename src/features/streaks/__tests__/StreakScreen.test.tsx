@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 import type { Streak } from '@/api/generated';
 
-function createScene({ isMember = true } = {}) {
+function createScenario({ isMember = true } = {}) {
   const server = createInMemoryServer();
   const user = server.addUser({ displayName: 'Maya Okafor', isMember });
   const streak: Streak = {
@@ -21,9 +22,9 @@ function createScene({ isMember = true } = {}) {
 }
 
 test('the pill on Home opens a calendar of played, missed and frozen weeks', async () => {
-  await renderApp(createScene());
+  await renderApp(createScenario());
 
-  fireEvent.press(await screen.findByRole('button', { name: '2-week streak' }));
+  await pressButton('2-week streak');
 
   const weeks = await screen.findAllByLabelText(/^Week of/);
   expect(weeks.map((week) => week.props['aria-label'] ?? week.props.accessibilityLabel)).toEqual([
@@ -39,7 +40,7 @@ test('the pill on Home opens a calendar of played, missed and frozen weeks', asy
 });
 
 test('a member turns freezes off', async () => {
-  const { server, user, streak } = createScene();
+  const { server, user, streak } = createScenario();
   server.addRoute<Partial<Streak>>('PUT', '/streak/freeze-setting', ({ body }) => ({
     body: Object.assign(streak, body),
   }));
@@ -53,7 +54,7 @@ test('a member turns freezes off', async () => {
 });
 
 test('the switch reverts when the setting is not saved', async () => {
-  const { server, user } = createScene();
+  const { server, user } = createScenario();
   server.addRoute('PUT', '/streak/freeze-setting', () => buildErrorReply(503, 'service_unavailable'));
   await renderApp({ server, user, url: '/streak' });
 
@@ -64,7 +65,7 @@ test('the switch reverts when the setting is not saved', async () => {
 });
 
 test('a free user is told how to get freezes', async () => {
-  await renderApp({ ...createScene({ isMember: false }), url: '/streak' });
+  await renderApp({ ...createScenario({ isMember: false }), url: '/streak' });
 
   expect(await screen.findByRole('button', { name: 'See membership' })).toBeOnTheScreen();
   expect(screen.queryByRole('switch')).toBeNull();

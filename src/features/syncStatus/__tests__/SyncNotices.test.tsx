@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 import { storeUnsyncedResult } from '@test/storeUnsyncedResult';
 
@@ -11,11 +12,6 @@ async function createQueuedResult() {
   const opponent = server.addUser({ displayName: 'Tom' });
   server.addClub({ members: [user, opponent] });
   return { server, user, id: await storeUnsyncedResult(user, opponent) };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
 }
 
 test('the offline strip shows until Retry has synced the queue', async () => {

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getDefaultOptions } from '@/scoring';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { parseScore } from '@test/scoreNotation';
 import { buildErrorReply } from '@test/server';
 
-import { buildFixture, buildId, createKnockoutWorld, TOURNAMENT_URL } from './testDraws';
+import { buildFixture, buildId, createKnockoutScenario, TOURNAMENT_URL } from './testDraws';
 
 const OWN_FIXTURE = /^Semi-final: Maya Okafor v Ana Bello/;
 const OWN_FIXTURE_PATH = `/fixtures/${buildId(1000)}`;
@@ -17,12 +18,8 @@ const WON_BY_A = {
   sets: parseScore(getDefaultOptions('tennis'), '6-3 6-4'),
 } as const;
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 test('the bracket names who may reach an undecided match', async () => {
-  const { server, maya } = createKnockoutWorld();
+  const { server, maya } = createKnockoutScenario();
 
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -30,7 +27,7 @@ test('the bracket names who may reach an undecided match', async () => {
 });
 
 test('the bracket opens at the round of the user’s own match', async () => {
-  const { server, maya, draw } = createKnockoutWorld();
+  const { server, maya, draw } = createKnockoutScenario();
   draw.fixtures[0] = buildFixture(1, 0, { seedA: 1, seedB: 4, ...WON_BY_A });
   draw.fixtures[2] = buildFixture(2, 0, { seedA: 1, seedB: 2 });
 
@@ -40,7 +37,7 @@ test('the bracket opens at the round of the user’s own match', async () => {
 });
 
 test('after a cold start with no network, the next match is scored and later syncs with its fixture', async () => {
-  const { server, maya } = createKnockoutWorld();
+  const { server, maya } = createKnockoutScenario();
   const { services, unmount } = await renderApp({ server, user: maya });
   await screen.findByText('v Ana Bello');
   await advanceTime(5000);
@@ -62,7 +59,7 @@ test('after a cold start with no network, the next match is scored and later syn
 });
 
 test('a result typed with no network shows in the bracket at once', async () => {
-  const { server, maya } = createKnockoutWorld();
+  const { server, maya } = createKnockoutScenario();
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
   await pressButton(OWN_FIXTURE);
   server.network.isOffline = true;
@@ -78,7 +75,7 @@ test('a result typed with no network shows in the bracket at once', async () => 
 });
 
 test('a player is offered no walkover and no move', async () => {
-  const { server, maya } = createKnockoutWorld();
+  const { server, maya } = createKnockoutScenario();
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
   await pressButton(OWN_FIXTURE);
@@ -88,7 +85,7 @@ test('a player is offered no walkover and no move', async () => {
 });
 
 test('an organiser awards a walkover against the absent side', async () => {
-  const { server, maya, acceptWrite } = createKnockoutWorld({ canManage: true });
+  const { server, maya, acceptWrite } = createKnockoutScenario({ canManage: true });
   const getRequest = acceptWrite('PUT', `${OWN_FIXTURE_PATH}/walkover`);
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -100,7 +97,7 @@ test('an organiser awards a walkover against the absent side', async () => {
 });
 
 test('a refused move gives its reason and stays open', async () => {
-  const { server, maya } = createKnockoutWorld({ canManage: true });
+  const { server, maya } = createKnockoutScenario({ canManage: true });
   server.addRoute('PUT', `${TOURNAMENT_URL}${OWN_FIXTURE_PATH}/slot`, () => buildErrorReply(409, 'court_clash'));
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -113,7 +110,7 @@ test('a refused move gives its reason and stays open', async () => {
 });
 
 test('moving to the slot of another match offers a swap', async () => {
-  const { server, maya, acceptWrite } = createKnockoutWorld({ canManage: true });
+  const { server, maya, acceptWrite } = createKnockoutScenario({ canManage: true });
   const getRequest = acceptWrite('PUT', `${OWN_FIXTURE_PATH}/slot`);
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -127,7 +124,7 @@ test('moving to the slot of another match offers a swap', async () => {
 });
 
 test('a fixture that another phone left live can be scored on this one', async () => {
-  const { server, maya, draw } = createKnockoutWorld();
+  const { server, maya, draw } = createKnockoutScenario();
   draw.fixtures[0] = buildFixture(1, 0, { seedA: 1, seedB: 4, status: 'live', matchId: buildId(9) });
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -138,7 +135,7 @@ test('a fixture that another phone left live can be scored on this one', async (
 });
 
 test('a withdrawal states its consequence before it is sent', async () => {
-  const { server, maya, acceptWrite } = createKnockoutWorld();
+  const { server, maya, acceptWrite } = createKnockoutScenario();
   const getRequest = acceptWrite('POST', `/entrants/${buildId(100)}/withdraw`);
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -152,7 +149,7 @@ test('a withdrawal states its consequence before it is sent', async () => {
 });
 
 test('the public link says what it shows before it is turned on, and can then be shared', async () => {
-  const { server, maya, draw, acceptWrite } = createKnockoutWorld({ canManage: true });
+  const { server, maya, draw, acceptWrite } = createKnockoutScenario({ canManage: true });
   acceptWrite('PUT', '/public-link', () => void (draw.tournament.publicToken = 'abc123'));
   const { services } = await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -165,7 +162,7 @@ test('the public link says what it shows before it is turned on, and can then be
 });
 
 test('the standings say which rule broke a tie', async () => {
-  const { server, maya, draw } = createKnockoutWorld({ type: 'roundRobin' });
+  const { server, maya, draw } = createKnockoutScenario({ type: 'roundRobin' });
   const tally = { won: 2, lost: 1 };
   draw.standings = [
     { rank: 1, seed: 2, matches: tally, sets: tally, points: tally, tiebreak: { rule: 'setRatio', won: 5, lost: 3 } },
@@ -177,7 +174,7 @@ test('the standings say which rule broke a tie', async () => {
 });
 
 test('the champion’s screen opens when the last result arrives', async () => {
-  const { server, maya, draw, acceptWrite } = createKnockoutWorld({ canManage: true });
+  const { server, maya, draw, acceptWrite } = createKnockoutScenario({ canManage: true });
   draw.fixtures = [
     buildFixture(1, 0, { seedA: 1, seedB: 4, ...WON_BY_A }),
     buildFixture(1, 1, { seedA: 2, seedB: 3, ...WON_BY_A }),

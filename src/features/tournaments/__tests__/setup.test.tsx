@@ -1,29 +1,26 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Tournament } from '@/api/generated';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { buildPageReply } from '@test/server';
 
-import { buildEntrants, buildId, createKnockoutWorld, TOURNAMENT_URL } from './testDraws';
+import { buildEntrants, buildId, createKnockoutScenario, TOURNAMENT_URL } from './testDraws';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-function createUndrawnWorld(fields: Partial<Tournament>) {
-  const world = createKnockoutWorld(fields);
-  const { fixtures } = world.draw;
-  world.draw.fixtures = [];
+function createUndrawnScenario(fields: Partial<Tournament>) {
+  const scenario = createKnockoutScenario(fields);
+  const { fixtures } = scenario.draw;
+  scenario.draw.fixtures = [];
 
   function addPreview(fitsDates: boolean) {
-    const body = { draw: { ...world.draw, fixtures }, endsAt: '2027-01-16T13:00:00Z', fitsDates };
-    world.server.addRoute('GET', `${TOURNAMENT_URL}/bracket/preview`, () => ({ body }));
+    const body = { draw: { ...scenario.draw, fixtures }, endsAt: '2027-01-16T13:00:00Z', fitsDates };
+    scenario.server.addRoute('GET', `${TOURNAMENT_URL}/bracket/preview`, () => ({ body }));
   }
-  return { ...world, addPreview };
+  return { ...scenario, addPreview };
 }
 
 test('an organiser creates a tournament from the club’s empty list', async () => {
-  const { server, maya, club, draw } = createUndrawnWorld({ status: 'draft', canManage: true });
+  const { server, maya, club, draw } = createUndrawnScenario({ status: 'draft', canManage: true });
   server.addRoute('GET', '/tournaments', () => buildPageReply([]));
   server.addRoute('POST', '/tournaments', () => ({ status: 201, body: draw.tournament }));
   await renderApp({ server, user: maya, url: '/clubs?section=tournaments' });
@@ -44,7 +41,7 @@ test('an organiser creates a tournament from the club’s empty list', async () 
 });
 
 test('a missing name and hours too short for a match are refused beside their fields', async () => {
-  const { server, maya, club } = createUndrawnWorld({});
+  const { server, maya, club } = createUndrawnScenario({});
   await renderApp({ server, user: maya, url: `/tournaments/new?groupId=${club.id}` });
 
   await pressButton(/^Play ends/);
@@ -56,7 +53,7 @@ test('a missing name and hours too short for a match are refused beside their fi
 });
 
 test('a pasted list enters members under their accounts and the rest as guests', async () => {
-  const { server, maya, tom, draw, acceptWrite } = createUndrawnWorld({ status: 'draft', canManage: true });
+  const { server, maya, tom, draw, acceptWrite } = createUndrawnScenario({ status: 'draft', canManage: true });
   draw.entrants = [];
   const getRequest = acceptWrite('POST', '/entrants');
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
@@ -72,7 +69,7 @@ test('a pasted list enters members under their accounts and the rest as guests',
 });
 
 test('a member enters an open tournament', async () => {
-  const { server, maya, draw, acceptWrite } = createUndrawnWorld({ status: 'open', isEntered: false });
+  const { server, maya, draw, acceptWrite } = createUndrawnScenario({ status: 'open', isEntered: false });
   draw.entrants = [];
   const getRequest = acceptWrite('POST', '/entrants', () => void (draw.entrants = buildEntrants(maya)));
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
@@ -84,7 +81,7 @@ test('a member enters an open tournament', async () => {
 });
 
 test('giving an entrant another seed moves those in between down', async () => {
-  const { server, maya, acceptWrite } = createUndrawnWorld({ status: 'open', canManage: true });
+  const { server, maya, acceptWrite } = createUndrawnScenario({ status: 'open', canManage: true });
   const getRequest = acceptWrite('PUT', '/seeding');
   await renderApp({ server, user: maya, url: TOURNAMENT_URL });
 
@@ -96,7 +93,7 @@ test('giving an entrant another seed moves those in between down', async () => {
 });
 
 test('publishing sends the previewed seeding', async () => {
-  const { server, maya, addPreview } = createUndrawnWorld({ status: 'open', canManage: true });
+  const { server, maya, addPreview } = createUndrawnScenario({ status: 'open', canManage: true });
   addPreview(true);
   server.addRoute('POST', `${TOURNAMENT_URL}/bracket`, () => ({ body: { fixtures: [] } }));
   const app = await renderApp({ server, user: maya, url: TOURNAMENT_URL });
@@ -112,7 +109,7 @@ test('publishing sends the previewed seeding', async () => {
 });
 
 test('a draw that overruns the dates cannot be published', async () => {
-  const { server, maya, addPreview } = createUndrawnWorld({ status: 'open', canManage: true });
+  const { server, maya, addPreview } = createUndrawnScenario({ status: 'open', canManage: true });
   addPreview(false);
 
   await renderApp({ server, user: maya, url: `${TOURNAMENT_URL}/preview` });

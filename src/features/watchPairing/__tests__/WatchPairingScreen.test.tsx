@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Watch } from '@/api/generated';
+import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, buildPageReply, createInMemoryServer } from '@test/server';
 
@@ -26,7 +27,7 @@ async function openWatchSettings() {
 
 async function submitCode(code: string) {
   fireEvent.changeText(screen.getByLabelText('Code on your watch'), code);
-  fireEvent.press(screen.getByRole('button', { name: 'Pair watch' }));
+  await pressButton('Pair watch');
   await advanceTime(100);
 }
 
@@ -54,7 +55,7 @@ test('unpairing states its consequence, then removes the watch', async () => {
   await openWatchSettings();
   await submitCode('ABC234');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Unpair' }));
+  await pressButton('Unpair');
   await advanceTime(100);
   const dialog = within(screen.getByLabelText('Unpair this watch?'));
   expect(dialog.getByText(/It will stop syncing/)).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import { createInMemoryServer, type TestUser } from '@test/server';
+import { createClubMates } from '@test/clubMates';
+import { type TestUser } from '@test/server';
 import type { SportProfile } from '@/api/generated';
 
 export function buildSportProfile(fields: Partial<SportProfile> = {}, rating = 1230): SportProfile {
@@ -23,11 +24,8 @@ export function buildSportProfile(fields: Partial<SportProfile> = {}, rating = 1
   };
 }
 
-export function createProfileScene({ isMember = false } = {}) {
-  const server = createInMemoryServer();
-  const maya = server.addUser({ displayName: 'Maya Okafor', homeSports: ['tennis'], isMember });
-  const tom = server.addUser({ displayName: 'Tom Hartley' });
-  server.addClub({ name: 'Riverside', members: [maya, tom] });
+export function createProfileScenario({ isMember = false } = {}) {
+  const { server, maya, tom } = createClubMates({ isMember });
   server.addRoute('GET', '/players/:id/standings', () => ({
     body: { results: [{ sport: 'tennis', rank: 3, playerCount: 12 }] },
   }));
