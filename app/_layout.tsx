@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
 import { PurchaseCompletion } from '@/features/membership/PurchaseCompletion';
@@ -16,7 +16,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 /** A deep link opens on top of the tabs, so Back leads to Home. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-export default function RootLayout(): ReactElement {
+export default function RootLayout(): ReactNode {
   return (
     <AppShell
       signInScreen={
@@ -37,6 +37,6 @@ export default function RootLayout(): ReactElement {
   );
 }
 
-function Reminders(): ReactElement {
+function Reminders(): ReactNode {
   return <DeviceNotificationSync draws={useRunningDraws()} />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ReportScreen, type ReportSubject } from '@/features/moderation/ReportScreen';
 
-export default function ReportRoute(): ReactElement {
+export default function ReportRoute(): ReactNode {
   const subject = useLocalSearchParams<ReportSubject>();
   return <ReportScreen {...subject} />;
 }

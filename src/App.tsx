@@ -1,12 +1,12 @@
 import { ExpoRoot } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/types';
 
 const routeContext = require.context('../app');
 
-export function App({ services }: { services: Services }): ReactElement {
+export function App({ services }: { services: Services }): ReactNode {
   return (
     <ServicesContext value={services}>
       <ExpoRoot context={routeContext} />

@@ -1,5 +1,5 @@
 import { Tabs } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon, type IconName } from '@/components/Icon';
@@ -8,7 +8,7 @@ import { useChallengesToAnswer } from '@/features/challenges/useChallengesToAnsw
 
 export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';
 
-export default function TabsLayout(): ReactElement {
+export default function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const unansweredCount = useChallengesToAnswer().length;
   const tabs: { name: string; title: string; icon: IconName; badge?: number }[] = [

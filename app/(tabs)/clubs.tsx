@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ClubsScreen } from '@/features/clubs/ClubsScreen';
 import { FixtureList } from '@/features/fixtures/FixtureList';
@@ -8,7 +8,7 @@ import { Leaderboard } from '@/features/leaderboards/Leaderboard';
 import { InboxBell } from '@/features/notifications/InboxBell';
 import { TournamentList } from '@/features/tournaments/TournamentList';
 
-export default function ClubsRoute(): ReactElement {
+export default function ClubsRoute(): ReactNode {
   return (
     <ClubsScreen
       headerRight={<InboxBell />}

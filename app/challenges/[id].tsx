@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ChallengeScreen } from '@/features/challenges/ChallengeScreen';
 
-export default function ChallengeRoute(): ReactElement {
+export default function ChallengeRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <ChallengeScreen challengeId={id} />;
 }

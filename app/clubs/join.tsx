@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { JoinClubScreen } from '@/features/clubs/JoinClubScreen';
 
-export default function JoinClubRoute(): ReactElement {
+export default function JoinClubRoute(): ReactNode {
   return <JoinClubScreen />;
 }

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { NewClubScreen } from '@/features/clubs/NewClubScreen';
 
-export default function NewClubRoute(): ReactElement {
+export default function NewClubRoute(): ReactNode {
   return <NewClubScreen />;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { NewLadderScreen } from '@/features/ladders/NewLadderScreen';
 
-export default function NewLadderRoute(): ReactElement {
+export default function NewLadderRoute(): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   return <NewLadderScreen groupId={groupId} />;
 }

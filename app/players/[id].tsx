@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { AchievementsSection } from '@/features/achievements/AchievementsSection';
 import { PlayerActions } from '@/features/friends/PlayerActions';
 import { PlayerScreen } from '@/features/profile/PlayerScreen';
 
-export default function PlayerRoute(): ReactElement {
+export default function PlayerRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <PlayerScreen

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { HeadToHeadScreen } from '@/features/rivals/HeadToHeadScreen';
 
-export default function HeadToHeadRoute(): ReactElement {
+export default function HeadToHeadRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <HeadToHeadScreen opponentId={id} />;
 }

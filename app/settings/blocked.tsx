@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { BlockedPlayersScreen } from '@/features/moderation/BlockedPlayersScreen';
 
-export default function BlockedPlayersRoute(): ReactElement {
+export default function BlockedPlayersRoute(): ReactNode {
   return <BlockedPlayersScreen />;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { lightColors } from '@/theme/colors';
@@ -11,7 +11,7 @@ import { previewServices } from './previewServices';
 /** The smallest and the largest common Wear OS screens, in dp. */
 const DIAMETERS = [192, 227] as const;
 
-export function WatchPreview(): ReactElement {
+export function WatchPreview(): ReactNode {
   const [diameter, setDiameter] = useState<number>(DIAMETERS[0]);
 
   return (

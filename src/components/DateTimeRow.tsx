@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatRelativeDay, formatTime } from '@/format/dates';
@@ -9,7 +9,7 @@ import { ListRow } from './ListRow';
 import { useDisclosure } from './useDisclosure';
 
 /** A list row that opens the system's picker. It edits only the date, or only the time, of `value`. */
-export function DateTimeRow(props: Omit<DateTimePickerProps, 'onClose'>): ReactElement {
+export function DateTimeRow(props: Omit<DateTimePickerProps, 'onClose'>): ReactNode {
   const { DateTimePicker } = useServices();
   const picker = useDisclosure();
   const isDate = props.mode === 'date';

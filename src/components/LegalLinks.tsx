@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -9,7 +9,7 @@ import { Row } from './Row';
 
 const PAGE_PATHS = ['terms', 'privacy'] as const;
 
-export function LegalLinks(): ReactElement {
+export function LegalLinks(): ReactNode {
   const { t } = useTranslation('settings');
   const { apiUrl } = useServices();
   return (

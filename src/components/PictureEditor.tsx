@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, type AvatarSubject } from './Avatar';
@@ -12,7 +12,7 @@ const AVATAR_SIZE = 96;
 type Props = PictureRequests & { subject: AvatarSubject; kind: 'photo' | 'logo' };
 
 /** A large avatar with buttons that change and remove its picture. Each change is saved at once. */
-export function PictureEditor({ subject, kind, ...requests }: Props): ReactElement {
+export function PictureEditor({ subject, kind, ...requests }: Props): ReactNode {
   const { t } = useTranslation(['profileFields', 'common']);
   const { choosePicture, removePicture, isPending } = usePictureEditor(requests);
   return (

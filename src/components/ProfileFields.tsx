@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { type Control, useController, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -22,7 +22,7 @@ export function useProfileForm(defaultValues: Profile): UseFormReturn<Profile> {
 }
 
 /** The display name and home sports, as asked at first sign-in and in Settings. */
-export function ProfileFields({ control }: { control: Control<Profile> }): ReactElement {
+export function ProfileFields({ control }: { control: Control<Profile> }): ReactNode {
   const { t } = useTranslation('profileFields');
   const { field: sports, fieldState } = useController({ control, name: 'homeSports' });
   return (

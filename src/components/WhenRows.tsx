@@ -1,7 +1,7 @@
 import { addYears } from 'date-fns/addYears';
 import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -23,7 +23,7 @@ export const upcomingTimeSchema = z.date().refine((time) => time.getTime() > Dat
 type Props = { value: Date; onChange: (value: Date) => void; dateLabel?: string };
 
 /** The date and time of a match to come, with an error if `upcomingTimeSchema` refuses it. */
-export function WhenRows({ value, onChange, dateLabel }: Props): ReactElement {
+export function WhenRows({ value, onChange, dateLabel }: Props): ReactNode {
   const { t } = useTranslation('arrangedMatch');
   const now = new Date();
   return (

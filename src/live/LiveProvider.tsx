@@ -1,5 +1,5 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 
 import { getMeQueryKey } from '@/api/generated/@tanstack/react-query.gen';
@@ -45,7 +45,7 @@ function AccountSubscriptions(): ReactNode {
 }
 
 /** Keeps the query cache current with the changes to the user's account and clubs, and to each `useLiveTopic`. */
-export function LiveProvider({ children }: { children: ReactNode }): ReactElement {
+export function LiveProvider({ children }: { children: ReactNode }): ReactNode {
   const { apiUrl, openSocket } = useServices();
   const token = useSession().credentials?.token ?? '';
   const queryClient = useQueryClient();

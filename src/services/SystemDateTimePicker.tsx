@@ -1,10 +1,10 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from './types';
 
-function DateTimeSpinner({ label, onChange, onClose: _onClose, ...props }: DateTimePickerProps): ReactElement {
+function DateTimeSpinner({ label, onChange, onClose: _onClose, ...props }: DateTimePickerProps): ReactNode {
   return (
     <DateTimePicker {...props} aria-label={label} display="spinner" onValueChange={(_event, date) => onChange(date)} />
   );

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { createQueryClient } from '@/api/queryClient';
 import type { KeyValueStorage } from '@/sync';
@@ -37,12 +37,7 @@ function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
  * Holds one account's server data, and keeps the queries marked OFFLINE_CACHE on the device. Mount it with
  * `key={accountId}`: the stored cache is discarded when the account or the release differs, and on sign-out.
  */
-export function QueryCacheProvider({
-  accountId,
-  storage = AsyncStorage,
-  onMutationError,
-  children,
-}: Props): ReactElement {
+export function QueryCacheProvider({ accountId, storage = AsyncStorage, onMutationError, children }: Props): ReactNode {
   const [queryClient] = useState(() => createQueryClient(onMutationError));
   const [guardedStorage] = useState(() => createGuardedStorage(storage));
   const [persister] = useState(() =>

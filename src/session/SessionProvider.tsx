@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from 'react';
+import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 import { configureClient } from '@/api/configureClient';
@@ -12,7 +12,7 @@ const SessionContext = createContext<StoreApi<SessionState> | null>(null);
 type Props = { apiUrl: string; tokenStorage: TokenStorage; storage?: KeyValueStorage; children: ReactNode };
 
 /** Loads the stored session and authenticates the API client with it. */
-export function SessionProvider({ apiUrl, tokenStorage, storage, children }: Props): ReactElement {
+export function SessionProvider({ apiUrl, tokenStorage, storage, children }: Props): ReactNode {
   const [store] = useState(() => createSessionStore(tokenStorage, storage));
 
   useEffect(() => {

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ClubLoader } from '@/features/clubs/ClubLoader';
 import { InviteScreen } from '@/features/clubs/InviteScreen';
 
-export default function InviteRoute(): ReactElement {
+export default function InviteRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return <ClubLoader clubId={id}>{(club) => <InviteScreen club={club} />}</ClubLoader>;
 }

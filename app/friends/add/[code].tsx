@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { FriendLinkScreen } from '@/features/friends/FriendLinkScreen';
 
-export default function FriendLinkRoute(): ReactElement {
+export default function FriendLinkRoute(): ReactNode {
   const { code } = useLocalSearchParams<{ code: string }>();
   return <FriendLinkScreen code={code} />;
 }

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { AddFriendScreen } from '@/features/friends/AddFriendScreen';
 
-export default function AddFriendRoute(): ReactElement {
+export default function AddFriendRoute(): ReactNode {
   return <AddFriendScreen />;
 }

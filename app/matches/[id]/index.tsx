@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { UnlockedAchievements } from '@/features/achievements/UnlockedAchievements';
 import { MakeRecurringButton } from '@/features/fixtures/MakeRecurringButton';
@@ -8,7 +8,7 @@ import { MatchSummaryScreen } from '@/features/matchSummary/MatchSummaryScreen';
 import { OrganiserPanel } from '@/features/organiserTools/OrganiserPanel';
 import { useMatchView } from '@/sync';
 
-export default function MatchSummaryRoute(): ReactElement {
+export default function MatchSummaryRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const visibilityAction = useVisibilityAction(useMatchView(id).match);
   return (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type TypedResult, useMatchActions } from '@/sync';
@@ -12,13 +12,7 @@ import { useDisclosure } from '../useDisclosure';
 import { type ArrangedMatch, useArrangedMatch } from './useArrangedMatch';
 
 /** The match's next step and, until it has started, a way to type its score. */
-export function ArrangedMatchButtons({
-  match,
-  isCompact,
-}: {
-  match: ArrangedMatch;
-  isCompact?: boolean;
-}): ReactElement {
+export function ArrangedMatchButtons({ match, isCompact }: { match: ArrangedMatch; isCompact?: boolean }): ReactNode {
   const { t } = useTranslation('arrangedMatch');
   const { createTypedMatch } = useMatchActions();
   const { stage, label, onPress } = useArrangedMatch(match);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../Icon';
@@ -13,7 +13,7 @@ import { type ArrangedMatch, useArrangedMatch } from './useArrangedMatch';
 type Props = { match: ArrangedMatch; title: string; caption: string; onOpenDetails: () => void };
 
 /** A tap takes the match's next step, which is Live scoring until it has a result. */
-export function ArrangedMatchRow({ match, title, caption, onOpenDetails }: Props): ReactElement {
+export function ArrangedMatchRow({ match, title, caption, onOpenDetails }: Props): ReactNode {
   const { t } = useTranslation('arrangedMatch');
   const { stage, label, onPress } = useArrangedMatch(match);
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMatchActions } from '@/sync';
@@ -8,7 +8,7 @@ import { showToast } from '../Toast';
 
 type Props = { matchId: string; isOpen: boolean; onClose: () => void; onDeleted?: () => void };
 
-export function DeleteMatchDialog({ matchId, isOpen, onClose, onDeleted = onClose }: Props): ReactElement {
+export function DeleteMatchDialog({ matchId, isOpen, onClose, onDeleted = onClose }: Props): ReactNode {
   const { t } = useTranslation(['matchSummary', 'common']);
   const { deleteMatch } = useMatchActions();
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { useFollowedMatch } from '@/live/useFollowedMatch';
 import { useCurrentUser } from '@/session/currentUser';
@@ -18,7 +18,7 @@ import { getDisplayStatus, MatchStatusPill } from './MatchStatusPill';
 import { openMatch } from './openMatch';
 
 /** Both sides with their scores. A confirmed match shows the user's rating change, if any, in place of its status. */
-export function MatchCard({ match: listedMatch }: { match: MatchView }): ReactElement {
+export function MatchCard({ match: listedMatch }: { match: MatchView }): ReactNode {
   const match = useFollowedMatch(listedMatch);
   const { colors } = useTheme();
   const user = useCurrentUser();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatScoreLine } from '@/format/scores';
@@ -19,7 +19,7 @@ import { getDisplayStatus, MatchStatusPill } from './MatchStatusPill';
 import { openMatch } from './openMatch';
 
 /** One `Text` per set: a single one would also wrap at a dash, in the middle of a set's score. */
-function ScoreLine({ text }: { text: string }): ReactElement {
+function ScoreLine({ text }: { text: string }): ReactNode {
   return (
     <Row gap="xs" isWrapping>
       {text.split(' ').map((setScore, index) => (
@@ -32,7 +32,7 @@ function ScoreLine({ text }: { text: string }): ReactElement {
 }
 
 /** A match as one row of a `ListCard`. */
-export function MatchRow({ match }: { match: MatchView }): ReactElement {
+export function MatchRow({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matches');
   const user = useCurrentUser();
   const side = findUserSide(match, user.id);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import type { MatchPlayer, MatchView } from '@/sync';
 
@@ -11,7 +11,7 @@ export function toAvatarSubject({ userId, displayName, photoUrl }: MatchPlayer):
 
 type Props = { match: Pick<MatchView, 'sport' | 'sideA' | 'sideB' | 'sets' | 'winner'>; size?: 'regular' | 'large' };
 
-export function MatchScoreboard({ match, size }: Props): ReactElement {
+export function MatchScoreboard({ match, size }: Props): ReactNode {
   return (
     <Scoreboard
       sport={match.sport}

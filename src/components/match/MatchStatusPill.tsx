@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchStatus } from '@/api/generated';
@@ -31,7 +31,7 @@ export function getDisplayStatus(match: MatchView): DisplayStatus {
   return match.isUnsynced && !isInProgress(match) ? 'unsynced' : match.status;
 }
 
-export function MatchStatusPill({ match }: { match: MatchView }): ReactElement {
+export function MatchStatusPill({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matches');
   const status = getDisplayStatus(match);
   return <StatusPill label={t(`statuses.${status}`)} {...PILL_STYLES[status]} />;

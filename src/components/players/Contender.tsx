@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,7 +15,7 @@ import { Touchable } from '../Touchable';
 const AVATAR_SIZE = 56;
 
 /** One of two players who face each other across a `Row`. A tap opens their profile. */
-export function Contender({ person }: { person: Person }): ReactElement {
+export function Contender({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const isUser = person.id === useCurrentUser().id;
   return (

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -15,7 +15,7 @@ import { getChallengeOpponent } from './challengeMatch';
 type Props = { challenge: Challenge; isOpen: boolean; onClose: () => void };
 
 /** Withdraws the challenge for its sender, and declines it for its recipient. */
-export function CancelChallengeDialog({ challenge, isOpen, onClose }: Props): ReactElement {
+export function CancelChallengeDialog({ challenge, isOpen, onClose }: Props): ReactNode {
   const { t } = useTranslation('challenges');
   const user = useCurrentUser();
   const isSender = challenge.sender.id === user.id;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Challenge } from '@/api/generated';
@@ -51,7 +51,7 @@ function ResultCard({ matchId }: { matchId: string }): ReactNode {
   return match && <MatchCard match={match} />;
 }
 
-export function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactElement {
+export function ChallengeDetails({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation(['challenges', 'common', 'arrangedMatch']);
   const user = useCurrentUser();
   const rescheduleSheet = useDisclosure();

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import i18next from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Challenge } from '@/api/generated';
@@ -21,7 +21,7 @@ export function formatChallengeCaption({ status, proposedAt, ladder, sport }: Ch
   return joinCaption(time, ladder?.name ?? i18next.t(`sports.${sport}`));
 }
 
-export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
+export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactNode {
   const { id, displayName, photoUrl } = getChallengeOpponent(challenge, useCurrentUser().id);
   return (
     <ListRow
@@ -34,7 +34,7 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactElem
   );
 }
 
-export function AcceptedChallengeRow({ challenge }: { challenge: Challenge }): ReactElement {
+export function AcceptedChallengeRow({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
   const opponent = getChallengeOpponent(challenge, useCurrentUser().id);
   return (

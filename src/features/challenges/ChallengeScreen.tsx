@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
@@ -40,11 +40,11 @@ function useShareAction({ id, sender, recipient, sport, proposedAt, message }: C
   return { label: t('actions.share'), onPress: shareChallenge };
 }
 
-function ShareIconButton({ challenge }: { challenge: Challenge }): ReactElement {
+function ShareIconButton({ challenge }: { challenge: Challenge }): ReactNode {
   return <IconButton {...useShareAction(challenge)} icon="share-variant-outline" />;
 }
 
-function ChallengeFooter({ challenge }: { challenge: Challenge }): ReactElement {
+function ChallengeFooter({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
   const user = useCurrentUser();
   const match = useChallengeMatch(challenge);
@@ -64,7 +64,7 @@ function ChallengeFooter({ challenge }: { challenge: Challenge }): ReactElement 
 }
 
 /** Anyone in a group chat may tap a shared link. */
-function MissingChallengeScreen(): ReactElement {
+function MissingChallengeScreen(): ReactNode {
   const { t } = useTranslation('challenges');
   const action = { label: t('missing.action'), onPress: () => router.dismissTo('/challenges') };
   return (
@@ -74,7 +74,7 @@ function MissingChallengeScreen(): ReactElement {
   );
 }
 
-export function ChallengeScreen({ challengeId }: { challengeId: string }): ReactElement {
+export function ChallengeScreen({ challengeId }: { challengeId: string }): ReactNode {
   const { t } = useTranslation('challenges');
   const query = useQuery({
     ...getChallengeOptions({ path: { id: challengeId } }),

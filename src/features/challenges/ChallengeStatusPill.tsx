@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChallengeStatus } from '@/api/generated';
@@ -10,7 +10,7 @@ const TONES: Partial<Record<ChallengeStatus, 'warning' | 'primary'>> = {
   played: 'primary',
 };
 
-export function ChallengeStatusPill({ status }: { status: ChallengeStatus }): ReactElement {
+export function ChallengeStatusPill({ status }: { status: ChallengeStatus }): ReactNode {
   const { t } = useTranslation('challenges');
   return <StatusPill label={t(`statuses.${status}`)} tone={TONES[status] ?? 'neutral'} />;
 }

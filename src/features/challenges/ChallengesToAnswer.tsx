@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,7 +18,7 @@ import { formatChallengeCaption } from './ChallengeRows';
 import { ReplyButtons } from './ReplyButtons';
 import { useChallengesToAnswer } from './useChallengesToAnswer';
 
-function ReceivedChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
+function ReceivedChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
   const { sender, message } = challenge;
   return (

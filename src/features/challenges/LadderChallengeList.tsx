@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ import { useChallengeMatch } from './challengeMatch';
 import { ChallengeStatusPill } from './ChallengeStatusPill';
 
 /** Its players open the challenge. Anyone else in the club can score it once it is accepted. */
-function LadderChallengeRow({ challenge }: { challenge: LadderChallenge }): ReactElement {
+function LadderChallengeRow({ challenge }: { challenge: LadderChallenge }): ReactNode {
   const { t } = useTranslation('challenges');
   const user = useCurrentUser();
   const match = useChallengeMatch(challenge);

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -58,7 +58,7 @@ function useOpponent(toId: string, ladderId = ''): Person | undefined {
   return [...people, ...flattenPages(entries).map(({ player }) => player)].find(({ id }) => id === toId);
 }
 
-export function NewChallengeScreen({ params }: { params: NewChallengeParams }): ReactElement {
+export function NewChallengeScreen({ params }: { params: NewChallengeParams }): ReactNode {
   const { t } = useTranslation(['challenges', 'common']);
   const user = useCurrentUser();
   const picker = useDisclosure();

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Challenge } from '@/api/generated';
@@ -11,7 +11,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 
 import { CancelChallengeDialog } from './CancelChallengeDialog';
 
-export function ReplyButtons({ challenge, size }: { challenge: Challenge; size?: 'small' }): ReactElement {
+export function ReplyButtons({ challenge, size }: { challenge: Challenge; size?: 'small' }): ReactNode {
   const { t } = useTranslation('challenges');
   const dialog = useDisclosure();
   const accept = useMutation({ ...acceptChallengeMutation(), onSuccess: () => showToast(t('accepted')) });

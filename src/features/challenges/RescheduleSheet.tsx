@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Challenge } from '@/api/generated';
@@ -10,7 +10,7 @@ import { upcomingTimeSchema, WhenRows } from '@/components/WhenRows';
 
 type Props = { challenge: Challenge; isOpen: boolean; onClose: () => void };
 
-export function RescheduleSheet({ challenge, isOpen, onClose }: Props): ReactElement {
+export function RescheduleSheet({ challenge, isOpen, onClose }: Props): ReactNode {
   const { t } = useTranslation(['challenges', 'common']);
   const [time, setTime] = useState(() => new Date(challenge.proposedAt));
   const mutation = useMutation({ ...rescheduleChallengeMutation(), onSuccess: onClose });

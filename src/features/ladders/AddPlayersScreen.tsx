@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Ladder, listLadderEntries } from '@/api/generated';
@@ -32,7 +32,7 @@ function useEntrantIds(id: string): Set<string> {
 }
 
 /** Members join in the order in which they are tapped, which brings an existing ladder in. */
-export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactElement {
+export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactNode {
   const { t } = useTranslation('ladders');
   const [search, setSearch] = useState('');
   const [userIds, setUserIds] = useState<string[]>([]);

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Ladder } from '@/api/generated';
@@ -8,7 +8,7 @@ import { goBack } from '@/components/goBack';
 
 import { LadderForm } from './LadderForm';
 
-export function EditLadderScreen({ ladder }: { ladder: Ladder }): ReactElement {
+export function EditLadderScreen({ ladder }: { ladder: Ladder }): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const mutation = useMutation({ ...updateLadderMutation(), onSuccess: goBack });
   return (

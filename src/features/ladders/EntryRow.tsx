@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -22,7 +22,7 @@ const MIN_WIDTH_FOR_AVATAR = 350;
 
 type Props = { ladder: LadderDetail; entry: LadderEntry; onPress: () => void };
 
-export function EntryRow({ ladder, entry, onPress }: Props): ReactElement {
+export function EntryRow({ ladder, entry, onPress }: Props): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const { width, fontScale } = useWindowDimensions();
   const { position, player, form } = entry;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LadderDetail, LadderEntry } from '@/api/generated';
@@ -31,7 +31,7 @@ function ReasonNotice({ eligibility, name }: { eligibility: Eligibility; name: s
   return <Notice tone="neutral" icon="information-outline" message={message} />;
 }
 
-function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpen'>): ReactElement {
+function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpen'>): ReactNode {
   const { t } = useTranslation('ladders');
   const [position, setPosition] = useState(entry.position);
   const move = useMutation({ ...moveLadderPlayerMutation(), onSuccess: onClose });
@@ -60,7 +60,7 @@ function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpe
 }
 
 /** What the user can do about one player, or why not. */
-export function EntrySheet({ isOpen, ...props }: Props): ReactElement {
+export function EntrySheet({ isOpen, ...props }: Props): ReactNode {
   const { t } = useTranslation('ladders');
   const { ladder, entry, onClose } = props;
   const { id, displayName } = entry.player;

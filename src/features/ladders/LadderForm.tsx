@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -37,7 +37,7 @@ type Props = {
   onSubmit: (values: LadderValues) => void;
 };
 
-export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving, onSubmit }: Props): ReactElement {
+export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('ladders');
   const schema = z.object({
     name: z.string().trim().min(NAME_MIN_LENGTH, t('form.nameError')),

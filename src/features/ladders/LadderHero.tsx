@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Ladder } from '@/api/generated';
@@ -11,7 +11,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { formatOrdinal } from '@/format/numbers';
 
-export function LadderHero({ ladder }: { ladder: Ladder }): ReactElement {
+export function LadderHero({ ladder }: { ladder: Ladder }): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const join = useMutation(joinLadderMutation());
   const { ownPosition, isClosed } = ladder;

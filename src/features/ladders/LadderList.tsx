@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Ladder } from '@/api/generated';
@@ -15,7 +15,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { getFirstName } from '@/format/names';
 import { formatOrdinal } from '@/format/numbers';
 
-function LadderCard({ ladder }: { ladder: Ladder }): ReactElement {
+function LadderCard({ ladder }: { ladder: Ladder }): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const { ownPosition, leaderName, isClosed } = ladder;
   const isPlaying = ownPosition !== null && !isClosed;
@@ -41,7 +41,7 @@ function LadderCard({ ladder }: { ladder: Ladder }): ReactElement {
   );
 }
 
-export function LadderList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactElement {
+export function LadderList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactNode {
   const { t } = useTranslation('ladders');
   const query = useInfiniteQuery({
     ...listLaddersInfiniteOptions({ query: { groupId: clubId } }),

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LadderDetail } from '@/api/generated';
@@ -14,7 +14,7 @@ const SECTION_NAMES = ['positions', 'challenges', 'moves'] as const;
 
 type Props = { ladder: LadderDetail; renderChallenges: (header: ReactNode) => ReactNode };
 
-export function LadderScreen({ ladder, renderChallenges }: Props): ReactElement {
+export function LadderScreen({ ladder, renderChallenges }: Props): ReactNode {
   const { t } = useTranslation('ladders');
   const [sectionName, setSectionName] = useState<(typeof SECTION_NAMES)[number]>('positions');
   const header = (

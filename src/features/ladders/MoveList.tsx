@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LadderMove } from '@/api/generated';
@@ -16,7 +16,7 @@ import { formatOrdinal } from '@/format/numbers';
 
 import { PositionChange } from './PositionChange';
 
-function MoveRow({ move }: { move: LadderMove }): ReactElement {
+function MoveRow({ move }: { move: LadderMove }): ReactNode {
   const { t } = useTranslation('ladders');
   const { player, opponentName, fromPosition, toPosition, matchId } = move;
   return (
@@ -33,7 +33,7 @@ function MoveRow({ move }: { move: LadderMove }): ReactElement {
   );
 }
 
-export function MoveList({ ladderId, header }: { ladderId: string; header: ReactNode }): ReactElement {
+export function MoveList({ ladderId, header }: { ladderId: string; header: ReactNode }): ReactNode {
   const { t } = useTranslation('ladders');
   const query = useInfiniteQuery({
     ...listLadderMovesInfiniteOptions({ path: { id: ladderId } }),

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createLadderMutation } from '@/api/generated/@tanstack/react-query.gen';
@@ -12,7 +12,7 @@ import { LadderForm } from './LadderForm';
 
 const DEFAULT_CHALLENGE_RANGE = 3;
 
-export function NewLadderScreen({ groupId }: { groupId: string }): ReactElement {
+export function NewLadderScreen({ groupId }: { groupId: string }): ReactNode {
   const { t } = useTranslation('ladders');
   const sports = useClubs().data?.find(({ id }) => id === groupId)?.sports ?? [...SPORTS];
   const [sport = SPORTS[0]] = sports;

@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LadderDetail, LadderEntry } from '@/api/generated';
@@ -18,7 +18,7 @@ import { openAddPlayers } from './ladderRoutes';
 
 type Selection = { entry: LadderEntry; overlay: 'sheet' | 'removal' | null };
 
-export function PositionList({ ladder, header }: { ladder: LadderDetail; header: ReactNode }): ReactElement {
+export function PositionList({ ladder, header }: { ladder: LadderDetail; header: ReactNode }): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const queryClient = useQueryClient();
   const query = useInfiniteQuery({

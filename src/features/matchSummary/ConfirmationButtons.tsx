@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/generated';
@@ -13,7 +13,7 @@ import { useRefetchOnConflict } from './useRefetchOnConflict';
 
 type Props = { match: Match; size?: 'regular' | 'small'; onConfirmed?: () => void };
 
-export function ConfirmationButtons({ match, size, onConfirmed }: Props): ReactElement {
+export function ConfirmationButtons({ match, size, onConfirmed }: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const disputeSheet = useDisclosure();
   const confirmation = useMutation({

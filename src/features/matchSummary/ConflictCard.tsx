@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -10,7 +10,7 @@ import { isInProgress, type MatchView, type ServerResult, useMatchActions } from
 
 import { IssueCard } from './IssueCard';
 
-export function ConflictCard({ match, serverResult }: { match: MatchView; serverResult: ServerResult }): ReactElement {
+export function ConflictCard({ match, serverResult }: { match: MatchView; serverResult: ServerResult }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { keepLocalResult, discardLocalChanges } = useMatchActions();
   const { isReplaceable } = serverResult;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/generated';
@@ -11,7 +11,7 @@ import { useCurrentUser } from '@/session/currentUser';
 
 import { IssueCard } from './IssueCard';
 
-export function DisputeCard({ match }: { match: Match }): ReactElement {
+export function DisputeCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const user = useCurrentUser();
   const disputer = findPlayer(match, match.disputedBy);

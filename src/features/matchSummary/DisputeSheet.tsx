@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -18,7 +18,7 @@ const REASON_MAX_LENGTH = 140;
 
 type Props = { match: Match; onClose: () => void };
 
-export function DisputeSheet({ match, onClose }: Props): ReactElement {
+export function DisputeSheet({ match, onClose }: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const [reason, setReason] = useState('');
   const dispute = useMutation({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/Row';
@@ -13,7 +13,7 @@ const MARKED_STAKES = ['matchPoint', 'setPoint', 'breakPoint'] as const;
 type PointChipProps = { point: PointBreakdown; nextPoint: PointBreakdown | undefined; names: BySide<string> };
 
 /** Shows the score after a rally, in its winner's colour, and what that score puts at stake in the next rally. */
-function PointChip({ point, nextPoint, names }: PointChipProps): ReactElement {
+function PointChip({ point, nextPoint, names }: PointChipProps): ReactNode {
   const { t } = useTranslation('matchSummary');
   const styles = useStyles();
   const score = point.labels ? formatScorePair(point.labels.A, point.labels.B) : t('breakdown.game');
@@ -44,7 +44,7 @@ function getOutcomeKey({ isTiebreak, isBreak }: GameBreakdown): 'tiebreakWon' | 
   return isBreak ? 'broke' : 'held';
 }
 
-export function GamePoints({ game, names }: { game: GameBreakdown; names: BySide<string> }): ReactElement {
+export function GamePoints({ game, names }: { game: GameBreakdown; names: BySide<string> }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const styles = useStyles();
   const { gamesAfter, winner, points } = game;

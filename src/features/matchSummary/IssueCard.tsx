@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
 import type { IconName } from '@/components/Icon';
@@ -10,7 +10,7 @@ import { useTheme } from '@/theme';
 type Props = { icon: IconName; title: string; message: string; children?: ReactNode };
 
 /** A problem with a match, with the ways out as `children`. */
-export function IssueCard({ icon, title, message, children }: Props): ReactElement {
+export function IssueCard({ icon, title, message, children }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Card edgeColor={colors.dangerText}>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -17,7 +17,7 @@ import { type MatchView, useLocalMatch, useMatchActions } from '@/sync';
 
 type DialogProps = { match: MatchView; isOpen: boolean; onClose: () => void };
 
-function ReopenDialog({ match, isOpen, onClose }: DialogProps): ReactElement {
+function ReopenDialog({ match, isOpen, onClose }: DialogProps): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { adoptServerMatch, reopenMatch } = useMatchActions();
   const localMatch = useLocalMatch(match.id);
@@ -47,7 +47,7 @@ function ReopenDialog({ match, isOpen, onClose }: DialogProps): ReactElement {
 
 type Props = { match: MatchView; extraActions: readonly (SheetAction | false)[] };
 
-export function MatchMenu({ match, extraActions }: Props): ReactElement | null {
+export function MatchMenu({ match, extraActions }: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const user = useCurrentUser();
   const menu = useDisclosure();

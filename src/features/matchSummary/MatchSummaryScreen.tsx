@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
@@ -24,7 +24,7 @@ import { ShareResultButton } from './ShareResultButton';
 import { renderSummaryFooter } from './SummaryFooter';
 import { WinCelebration } from './WinCelebration';
 
-function MissingMatch({ query }: { query: QueryState<unknown> }): ReactElement {
+function MissingMatch({ query }: { query: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation('matchSummary');
   // With data and no match, its deletion is queued on this device.
   if (hasErrorCode(query.error, 'not_found') || query.data) {
@@ -34,7 +34,7 @@ function MissingMatch({ query }: { query: QueryState<unknown> }): ReactElement {
   return <QueryFallback query={query} skeleton={skeleton} />;
 }
 
-function MatchStateCard({ match, hasServerResult }: { match: MatchView; hasServerResult: boolean }): ReactElement {
+function MatchStateCard({ match, hasServerResult }: { match: MatchView; hasServerResult: boolean }): ReactNode {
   const { syncIssue, serverMatch } = match;
   if (syncIssue?.kind === 'refused')
     return <RefusalCard match={match} refusal={syncIssue} hasServerResult={hasServerResult} />;
@@ -58,7 +58,7 @@ export function MatchSummaryScreen({
   renderSections,
   renderRematchAlternative,
   menuActions = [],
-}: Props): ReactElement {
+}: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const user = useCurrentUser();
   const { retrySync } = useMatchActions();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RatingChange } from '@/api/generated';
@@ -12,7 +12,7 @@ export function isPromotion(ratingChange: RatingChange | undefined): ratingChang
   return ratingChange !== undefined && ratingChange.change > 0 && ratingChange.tierAfter !== ratingChange.tierBefore;
 }
 
-export function NewTierCard({ ratingChange: { tierBefore, tierAfter } }: { ratingChange: RatingChange }): ReactElement {
+export function NewTierCard({ ratingChange: { tierBefore, tierAfter } }: { ratingChange: RatingChange }): ReactNode {
   const { t } = useTranslation(['matchSummary', 'common']);
   return (
     <Card tone="warning">

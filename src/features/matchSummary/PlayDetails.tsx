@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
@@ -13,7 +13,7 @@ import type { MatchView } from '@/sync';
 import { GamePoints } from './GamePoints';
 import { StatisticsCard } from './StatisticsCard';
 
-function SetCard({ match, breakdown: { set, games } }: { match: MatchView; breakdown: SetBreakdown }): ReactElement {
+function SetCard({ match, breakdown: { set, games } }: { match: MatchView; breakdown: SetBreakdown }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const [isExpanded, setIsExpanded] = useState(false);
   const names = getSideNames(match);
@@ -32,7 +32,7 @@ function SetCard({ match, breakdown: { set, games } }: { match: MatchView; break
   );
 }
 
-function TypedSets({ match }: { match: MatchView }): ReactElement {
+function TypedSets({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   return (
     <>
@@ -54,7 +54,7 @@ function TypedSets({ match }: { match: MatchView }): ReactElement {
 }
 
 /** Momentum, statistics, and every set, game and point. A typed score has only its sets. */
-export function PlayDetails({ match }: { match: MatchView }): ReactElement | null {
+export function PlayDetails({ match }: { match: MatchView }): ReactNode {
   const { breakdowns, statistics } = useMemo(() => {
     const events = match.events ?? [];
     return { breakdowns: getMatchBreakdown(match, events), statistics: getMatchStatistics(match, events) };

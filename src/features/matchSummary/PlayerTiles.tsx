@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,7 @@ import { spacing, useIsLargeText } from '@/theme';
 
 type PlayerTileProps = { player: MatchPlayer; ratingChange: PlayerRatingChange | undefined };
 
-function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactElement {
+function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactNode {
   const { t } = useTranslation('matchSummary');
   const name = player.displayName;
   const label = ratingChange
@@ -64,7 +64,7 @@ function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactElement {
 }
 
 /** One column per side and one tile per registered player, with the rating change once the match has one. */
-export function PlayerTiles({ match }: { match: MatchView }): ReactElement | null {
+export function PlayerTiles({ match }: { match: MatchView }): ReactNode {
   const isLargeText = useIsLargeText();
   const columns = SIDES.map((side) => getSidePlayers(match, side).filter(({ userId }) => userId !== null)).filter(
     (players) => players.length > 0,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -14,7 +14,7 @@ import { IssueCard } from './IssueCard';
 
 type Props = { match: MatchView; refusal: Refusal; hasServerResult: boolean };
 
-export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactElement {
+export function RefusalCard({ match, refusal, hasServerResult }: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { deleteMatch, discardLocalChanges, dismissSyncIssue } = useMatchActions();
   const { message, action } = useRefusalRemedy(match, refusal, 'matchSummary');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hero } from '@/components/Hero';
@@ -13,7 +13,7 @@ import { formatHeadline } from './headline';
 
 const MIN_SHOWN_DURATION_MS = 60_000;
 
-export function ResultHero({ match }: { match: MatchView }): ReactElement {
+export function ResultHero({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const user = useCurrentUser();
   const durationMs = match.endedAt ? Date.parse(match.endedAt) - Date.parse(match.startedAt) : 0;

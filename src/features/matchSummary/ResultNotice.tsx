@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findUserSide, getSideNames } from '@/components/match/matchSides';
@@ -23,7 +23,7 @@ function getConfirmerName(match: MatchView): string {
 }
 
 /** Says what a finished match is waiting for, or why it has no rating change. */
-export function ResultNotice({ match }: { match: MatchView }): ReactElement | null {
+export function ResultNotice({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { serverMatch } = match;
   if (isInProgress(match) || getDisplayStatus(match) === 'voided') return null;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +24,7 @@ import { MIN_TOUCH_SIZE } from '@/theme';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
 
-function ResultToConfirmCard({ match }: { match: Match }): ReactElement {
+function ResultToConfirmCard({ match }: { match: Match }): ReactNode {
   const { t } = useTranslation(['matchSummary', 'common']);
   const side = findUserSide(match, useCurrentUser().id) ?? 'A';
   const scorer = findPlayer(match, match.createdBy);

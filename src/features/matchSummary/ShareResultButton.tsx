@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -23,7 +23,7 @@ import { FontScalingContext, spacing } from '@/theme';
 
 import { formatHeadline } from './headline';
 
-function ResultCard({ match }: { match: MatchView }): ReactElement {
+function ResultCard({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { t: tCommon } = useTranslation();
   return (
@@ -47,7 +47,7 @@ function ResultCard({ match }: { match: MatchView }): ReactElement {
 }
 
 /** Previews the result card in a sheet, and shares that view as an image. */
-export function ShareResultButton({ match }: { match: MatchView }): ReactElement {
+export function ShareResultButton({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { sharing } = useServices();
   const sheet = useDisclosure();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ function StatisticRow({
   names,
   values,
   texts = mapSides((side) => String(values[side])),
-}: StatisticRowProps): ReactElement {
+}: StatisticRowProps): ReactNode {
   const { t } = useTranslation('matchSummary');
   const styles = useStyles();
   const rowLabel = t('statistics.rowLabel', {
@@ -65,7 +65,7 @@ export function StatisticsCard({
 }: {
   statistics: MatchStatistics;
   names: BySide<string>;
-}): ReactElement {
+}): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { momentum, pointsWon, servePoints, breakPoints, longestRun } = statistics;
   const chartLabel = t('statistics.chartLabel', {

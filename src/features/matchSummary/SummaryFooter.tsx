@@ -9,7 +9,7 @@ import { getRematchContext, type MatchView, useMatchActions } from '@/sync';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
 
-function RematchButtons({ match, alternative }: { match: MatchView; alternative: ReactNode }): ReactElement {
+function RematchButtons({ match, alternative }: { match: MatchView; alternative: ReactNode }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { createMatch } = useMatchActions();
 
@@ -26,7 +26,7 @@ function RematchButtons({ match, alternative }: { match: MatchView; alternative:
   );
 }
 
-function OpenLiveMatchButton({ match }: { match: MatchView }): ReactElement {
+function OpenLiveMatchButton({ match }: { match: MatchView }): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { canScore } = getMatchPermissions(match);
   return (

@@ -1,5 +1,5 @@
 import { isAvailableAsync, requestReview } from 'expo-store-review';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { Celebration } from '@/components/Celebration';
 import { findRatingChange, findUserSide } from '@/components/match/matchSides';
@@ -20,7 +20,7 @@ async function promptForReview(): Promise<void> {
 }
 
 /** The first time that the user sees a confirmed win: confetti for a new tier, and rarely the store's review prompt. */
-export function WinCelebration({ match }: { match: MatchView }): ReactElement | null {
+export function WinCelebration({ match }: { match: MatchView }): ReactNode {
   const { id: userId } = useCurrentUser();
   const [seenWin, setSeenWin] = useState({ isNew: false, isReviewDue: false });
   const isWinner = match.winner !== null && match.winner === findUserSide(match, userId);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/Icon';
@@ -12,7 +12,7 @@ const EXTRAS = [
   { key: 'freezes', icon: 'snowflake' },
 ] as const;
 
-export function ExtrasCard({ isUnlocked }: { isUnlocked: boolean }): ReactElement {
+export function ExtrasCard({ isUnlocked }: { isUnlocked: boolean }): ReactNode {
   const { t } = useTranslation('membership');
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -10,7 +10,7 @@ const SUBSCRIPTION_PAGE_URLS: Record<Store, string> = {
   playStore: 'https://play.google.com/store/account/subscriptions',
 };
 
-export function ManageSubscriptionButton({ store }: { store: Store }): ReactElement {
+export function ManageSubscriptionButton({ store }: { store: Store }): ReactNode {
   const { t } = useTranslation('membership');
   return (
     <Button

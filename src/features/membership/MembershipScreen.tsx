@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getMembershipOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -22,7 +22,7 @@ import { OutcomeNotice } from './OutcomeNotice';
 import { StatusHero } from './StatusHero';
 import { type Checkout, useCheckout } from './useCheckout';
 
-export function MembershipScreen(): ReactElement {
+export function MembershipScreen(): ReactNode {
   const { t } = useTranslation('membership');
   const { billing } = useServices();
   const statusQuery = useQuery({ ...getMembershipOptions(), ...OFFLINE_CACHE });
@@ -64,7 +64,7 @@ export function MembershipScreen(): ReactElement {
   );
 }
 
-function Offers({ checkout: { offersQuery, selectedOffer, selectOffer } }: { checkout: Checkout }): ReactElement {
+function Offers({ checkout: { offersQuery, selectedOffer, selectOffer } }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation('membership');
   return (
     <QueryView
@@ -85,12 +85,12 @@ function Offers({ checkout: { offersQuery, selectedOffer, selectOffer } }: { che
   );
 }
 
-function UnavailableCard(): ReactElement {
+function UnavailableCard(): ReactNode {
   const { t } = useTranslation('membership');
   return <MessageCard icon="store-off-outline" title={t('unavailable.title')} message={t('unavailable.message')} />;
 }
 
-function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactElement {
+function CheckoutFooter({ checkout }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation('membership');
   const { outcome, purchase, selectedOffer, runningAction } = checkout;
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/Icon';
@@ -10,7 +10,7 @@ import { createStyles, radii, spacing } from '@/theme';
 
 type Props = { offers: Offer[]; selectedId: string | undefined; onSelect(offerId: string): void };
 
-export function OfferPicker({ offers, selectedId, onSelect }: Props): ReactElement {
+export function OfferPicker({ offers, selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation('membership');
   const styles = useStyles();
 

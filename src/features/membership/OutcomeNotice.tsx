@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -16,7 +16,7 @@ const APPEARANCES = {
   error: { tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
-export function OutcomeNotice({ outcome }: { outcome: Outcome | Error }): ReactElement {
+export function OutcomeNotice({ outcome }: { outcome: Outcome | Error }): ReactNode {
   const { t } = useTranslation('membership');
   if (outcome instanceof Error) return <Notice {...APPEARANCES.error} message={getErrorMessage(outcome)} />;
   return <Notice {...APPEARANCES[outcome]} message={t(`outcomes.${outcome}`)} />;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MembershipStatus } from '@/api/generated';
@@ -16,7 +16,7 @@ function getStatusKey({
   return memberUntil ? 'lapsed' : 'free';
 }
 
-export function StatusHero({ status }: { status: MembershipStatus }): ReactElement {
+export function StatusHero({ status }: { status: MembershipStatus }): ReactNode {
   const { t } = useTranslation('membership');
   const key = getStatusKey(status);
   const date = status.memberUntil ? formatDate(status.memberUntil) : '';

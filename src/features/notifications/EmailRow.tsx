@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -17,7 +17,7 @@ import { useCurrentUser } from '@/session/currentUser';
 import { useUpdateMeOptions } from '@/session/useUpdateMeOptions';
 
 /** The server holds only a hash of the sign-in address, so opting in means typing it. */
-export function EmailRow(): ReactElement {
+export function EmailRow(): ReactNode {
   const { t } = useTranslation('notifications');
   const { contactEmail } = useCurrentUser();
   const sheet = useDisclosure();
@@ -37,7 +37,7 @@ export function EmailRow(): ReactElement {
   );
 }
 
-function OptInSheet({ onClose }: { onClose(): void }): ReactElement {
+function OptInSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation(['notifications', 'signIn']);
   const schema = z.object({
     contactEmail: z

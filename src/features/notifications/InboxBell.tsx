@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 
 import { useUnreadCount } from './useUnreadCount';
 
-export function InboxBell(): ReactElement {
+export function InboxBell(): ReactNode {
   const { t } = useTranslation('notifications');
   const count = useUnreadCount();
   return (

@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,7 +17,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { NotificationRow } from './NotificationRow';
 import { useUnreadCount } from './useUnreadCount';
 
-export function InboxScreen(): ReactElement {
+export function InboxScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION, staleTime: 0 });
   const markRead = useMutation(markNotificationsReadMutation());

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Notification } from '@/api/generated';
@@ -12,7 +12,7 @@ import { formatTimeFromNow } from '@/format/dates';
 
 import { getNotificationIcon, getSubjectHref } from './subjects';
 
-export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
   const { t } = useTranslation('notifications');
   // A failure only leaves the row unread, so it needs no toast over the subject's screen.
   const markRead = useMutation({ ...markNotificationsReadMutation(), ...INLINE_ERROR });

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NotificationCategory } from '@/api/generated';
@@ -22,7 +22,7 @@ import { useNotificationPreferences } from './useNotificationPreferences';
 
 const CATEGORIES = zNotificationCategory.options;
 
-export function NotificationSettingsScreen(): ReactElement {
+export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const query = useNotificationPreferences();
   return (
@@ -51,7 +51,7 @@ export function NotificationSettingsScreen(): ReactElement {
   );
 }
 
-function CategoryRow({ category, isMuted }: { category: NotificationCategory; isMuted: boolean }): ReactElement {
+function CategoryRow({ category, isMuted }: { category: NotificationCategory; isMuted: boolean }): ReactNode {
   const { t } = useTranslation('notifications');
   const queryClient = useQueryClient();
   const update = useMutation({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -7,7 +7,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { usePermission } from './usePermission';
 
 /** An app can ask for the permission, but only the phone's settings can revoke or unblock it. */
-export function PermissionRow(): ReactElement {
+export function PermissionRow(): ReactNode {
   const { t } = useTranslation('notifications');
   const { permission, requestPermission } = usePermission();
   return (

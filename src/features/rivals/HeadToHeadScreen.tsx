@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HeadToHead } from '@/api/generated';
@@ -28,7 +28,7 @@ import { toMatchView } from '@/sync';
 import { RivalsLock } from './RivalsLock';
 import { formatStanding } from './standing';
 
-function RivalToggle({ headToHead: { isRival, opponent } }: { headToHead: HeadToHead }): ReactElement {
+function RivalToggle({ headToHead: { isRival, opponent } }: { headToHead: HeadToHead }): ReactNode {
   const { t } = useTranslation('rivals');
   const addRival = useMutation(addRivalMutation());
   const removeRival = useMutation(removeRivalMutation());
@@ -44,7 +44,7 @@ function RivalToggle({ headToHead: { isRival, opponent } }: { headToHead: HeadTo
   );
 }
 
-function HeadToHeadSections({ headToHead }: { headToHead: HeadToHead }): ReactElement {
+function HeadToHeadSections({ headToHead }: { headToHead: HeadToHead }): ReactNode {
   const { t } = useTranslation(['rivals', 'common']);
   const user = useCurrentUser();
   const { opponent, overall, sports, recentMatches } = headToHead;
@@ -93,7 +93,7 @@ function HeadToHeadSections({ headToHead }: { headToHead: HeadToHead }): ReactEl
   );
 }
 
-export function HeadToHeadScreen({ opponentId }: { opponentId: string }): ReactElement {
+export function HeadToHeadScreen({ opponentId }: { opponentId: string }): ReactNode {
   const { t } = useTranslation('rivals');
   const { isMember } = useCurrentUser();
   const query = useQuery({ ...getHeadToHeadOptions({ path: { id: opponentId } }), enabled: isMember });

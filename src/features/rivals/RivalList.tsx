@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -30,7 +30,7 @@ import { formatStanding } from './standing';
 
 const AVATAR_SIZE = 44;
 
-function RivalCard({ rival: { id, displayName, photoUrl, record } }: { rival: Rival }): ReactElement {
+function RivalCard({ rival: { id, displayName, photoUrl, record } }: { rival: Rival }): ReactNode {
   const { t } = useTranslation('rivals');
   const matchCount = record.wins + record.losses;
   const isLargeText = useIsLargeText();
@@ -56,7 +56,7 @@ function RivalCard({ rival: { id, displayName, photoUrl, record } }: { rival: Ri
   );
 }
 
-function MemberRivalList(): ReactElement {
+function MemberRivalList(): ReactNode {
   const { t } = useTranslation('rivals');
   const user = useCurrentUser();
   const picker = useDisclosure();
@@ -87,7 +87,7 @@ function MemberRivalList(): ReactElement {
   );
 }
 
-export function RivalList(): ReactElement {
+export function RivalList(): ReactNode {
   if (useCurrentUser().isMember) return <MemberRivalList />;
   return (
     <ScrollView contentContainerStyle={styles.lock}>

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -29,7 +29,7 @@ async function removeAccountData(accountId: string): Promise<void> {
   await Promise.all(keys.filter((key) => key.includes(accountId)).map((key) => AsyncStorage.removeItem(key)));
 }
 
-export function DeleteAccountScreen(): ReactElement {
+export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const user = useCurrentUser();
   const dialog = useDisclosure();
@@ -89,7 +89,7 @@ export function DeleteAccountScreen(): ReactElement {
   );
 }
 
-function Consequence({ icon, text }: { icon: IconName; text: string }): ReactElement {
+function Consequence({ icon, text }: { icon: IconName; text: string }): ReactNode {
   return (
     <Row align="flex-start" gap="md">
       <Icon name={icon} tone="muted" />

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -10,7 +10,7 @@ import { useServices } from '@/services/context';
 /** Without it, Excel does not read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-export function ExportRow(): ReactElement {
+export function ExportRow(): ReactNode {
   const { t } = useTranslation('settings');
   const { sharing } = useServices();
   const download = useMutation({

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { removePhoto, setPhoto } from '@/api/generated';
@@ -18,7 +18,7 @@ import { useUpdateMeOptions } from '@/session/useUpdateMeOptions';
 const AVATAR_SIZE = 56;
 
 /** Shows the user's photo and name, and edits them with the home sports in a sheet. */
-export function ProfileCard(): ReactElement {
+export function ProfileCard(): ReactNode {
   const { t } = useTranslation(['settings', 'common']);
   const { id, displayName, photoUrl, homeSports } = useCurrentUser();
   const person = { id, name: displayName, photoUrl };

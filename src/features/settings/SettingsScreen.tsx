@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
@@ -23,7 +23,7 @@ const WEB_PAGES = [
   { path: 'terms', icon: 'file-document-outline' },
 ] as const;
 
-export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactElement {
+export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactNode {
   const { t } = useTranslation('settings');
   const { apiUrl } = useServices();
   const { isMember, timeZone } = useCurrentUser();

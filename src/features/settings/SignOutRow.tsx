@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOutMutation } from '@/api/generated/@tanstack/react-query.gen';
@@ -14,7 +14,7 @@ import { useLeaveAccount } from './useLeaveAccount';
 /** Short, because signing out goes ahead whether or not the server answers. */
 const REVOCATION_TIMEOUT_MS = 3000;
 
-export function SignOutRow(): ReactElement {
+export function SignOutRow(): ReactNode {
   const { t } = useTranslation('settings');
   const dialog = useDisclosure();
   const { pendingCount } = useQueueStatus();

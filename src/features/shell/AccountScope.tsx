@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { getMeOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -17,7 +17,7 @@ import { LaunchScreen } from './LaunchScreen';
 type Props = { accountId: string; welcomeScreen: ReactNode; children: ReactNode };
 
 /** Provides the signed-in user and their match store. Sheets and dialogs are hosted here so that they can read both. */
-export function AccountScope({ accountId, welcomeScreen, children }: Props): ReactElement {
+export function AccountScope({ accountId, welcomeScreen, children }: Props): ReactNode {
   const queryClient = useQueryClient();
   const { data: user, error, isFetching, refetch } = useQuery({ ...getMeOptions(), ...OFFLINE_CACHE });
   const [matchStore] = useState(() =>

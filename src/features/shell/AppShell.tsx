@@ -2,7 +2,7 @@ import '@/i18n';
 
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -25,7 +25,7 @@ type Props = { signInScreen: ReactNode; welcomeScreen: ReactNode; children: Reac
  * Provides the theme and the session, and shows `children` once a user has signed in and chosen a name. Sign-in is not
  * a route, so a link that opened the app is still the current route when it ends.
  */
-export function AppShell(props: Props): ReactElement | null {
+export function AppShell(props: Props): ReactNode {
   const { apiUrl, tokenStorage } = useServices();
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isReady = areFontsLoaded || fontError !== null;
@@ -48,7 +48,7 @@ export function AppShell(props: Props): ReactElement | null {
   );
 }
 
-function SessionContent({ signInScreen, welcomeScreen, children }: Props): ReactElement {
+function SessionContent({ signInScreen, welcomeScreen, children }: Props): ReactNode {
   const { t } = useTranslation('shell');
   const { status, credentials, loadSession } = useSession();
   const accountId = credentials?.accountId;

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 type Props = { error?: { message: string; retry(): unknown } };
 
 /** Continues the splash screen while the account loads, and offers a retry if it cannot. */
-export function LaunchScreen({ error }: Props): ReactElement {
+export function LaunchScreen({ error }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <BrandBackground style={styles.background}>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MessageCard } from '@/components/MessageCard';
 import { Screen } from '@/components/Screen';
 
-export function NotFoundScreen(): ReactElement {
+export function NotFoundScreen(): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
   return (
     <Screen title={t('common:appName')}>

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -18,7 +18,7 @@ const CODE_LENGTH = 6;
 
 type Props = { email: string; onChangeEmail(): void };
 
-export function CodeForm({ email, onChangeEmail }: Props): ReactElement {
+export function CodeForm({ email, onChangeEmail }: Props): ReactNode {
   const { t } = useTranslation('signIn');
   const { startSession } = useSession();
   const [code, setCode] = useState('');

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +15,7 @@ import { Text } from '@/components/Text';
 
 type Props = { initialEmail: string; onCodeSent(email: string): void };
 
-export function EmailForm({ initialEmail, onCodeSent }: Props): ReactElement {
+export function EmailForm({ initialEmail, onCodeSent }: Props): ReactNode {
   const { t } = useTranslation('signIn');
   const schema = z.object({ email: z.string().trim().regex(z.regexes.unicodeEmail, t('email.invalid')) });
   const { control, handleSubmit, setError } = useForm({

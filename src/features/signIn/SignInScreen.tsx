@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import { CONTROL_MAX_FONT_SCALE, createStyles, radii, spacing, useTheme } from '
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen(): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
   const { colors } = useTheme();
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { useSession } from '@/session/SessionProvider';
 import { useUpdateMeOptions } from '@/session/useUpdateMeOptions';
 
-export function WelcomeScreen(): ReactElement {
+export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
   const { signInEmail } = useSession();
   const [isEmailEnabled, setIsEmailEnabled] = useState(false);

@@ -1,12 +1,12 @@
 import { useNetInfo } from '@react-native-community/netinfo';
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
 import { useMatchActions, useStoreFailures, useSyncIssueIds } from '@/sync';
 
-function ConnectionNotice(): ReactElement | null {
+function ConnectionNotice(): ReactNode {
   const { t } = useTranslation('sync');
   const { failure } = useStoreFailures();
   const { retrySync } = useMatchActions();
@@ -23,7 +23,7 @@ function ConnectionNotice(): ReactElement | null {
   return null;
 }
 
-function StorageNotice(): ReactElement | null {
+function StorageNotice(): ReactNode {
   const { t } = useTranslation('sync');
   const { hasWriteFailure, unreadableCount } = useStoreFailures();
   const { retryWrites, dismissUnreadableRecords } = useMatchActions();
@@ -37,7 +37,7 @@ function StorageNotice(): ReactElement | null {
   return <Notice isStrip tone="warning" icon="file-alert-outline" message={t('unreadable')} action={dismiss} />;
 }
 
-function MatchIssueNotice(): ReactElement | null {
+function MatchIssueNotice(): ReactNode {
   const { t } = useTranslation('sync');
   const { blockedId, replacedId } = useSyncIssueIds();
   const { dismissSyncIssue } = useMatchActions();
@@ -54,7 +54,7 @@ function MatchIssueNotice(): ReactElement | null {
 }
 
 /** The strips under a screen's header that report the state of the upload queue and the device's storage. */
-export function SyncNotices(): ReactElement {
+export function SyncNotices(): ReactNode {
   return (
     <>
       <StorageNotice />

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +15,7 @@ import { showToast } from '@/components/Toast';
 
 const CODE_LENGTH = 6;
 
-export function PairingForm(): ReactElement {
+export function PairingForm(): ReactNode {
   const { t } = useTranslation('watchPairing');
   const codeSchema = z
     .string()

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listWatches } from '@/api/generated';
@@ -16,7 +16,7 @@ import { Text } from '@/components/Text';
 import { PairingForm } from './PairingForm';
 import { WatchRow } from './WatchRow';
 
-export function WatchPairingScreen(): ReactElement {
+export function WatchPairingScreen(): ReactNode {
   const { t } = useTranslation('watchPairing');
   const watchesQuery = useQuery({ queryKey: listWatchesQueryKey(), queryFn: () => fetchAllRows(listWatches) });
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/api/errors';
@@ -13,7 +13,7 @@ import { showToast } from '@/components/Toast';
 import { useDisclosure } from '@/components/useDisclosure';
 import { formatTimeFromNow } from '@/format/dates';
 
-export function WatchRow({ watch }: { watch: Watch }): ReactElement {
+export function WatchRow({ watch }: { watch: Watch }): ReactNode {
   const { t } = useTranslation('watchPairing');
   const dialog = useDisclosure();
   const unpairing = useMutation({

@@ -4,10 +4,10 @@ import type { MatchPlayer } from '@/sync';
 import { parseEntrantList } from '../entrants/parseEntrantList';
 
 const zoe = { userId: 'zoe', displayName: 'Zoë O’Neil' };
-const namesakes = ['first', 'second'].map((userId) => ({ userId, displayName: 'Sam Doyle' }));
+const sameNameMembers = ['first', 'second'].map((userId) => ({ userId, displayName: 'Sam Doyle' }));
 
 function parseList(text: string, format: MatchFormat = 'singles', entered: MatchPlayer[][] = []) {
-  const { sides, ...list } = parseEntrantList({ text, format, members: [zoe, ...namesakes], entered });
+  const { sides, ...list } = parseEntrantList({ text, format, members: [zoe, ...sameNameMembers], entered });
   return { ...list, sides: sides.map((side) => side.map(({ userId, displayName }) => userId ?? displayName)) };
 }
 
