@@ -19,7 +19,8 @@ from rallybook.tournaments.selectors import get_entrants
 from rallybook.tournaments.tests.factories import create_running_tournament
 from rallybook.workflows.tests.helpers import submit_match
 
-pytestmark = pytest.mark.usefixtures("transactional_db")
+# The group runs on one worker, because two of these tests at once would exceed PostgreSQL's default 100 connections.
+pytestmark = [pytest.mark.usefixtures("transactional_db"), pytest.mark.xdist_group("many_connections")]
 
 
 class Scenario:
