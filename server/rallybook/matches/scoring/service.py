@@ -19,9 +19,7 @@ class Service:
     server_number: int = 2
     has_game_started: bool = False
 
-    def filter_scoring_rallies(
-        self, events: Iterator[ScoreEvent]
-    ) -> Iterator[ScoreEvent]:
+    def filter_scoring_rallies(self, events: Iterator[ScoreEvent]) -> Iterator[ScoreEvent]:
         """Yield the point events that the serving side won, and follow the serve in the rest."""
         for event in events:
             if event["type"] == "serve":
@@ -42,9 +40,7 @@ class Service:
         opening_side = OPPONENTS[self.opening_side]
         if self.sport in SPORTS_OPENED_BY_GAME_WINNER:
             opening_side = game_winner
-        elif self.sport == "racquetball" and is_deciding_set(
-            options, len(finished_sets)
-        ):
+        elif self.sport == "racquetball" and is_deciding_set(options, len(finished_sets)):
             opening_side = find_tally_leader(sum_points(finished_sets)) or opening_side
         self.opening_side = self.serving_side = opening_side
         self.server_number = 2

@@ -38,9 +38,7 @@ def find_score_errors(
     errors: list[ScoreError] = []
     for set_index, set_score in enumerate(sets):
         may_be_unfinished = is_partial and set_index == len(sets) - 1
-        code = _find_set_error(
-            options, set_index, set_score, may_be_unfinished=may_be_unfinished
-        )
+        code = _find_set_error(options, set_index, set_score, may_be_unfinished=may_be_unfinished)
         if not errors and find_winner(options=options, sets=sets[:set_index]):
             code = "extraSet"
         if code:
@@ -48,9 +46,7 @@ def find_score_errors(
     return errors or _find_match_errors(options, sets, is_partial=is_partial)
 
 
-def _find_match_errors(
-    options: ScoringOptions, sets: Sequence[SetScore], *, is_partial: bool
-) -> list[ScoreError]:
+def _find_match_errors(options: ScoringOptions, sets: Sequence[SetScore], *, is_partial: bool) -> list[ScoreError]:
     has_winner = find_winner(options=options, sets=sets) is not None
     if not is_partial:
         return [] if has_winner else [{"setIndex": len(sets), "code": "missingSet"}]
@@ -69,9 +65,7 @@ def _find_set_error(
     may_be_unfinished: bool,
 ) -> ScoreErrorCode | None:
     games, points = get_games(set_score), get_points(set_score)
-    if not all(
-        0 <= value <= MAX_TYPED_NUMBER for value in [*games.values(), *points.values()]
-    ):
+    if not all(0 <= value <= MAX_TYPED_NUMBER for value in [*games.values(), *points.values()]):
         return "invalidNumber"
     if options["kind"] != "sets" and any(games.values()):
         return "unreachableSet"
@@ -83,17 +77,11 @@ def _find_set_error(
     if code == "unfinishedSet" and may_be_unfinished:
         code = None
     if code is None and options["kind"] == "sets":
-        return (
-            None
-            if _is_tiebreak_valid(options, set_index, set_score)
-            else "invalidTiebreak"
-        )
+        return None if _is_tiebreak_valid(options, set_index, set_score) else "invalidTiebreak"
     return code
 
 
-def _find_tally_error(
-    condition: WinCondition, tally: Tally, max_step: int = 1
-) -> ScoreErrorCode | None:
+def _find_tally_error(condition: WinCondition, tally: Tally, max_step: int = 1) -> ScoreErrorCode | None:
     """A final tally is reachable if nobody had won before the last step of at most `max_step`."""
     if condition.cap is not None and min(tally.values()) >= condition.cap:
         return "unreachableSet"
@@ -112,9 +100,7 @@ def _find_period_error(options: PeriodsOptions, points: Tally) -> ScoreErrorCode
     return _find_tally_error(condition, points, MAX_BASKET_VALUE)
 
 
-def _is_tiebreak_valid(
-    options: SetsOptions, set_index: int, set_score: SetScore
-) -> bool:
+def _is_tiebreak_valid(options: SetsOptions, set_index: int, set_score: SetScore) -> bool:
     games, points = get_games(set_score), get_points(set_score)
     tiebreak_games = get_tiebreak_games(options, set_index)
     set_winner = find_tally_leader(games)
