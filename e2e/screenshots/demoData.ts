@@ -26,6 +26,7 @@ export async function fetchPathParams({ client }: Player): Promise<Record<string
   const matches = await api.listMatches(options);
   const openMatches = await api.listOpenMatches(options);
   const liveMatches = await api.listLiveMatches({ ...options, path: { id: club.id } });
+  const clubMatches = await api.listClubMatches({ ...options, path: { id: club.id } });
   const challenges = await api.listChallenges({ ...options, query: { isOpen: true } });
   const tournaments = await api.listTournaments(clubOptions);
 
@@ -41,6 +42,10 @@ export async function fetchPathParams({ client }: Player): Promise<Record<string
     disputedMatch: findRow(openMatches, ({ status }) => status === 'disputed').id,
     ownLiveMatch: findRow(openMatches, ({ status }) => status === 'live').id,
     clubLiveMatch: findRow(liveMatches, ({ contextType }) => contextType === 'tournament').id,
+    tournamentMatch: findRow(
+      clubMatches,
+      ({ contextType, status }) => contextType === 'tournament' && status === 'confirmed',
+    ).id,
     ladder: findRow(await api.listLadders(clubOptions), ({ sport }) => sport === 'squash').id,
     pendingChallenge: findRow(challenges, ({ ladder }) => ladder !== null).id,
     acceptedChallenge: findRow(challenges, ({ status }) => status === 'accepted').id,

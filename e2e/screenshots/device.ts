@@ -31,7 +31,7 @@ export async function openDevice(browser: Browser, variant: Variant, player?: Pl
 }
 
 /** Navigates within the running app, which is several times faster than a page load. */
-export async function showScreen(page: Page, { path, taps = [], fault }: ScreenCase): Promise<void> {
+export async function showScreen(page: Page, { path, inputs = {}, taps = [], fault }: ScreenCase): Promise<void> {
   await closeOverlay(page);
   await setFault(page, fault);
   await page.evaluate((url) => {
@@ -42,6 +42,7 @@ export async function showScreen(page: Page, { path, taps = [], fault }: ScreenC
   await waitUntilSettled(page);
   if (!fault) await page.getByLabel('Loading', { exact: true }).last().waitFor({ state: 'hidden' });
 
+  for (const [label, text] of Object.entries(inputs)) await page.getByLabel(label).fill(text);
   for (const name of taps) {
     const options = { name, exact: true };
     await page.getByRole('button', options).or(page.getByRole('radio', options)).first().click();

@@ -2,6 +2,8 @@ import type { AccountName } from './demoData';
 
 export type ScreenCase = {
   path: string;
+  /** The text to type before the taps, by field label. */
+  inputs?: Record<string, string>;
   /** The accessible names of the controls to tap, in order. */
   taps?: (string | RegExp)[];
   /** Defaults to `organiser`. */
@@ -14,6 +16,12 @@ export type ScreenCase = {
 export const SCREENS: Record<string, ScreenCase> = {
   'sign-in': { path: '/', account: 'signedOut' },
   'sign-in-error': { path: '/', account: 'signedOut', taps: ['Email me a code'] },
+  'sign-in-code': {
+    path: '/',
+    account: 'signedOut',
+    inputs: { 'Email address': 'robin@example.com' },
+    taps: ['Email me a code'],
+  },
   welcome: { path: '/', account: 'unnamed' },
   home: { path: '/' },
   'home-club-switcher': { path: '/', taps: [/Sports Hall|Racket Club|Tuesday Padel/] },
@@ -78,6 +86,9 @@ export const SCREENS: Record<string, ScreenCase> = {
   'tournament-entrants': { path: '/tournaments/:knockout', taps: ['Entrants'] },
   'tournament-standings': { path: '/tournaments/:roundRobin' },
   'tournament-fixture': { path: '/tournaments/:roundRobin', taps: ['Schedule', /Maya Okafor/] },
+  'tournament-settle': { path: '/matches/:clubLiveMatch' },
+  'tournament-correct': { path: '/matches/:tournamentMatch' },
+  'tournament-correct-score': { path: '/matches/:tournamentMatch', taps: ['Correct score'] },
   'tournament-link': { path: '/tournaments/:knockout', taps: ['Public link'] },
   'tournament-open': { path: '/tournaments/:openTournament' },
   'tournament-preview': { path: '/tournaments/:openTournament/preview' },

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { mapSides } from '@/scoring';
-import { brandColors, palette, radii, spacing } from '@/theme';
+import { brandColors, palette, radii, spacing, useIsLargeText } from '@/theme';
 import type { ScoreModel } from '@/liveMatch/useScoreModel';
 import { BrandBackground } from '../BrandBackground';
 import { Icon, type IconName } from '../Icon';
@@ -14,13 +14,17 @@ type PanelProps = { icon: IconName; title: string; message: string; children: Re
 
 /** Replaces the tap zones while no rally can be scored. */
 export function Panel({ icon, title, message, children }: PanelProps): ReactNode {
+  const hasIcon = !useIsLargeText();
+
   return (
     <BrandBackground style={styles.panel}>
       <ScrollView contentContainerStyle={styles.content}>
         <Stack gap="sm" align="center">
-          <View style={styles.icon}>
-            <Icon name={icon} size={36} color={brandColors.onAccent} />
-          </View>
+          {hasIcon && (
+            <View style={styles.icon}>
+              <Icon name={icon} size={36} color={brandColors.onAccent} />
+            </View>
+          )}
           <Text role="heading" variant="display" align="center">
             {title}
           </Text>

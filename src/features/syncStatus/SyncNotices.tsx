@@ -23,7 +23,9 @@ function ConnectionNotice(): ReactNode {
   return null;
 }
 
-function StorageNotice(): ReactNode {
+type FallbackProps = { fallback: ReactNode };
+
+function StorageNotice({ fallback }: FallbackProps): ReactNode {
   const { t } = useTranslation('sync');
   const { hasWriteFailure, unreadableCount } = useStoreFailures();
   const { retryWrites, dismissUnreadableRecords } = useMatchActions();
@@ -32,12 +34,12 @@ function StorageNotice(): ReactNode {
     const retry = { label: t('retry'), onPress: retryWrites };
     return <Notice isStrip tone="danger" icon="content-save-alert-outline" message={t('writeFailed')} action={retry} />;
   }
-  if (unreadableCount === 0) return null;
+  if (unreadableCount === 0) return fallback;
   const dismiss = { label: t('dismiss'), onPress: dismissUnreadableRecords };
   return <Notice isStrip tone="warning" icon="file-alert-outline" message={t('unreadable')} action={dismiss} />;
 }
 
-function MatchIssueNotice(): ReactNode {
+function MatchIssueNotice({ fallback }: FallbackProps): ReactNode {
   const { t } = useTranslation('sync');
   const { blockedId, replacedId } = useSyncIssueIds();
   const { dismissSyncIssue } = useMatchActions();
@@ -48,18 +50,12 @@ function MatchIssueNotice(): ReactNode {
     return <Notice isStrip tone="warning" icon="swap-horizontal" message={t('logReplaced')} action={dismiss} />;
   }
   // The match's own summary already shows the issue in full.
-  if (!blockedId || pathname === `/matches/${blockedId}`) return null;
+  if (!blockedId || pathname === `/matches/${blockedId}`) return fallback;
   const review = { label: t('review'), onPress: () => router.push(`/matches/${blockedId}`) };
   return <Notice isStrip tone="danger" icon="sync-alert" message={t('blocked')} action={review} />;
 }
 
-/** The strips under a screen's header that report the state of the upload queue and the device's storage. */
+/** The strip under a screen's header. Only the most urgent problem shows, or strips would crowd out the score. */
 export function SyncNotices(): ReactNode {
-  return (
-    <>
-      <StorageNotice />
-      <ConnectionNotice />
-      <MatchIssueNotice />
-    </>
-  );
+  return <StorageNotice fallback={<MatchIssueNotice fallback={<ConnectionNotice />} />} />;
 }

@@ -47,9 +47,9 @@ test.each([
 });
 
 test.each([
-  [42, '42 min'],
-  [59.9, '1 h 00'],
-  [66, '1 h 06'],
+  [42, '42\u00a0min'],
+  [59.9, '1\u00a0h\u00a000'],
+  [66, '1\u00a0h\u00a006'],
 ])('formatDuration of %d minutes is %s', (minutes, expected) => {
   expect(formatDuration(minutes * 60_000)).toBe(expected);
 });

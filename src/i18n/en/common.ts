@@ -57,7 +57,8 @@ export const common = {
   guest: 'Guest',
   sport: 'Sport',
   days: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday', justNow: 'just now' },
-  duration: { minutes: '{{minutes}} min', hours: '{{hours}} h {{minutes}}' },
+  // No-break spaces keep a duration on one line.
+  duration: { minutes: '{{minutes}}\u00a0min', hours: '{{hours}}\u00a0h\u00a0{{minutes}}' },
   form: {
     label: 'Recent form: {{results}}',
     win: 'won',

@@ -60,6 +60,19 @@ test('an unreadable record is reported', async () => {
   expect(await screen.findByText(/^A saved match can’t be opened/)).toBeOnTheScreen();
 });
 
+test('the offline strip waits until a more urgent one is dismissed', async () => {
+  const { server, user } = await createQueuedResult();
+  await AsyncStorage.setItem(`match/${user.id}/unreadable`, '{"formatVersion":');
+  server.network.queueFault('dropRequest', '/matches/sync');
+  await renderApp({ server, user });
+  await screen.findByText(/^A saved match can’t be opened/);
+  expect(screen.queryByText(/^Offline\./)).toBeNull();
+
+  await pressButton('OK');
+
+  expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
+});
+
 test('the strip for a refused match opens that match', async () => {
   const { server, user, id } = await createQueuedResult();
   server.addRoute('POST', '/matches/sync', () => buildErrorReply(400, 'invalid_score'));
