@@ -142,16 +142,9 @@ REDIS_URL: str = env.str("REDIS_URL")
 
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {
-            # socket_timeout must exceed the layer's 5 s blocking read, or idle sockets are dropped. A full pool
-            # raises, and every socket of a process may leave its groups at once.
-            "hosts": [
-                {"address": REDIS_URL, "socket_timeout": 10, "socket_connect_timeout": 1, "max_connections": 2000}
-            ],
-            # All the sockets of a process share one queue, and a full queue drops messages.
-            "capacity": 2000,
-        },
+        # One Redis command a message. The list-based layer needs several, and falls behind at 100 points a second.
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "socket_timeout": 2, "socket_connect_timeout": 1}]},
     },
 }
 

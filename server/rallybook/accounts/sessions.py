@@ -27,9 +27,9 @@ def find_session(raw_token: str) -> Session | None:
     """Return the token's session with its user in one query, or None if the token is invalid or revoked."""
     try:
         claims = JWTAuthentication().get_validated_token(raw_token.encode(errors="replace"))
-    except InvalidToken:
+        return Session.objects.select_related("user").get(id=claims[_SESSION_ID_CLAIM], user__is_active=True)
+    except (InvalidToken, Session.DoesNotExist):
         return None
-    return Session.objects.select_related("user").filter(id=claims[_SESSION_ID_CLAIM], user__is_active=True).first()
 
 
 def end_session(*, session: Session) -> None:

@@ -76,7 +76,7 @@ class Match(UUIDModel):
     @cached_property
     def players(self) -> list["Participant"]:
         """The participants in side and position order. `selectors.prefetch_players` fills this for a list."""
-        return list(self.participants.select_related("user").order_by("side", "position"))
+        return sorted(self.participants.select_related("user"), key=lambda player: (player.side, player.position))
 
     @property
     def user_ids(self) -> set[UUID]:

@@ -16,8 +16,8 @@ SOCKET_PATH = "/live"
 MAX_FRAME_LENGTH = 2048
 MAX_SUBSCRIPTION_COUNT = 100
 AUTHENTICATION_TIMEOUT_SECONDS = 10
-# Below the channel layer's group expiry of one day, after which a socket would silently receive nothing.
-MAX_SOCKET_AGE_SECONDS = 12 * 60 * 60
+# A reconnect checks access and refetches, so this bounds the effect of a message lost in a brief Redis outage.
+MAX_SOCKET_AGE_SECONDS = 10 * 60
 
 # Channels dispatches every socket's messages through one thread. Queries run elsewhere, so they delay no score.
 _find_session = database_sync_to_async(find_session, thread_sensitive=False)
@@ -70,12 +70,16 @@ class LiveConsumer(AsyncJsonWebsocketConsumer):
             case User(), {"type": "unsubscribe", "topic": str(topic)}:
                 await self._unsubscribe(topic)
             case User(), {"type": "ping"}:
-                await self._send_frame(type="pong")
+                # The reply travels through Redis, so that a client notices an outage and reconnects.
+                await self.channel_layer.send(self.channel_name, {"type": "ping.received"})
             case _:
                 await self._close_socket(CloseCode.INVALID_FRAME)
 
     async def change_published(self, message: dict[str, Any]) -> None:
         await self._send_frame(type="change", topic=message["topic"], change=message["change"], data=message["data"])
+
+    async def ping_received(self, message: dict[str, Any]) -> None:
+        await self._send_frame(type="pong")
 
     async def access_changed(self, message: dict[str, Any]) -> None:
         await self._close_socket(CloseCode.RECONNECT)

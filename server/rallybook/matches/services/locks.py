@@ -12,7 +12,10 @@ from rallybook.matches.selectors import is_match_visible
 
 
 def lock_match(match_id: UUID) -> Match | None:
-    return Match.objects.select_for_update().filter(id=match_id).first()
+    try:
+        return Match.objects.select_for_update().get(id=match_id)
+    except Match.DoesNotExist:
+        return None
 
 
 def lock_visible_match(*, user: User, match_id: UUID) -> Match:

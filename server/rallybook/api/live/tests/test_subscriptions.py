@@ -4,7 +4,6 @@ from uuid import UUID
 
 import pytest
 from channels.db import database_sync_to_async
-from channels_redis.core import RedisChannelLayer
 from django.db import connection
 
 from config.settings import base
@@ -99,7 +98,7 @@ async def test_idle_socket_on_redis_receives_a_change_and_holds_no_database_conn
     socket = await open_socket(user)
     await socket.subscribe_to(topic)
 
-    await asyncio.sleep(RedisChannelLayer.brpop_timeout + 1)
+    await asyncio.sleep(base.CHANNEL_LAYERS["default"]["CONFIG"]["hosts"][0]["socket_timeout"] + 4)
     await publish(topic, "challenges", {"challengeId": "7"})
 
     expected_frame = {"type": "change", "topic": topic, "change": "challenges", "data": {"challengeId": "7"}}
