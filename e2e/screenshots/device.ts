@@ -3,7 +3,7 @@ import type { Browser, Page } from '@playwright/test';
 import { API_URL, APP_URL } from '../support/environment';
 import type { Player } from '../support/players';
 import { getSignedInState } from '../support/test';
-import type { ScreenCase } from './screens';
+import type { ScreenCase } from './screens/screenCase';
 import type { Variant } from './variants';
 
 const LAUNCH_TIMEOUT_MS = 300_000;

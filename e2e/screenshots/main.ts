@@ -7,7 +7,8 @@ import playwrightConfig from '../../playwright.config';
 import type { Player } from '../support/players';
 import { fetchPathParams, signInAccount } from './demoData';
 import { captureScreen, openDevice, showScreen } from './device';
-import { type ScreenCase, SCREENS } from './screens';
+import { SCREENS } from './screens';
+import type { ScreenCase } from './screens/screenCase';
 import { type Variant, VARIANTS } from './variants';
 
 const { values: args } = parseArgs({
