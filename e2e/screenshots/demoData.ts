@@ -2,11 +2,15 @@ import * as api from '@/api/generated';
 
 import { createEmail, createPlayer, type Player, signInPlayer } from '../support/players';
 
-/** `organiser` is a paying member, `free` has a 30-character name, `newcomer` has no data and `unnamed` no profile. */
-export type AccountName = 'organiser' | 'free' | 'newcomer' | 'unnamed' | 'signedOut';
+/**
+ * `organiser` is a paying member, `free` has a 30-character name, `founder` owns the clubs of founderData.ts,
+ * `newcomer` has no data and `unnamed` no profile.
+ */
+export type AccountName = 'organiser' | 'free' | 'founder' | 'newcomer' | 'unnamed' | 'signedOut';
 
 export async function signInAccount(name: AccountName): Promise<Player | undefined> {
   if (name === 'signedOut') return undefined;
+  if (name === 'founder') return createPlayer('Bartholomew Montgomery-Wallace');
   if (name === 'newcomer') return createPlayer('Robin Ashworth');
   return signInPlayer({ organiser: 'maya@example.com', free: 'alexandria@example.com', unnamed: createEmail() }[name]);
 }
@@ -17,9 +21,15 @@ function findRow<Row>(page: { data: { results: Row[] } }, isMatch: (row: Row) =>
   return row;
 }
 
+export async function fetchPublicToken({ client }: Player, id: string): Promise<string> {
+  const { data } = await api.getTournament({ client, throwOnError: true, path: { id } });
+  if (!data.tournament.publicToken) throw new Error(`Tournament ${id} has no publicToken.`);
+  return data.tournament.publicToken;
+}
+
 /** The values of the `:name` parameters in the paths of `SCREENS`. */
-export async function fetchPathParams({ client }: Player): Promise<Record<string, string>> {
-  const options = { client, throwOnError: true } as const;
+export async function fetchPathParams(player: Player): Promise<Record<string, string>> {
+  const options = { client: player.client, throwOnError: true } as const;
   const club = findRow(await api.listClubs(options), ({ name }) => name === 'Riverside Racket Club');
   const clubOptions = { ...options, query: { groupId: club.id } };
   const people = await api.listPeople(options);
@@ -28,7 +38,12 @@ export async function fetchPathParams({ client }: Player): Promise<Record<string
   const liveMatches = await api.listLiveMatches({ ...options, path: { id: club.id } });
   const clubMatches = await api.listClubMatches({ ...options, path: { id: club.id } });
   const challenges = await api.listChallenges({ ...options, query: { isOpen: true } });
+  const pastChallenges = await api.listChallenges({ ...options, query: { isOpen: false } });
+  const fixtures = await api.listFixtures(options);
   const tournaments = await api.listTournaments(clubOptions);
+  const runningTournaments = await api.listRunningTournaments(options);
+  const knockout = findRow(tournaments, ({ name }) => name === 'Club championship').id;
+  const largeKnockout = findRow(runningTournaments, ({ entrantCount }) => entrantCount === 64).id;
 
   return {
     club: club.id,
@@ -49,8 +64,14 @@ export async function fetchPathParams({ client }: Player): Promise<Record<string
     ladder: findRow(await api.listLadders(clubOptions), ({ sport }) => sport === 'squash').id,
     pendingChallenge: findRow(challenges, ({ ladder }) => ladder !== null).id,
     acceptedChallenge: findRow(challenges, ({ status }) => status === 'accepted').id,
-    fixture: findRow(await api.listFixtures(options), ({ sport }) => sport === 'tennis').id,
-    knockout: findRow(tournaments, ({ name }) => name === 'Club championship').id,
+    sentChallenge: findRow(challenges, ({ sport }) => sport === 'badminton').id,
+    playedChallenge: findRow(pastChallenges, ({ status }) => status === 'played').id,
+    fixture: findRow(fixtures, ({ sport }) => sport === 'tennis').id,
+    pausedFixture: findRow(fixtures, ({ status }) => status === 'paused').id,
+    knockout,
+    knockoutToken: await fetchPublicToken(player, knockout),
+    largeKnockout,
+    largeKnockoutToken: await fetchPublicToken(player, largeKnockout),
     roundRobin: findRow(tournaments, ({ name }) => name === 'Winter squash league').id,
     openTournament: findRow(tournaments, ({ status }) => status === 'open').id,
     completeTournament: findRow(tournaments, ({ status }) => status === 'complete').id,

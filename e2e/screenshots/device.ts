@@ -11,6 +11,7 @@ const IDLE_INTERVAL_MS = 500;
 /** Longer than the app's retries of a failed read. */
 const RETRY_DURATION_MS = 8000;
 const MAX_FULL_HEIGHT = 2400;
+const DEFAULT_FONT_SIZE = 16;
 
 export async function openDevice(browser: Browser, variant: Variant, player?: Player): Promise<Page> {
   const { viewport, colorScheme, insets, fontScale } = variant;
@@ -25,14 +26,40 @@ export async function openDevice(browser: Browser, variant: Variant, player?: Pl
   page.setDefaultTimeout(15_000);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // The server's pages follow the browser's text size; the app follows the `fontScale` parameter.
+  await session.send('Page.setFontSizes', { fontSizes: { standard: DEFAULT_FONT_SIZE * fontScale } });
   await page.goto(`${APP_URL}/?fontScale=${fontScale}`, { timeout: LAUNCH_TIMEOUT_MS });
   await page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   return page;
 }
 
-/** Navigates within the running app, which is several times faster than a page load. */
-export async function showScreen(page: Page, { path, inputs = {}, taps = [], fault }: ScreenCase): Promise<void> {
-  await closeOverlay(page);
+export async function showScreen(page: Page, screen: ScreenCase): Promise<void> {
+  const { inputs = {}, taps = [], sheetInputs = {} } = screen;
+  if (screen.isWebPage) await page.goto(`${API_URL}${screen.path}`);
+  else await navigateInApp(page, screen);
+
+  await fillInputs(page, inputs);
+  for (const name of taps) {
+    const options = { name, exact: true };
+    const control = page.getByRole('button', options).or(page.getByRole('radio', options));
+    const dialogControl = page.getByRole('dialog').last().locator(control);
+    await ((await dialogControl.count()) > 0 ? dialogControl : control).first().click();
+    if (screen.isWebPage) await page.waitForLoadState();
+    await waitUntilSettled(page);
+  }
+  await fillInputs(page, sheetInputs);
+}
+
+async function fillInputs(page: Page, inputs: Record<string, string>): Promise<void> {
+  for (const [label, text] of Object.entries(inputs)) {
+    await page.getByLabel(label).fill(text);
+    await waitUntilSettled(page);
+  }
+}
+
+/** Several times faster than a page load. */
+async function navigateInApp(page: Page, { path, fault }: ScreenCase): Promise<void> {
+  await closeOverlays(page);
   await setFault(page, fault);
   await page.evaluate((url) => {
     history.pushState(null, '', url);
@@ -41,18 +68,15 @@ export async function showScreen(page: Page, { path, inputs = {}, taps = [], fau
   if (fault) await page.waitForTimeout(RETRY_DURATION_MS);
   await waitUntilSettled(page);
   if (!fault) await page.getByLabel('Loading', { exact: true }).last().waitFor({ state: 'hidden' });
-
-  for (const [label, text] of Object.entries(inputs)) await page.getByLabel(label).fill(text);
-  for (const name of taps) {
-    const options = { name, exact: true };
-    await page.getByRole('button', options).or(page.getByRole('radio', options)).first().click();
-    await waitUntilSettled(page);
-  }
 }
 
-async function closeOverlay(page: Page): Promise<void> {
-  const closeButton = page.getByRole('dialog').getByRole('button', { name: /^(Close|Cancel)$/ });
-  if ((await closeButton.count()) > 0) await closeButton.last().click();
+/** Closes the topmost overlay until none is left. A sheet with typed text opens the discard dialog first. */
+async function closeOverlays(page: Page): Promise<void> {
+  const closeButton = page.getByRole('dialog').getByRole('button', { name: /^(Close|Cancel|Discard|Keep it)$/ });
+  while ((await closeButton.count()) > 0) {
+    await closeButton.last().click();
+    await waitUntilSettled(page);
+  }
 }
 
 async function setFault(page: Page, fault: ScreenCase['fault']): Promise<void> {
@@ -91,7 +115,8 @@ export async function captureScreen(page: Page, variant: Variant, path: string, 
 function measureOverflow(): number {
   let element = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
   while (element && getComputedStyle(element).overflowY !== 'auto') element = element.parentElement;
-  return element ? element.scrollHeight - element.clientHeight : 0;
+  element ??= document.documentElement;
+  return element.scrollHeight - element.clientHeight;
 }
 
 /** Runs in the page. Does what `adjustsFontSizeToFit` does on a phone; dev/fontScale.ts sets the attribute. */

@@ -7,6 +7,7 @@ import playwrightConfig from '../../playwright.config';
 import type { Player } from '../support/players';
 import { fetchPathParams, signInAccount } from './demoData';
 import { captureScreen, openDevice, showScreen } from './device';
+import { createFounderData } from './founderData';
 import { SCREENS } from './screens';
 import type { ScreenCase } from './screens/screenCase';
 import { type Variant, VARIANTS } from './variants';
@@ -51,11 +52,12 @@ async function main(): Promise<void> {
   const variants = selectEntries(VARIANTS, args.variants);
   const screens = selectEntries(SCREENS, args.screens);
   const organiser = await signInAccount('organiser');
-  const params = organiser && (await fetchPathParams(organiser));
+  const demoParams = organiser && (await fetchPathParams(organiser));
   const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
 
   for (const accountName of new Set(screens.map(([, { account = 'organiser' }]) => account))) {
     const player = accountName === 'organiser' ? organiser : await signInAccount(accountName);
+    const params = player && accountName === 'founder' ? await createFounderData(player) : demoParams;
     const accountScreens = screens
       .filter(([, { account = 'organiser' }]) => account === accountName)
       .map(([name, screen]): [string, ScreenCase] => [

@@ -5,6 +5,7 @@ import { MATCH_SCREENS } from './matches';
 import { PROFILE_SCREENS } from './profile';
 import type { ScreenTable } from './screenCase';
 import { TOURNAMENT_SCREENS } from './tournaments';
+import { WEB_PAGE_SCREENS } from './webPages';
 
 export const SCREENS: ScreenTable = {
   ...HOME_SCREENS,
@@ -13,4 +14,5 @@ export const SCREENS: ScreenTable = {
   ...COMPETITION_SCREENS,
   ...TOURNAMENT_SCREENS,
   ...PROFILE_SCREENS,
+  ...WEB_PAGE_SCREENS,
 };

@@ -6,10 +6,14 @@ export type ScreenCase = {
   inputs?: Record<string, string>;
   /** The accessible names of the controls to tap, in order. */
   taps?: (string | RegExp)[];
+  /** The text to type after the taps, into the sheet that they open. */
+  sheetInputs?: Record<string, string>;
   /** Defaults to `organiser`. */
   account?: AccountName;
   /** How API requests fail once the screen opens. Use a path that the account has not loaded: cached data hides it. */
   fault?: 'pending' | 'serverError' | 'offline';
+  /** The path is one of the server's pages. It replaces the app, so such cases come last. */
+  isWebPage?: boolean;
 };
 
 /** Consecutive cases of one path share the screen's state, so its untouched case comes first. */
