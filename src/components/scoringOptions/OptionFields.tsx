@@ -31,17 +31,24 @@ export function OptionFields({ options, onChange }: FieldsProps<ScoringOptions>)
   return <PeriodsFields options={options} onChange={onChange} />;
 }
 
+function BestOfStepper<Options extends { bestOf: number }>({ options, onChange }: FieldsProps<Options>): ReactNode {
+  const { t } = useTranslation('matchSetup', { keyPrefix: 'options' });
+  return (
+    <Stepper
+      {...OPTION_RANGES.bestOf}
+      label={t('bestOf')}
+      value={options.bestOf}
+      onChange={(bestOf) => onChange({ ...options, bestOf })}
+    />
+  );
+}
+
 function SetsFields({ options, onChange }: FieldsProps<SetsOptions>): ReactNode {
   const { t } = useTranslation('matchSetup', { keyPrefix: 'options' });
   return (
     <>
       <ListCard>
-        <Stepper
-          {...OPTION_RANGES.bestOf}
-          label={t('bestOf')}
-          value={options.bestOf}
-          onChange={(bestOf) => onChange({ ...options, bestOf })}
-        />
+        <BestOfStepper options={options} onChange={onChange} />
         <Stepper
           {...OPTION_RANGES.gamesPerSet}
           label={t('gamesPerSet')}
@@ -84,12 +91,7 @@ function PointsFields({ options, onChange }: FieldsProps<PointsOptions>): ReactN
 
   return (
     <ListCard>
-      <Stepper
-        {...OPTION_RANGES.bestOf}
-        label={t('bestOf')}
-        value={options.bestOf}
-        onChange={(bestOf) => onChange({ ...options, bestOf })}
-      />
+      <BestOfStepper options={options} onChange={onChange} />
       <Stepper
         {...OPTION_RANGES.targetPoints}
         label={t('targetPoints')}
