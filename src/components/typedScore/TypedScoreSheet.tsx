@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ScoringOptions } from '@/scoring';
@@ -16,13 +16,17 @@ type Props = Pick<SheetProps, 'isOpen' | 'onClose'> &
     initialResult?: TypedResult;
     isSubmitting?: boolean;
     onSubmit: (result: TypedResult) => void;
+    onDirtyChange?: (isDirty: boolean) => void;
   };
 
 /** Takes a finished or early-ended score. What was typed is kept while the sheet is closed. */
 export function TypedScoreSheet(props: Props): ReactNode {
-  const { isOpen, onClose, title, options, initialResult, isSubmitting, onSubmit, ...fieldsProps } = props;
+  const { isOpen, onClose, title, options, initialResult, isSubmitting, onSubmit, onDirtyChange, ...fieldsProps } =
+    props;
   const { t } = useTranslation('matchSetup');
   const form = useTypedScoreForm(options, initialResult);
+
+  useEffect(() => onDirtyChange?.(form.isDirty), [form.isDirty, onDirtyChange]);
 
   return (
     <Sheet

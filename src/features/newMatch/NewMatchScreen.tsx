@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -8,12 +8,12 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { FormatControl } from '@/components/FormatControl';
+import { FormScreen } from '@/components/FormScreen';
 import { ListCard } from '@/components/ListCard';
 import { getSideNames } from '@/components/match/matchSides';
 import { SideCards } from '@/components/players/SideCards';
 import { changeFormat, isSideComplete } from '@/components/players/sideSizes';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
-import { Screen } from '@/components/Screen';
 import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -25,7 +25,7 @@ import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
 
 import { ContextRow } from './ContextRow';
 import { FirstServerRow } from './FirstServerRow';
-import { changeSport, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
+import { changeSport, hasAddedPlayer, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
 import { type NewMatchParams, useInitialDraft } from './useInitialDraft';
 
 const formSchema = z.object({
@@ -46,7 +46,8 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
   const actions = useMatchActions();
   const { matches: recentMatches } = useRecentMatches();
   const typedScoreSheet = useDisclosure();
-  const initialDraft = useInitialDraft(params, rematchOf);
+  const [hasTypedScore, setHasTypedScore] = useState(false);
+  const [initialDraft] = useState(useInitialDraft(params, rematchOf));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { draft: initialDraft },
@@ -71,7 +72,8 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
   }
 
   return (
-    <Screen
+    <FormScreen
+      hasUnsavedInput={hasTypedScore || hasAddedPlayer(draft, initialDraft)}
       title={t('title')}
       footer={
         <Stack gap="xs">
@@ -115,7 +117,8 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
         options={options}
         sideNames={sideNames}
         onSubmit={saveTypedResult}
+        onDirtyChange={setHasTypedScore}
       />
-    </Screen>
+    </FormScreen>
   );
 }

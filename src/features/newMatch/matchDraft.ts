@@ -1,3 +1,4 @@
+import { getPlayerKey } from '@/components/players/playerSearch';
 import { changeFormat } from '@/components/players/sideSizes';
 import { type BySide, getDefaultOptions, type MatchConfig, type Side, type Sport, SPORT_FORMATS } from '@/scoring';
 import type { MatchContext, MatchPlayer, MatchSetup } from '@/sync';
@@ -38,6 +39,11 @@ export function createBlankDraft(sport: Sport, user: MatchPlayer, context: Match
 
 export function hasGuest({ sides }: MatchDraft): boolean {
   return [...sides.A, ...sides.B].some(({ userId }) => userId === null);
+}
+
+export function hasAddedPlayer({ sides }: MatchDraft, { sides: initialSides }: MatchDraft): boolean {
+  const initialKeys = [...initialSides.A, ...initialSides.B].map(getPlayerKey);
+  return [...sides.A, ...sides.B].some((player) => !initialKeys.includes(getPlayerKey(player)));
 }
 
 export function toMatchSetup({ sides, firstServer: _firstServer, ...setup }: MatchDraft): MatchSetup {

@@ -155,3 +155,34 @@ test('refuses a typed 6-5 6-4 with the reason beside the set', async () => {
   expect(await screen.findByText('Nobody has won at this score yet.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Set 1, Zoë O’Neil')).toHaveDisplayValue('5');
 });
+
+test('Back asks before it discards a guest’s name', async () => {
+  await openNewMatch();
+  await pickOpponent('Al', /as a guest/);
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByRole('button', { name: 'Remove Al' })).toBeOnTheScreen();
+});
+
+test('Back asks before it discards a typed score', async () => {
+  const { server, maya, zoe } = createClubWithZoe();
+  const matchId = server.addMatch({ creator: maya, sideA: [maya], sideB: [zoe], status: 'confirmed' });
+  await renderApp({ server, user: maya, url: `/matches/new?rematchOf=${matchId}` });
+  await typeScore(['6', '3']);
+  await pressButton('Close');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Back leaves without a question after only a change of sport', async () => {
+  await openNewMatch();
+  fireEvent.press(await screen.findByRole('radio', { name: 'Squash' }));
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(screen.queryByText('New match')).toBeNull());
+});
