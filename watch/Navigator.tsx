@@ -34,7 +34,7 @@ export function Navigator({ store }: { store: MatchStore }): ReactNode {
   const matches = useLocalMatches();
   const [route, setRoute] = useState(() => getInitialRoute(matches));
   const match = 'matchId' in route ? matches.find(({ id }) => id === route.matchId) : undefined;
-  const isReachable = usePhoneMatches(store, match !== undefined && isLiveOnWatch(match));
+  const isReachable = usePhoneMatches(store);
   const goHome = (): void => setRoute(HOME);
   const openMatch = (matchId: string): void => setRoute({ name: 'match', matchId });
 

@@ -34,6 +34,18 @@ test('the scoring watch shows the phone’s point as soon as it wakes', async ()
   expect(getZoneLabel('Tom')).toContain(', 15');
 });
 
+test('a tap 6 seconds after the phone’s point is counted on top of it', async () => {
+  await takeOverOnPhone();
+  await advanceTime(6000);
+
+  await pressButton(MAYA_ZONE);
+
+  expect([getZoneLabel('Maya'), getZoneLabel('Tom')]).toEqual([
+    expect.stringContaining(', 30'),
+    expect.stringContaining(', 15'),
+  ]);
+});
+
 test('a tap on a stale score is reported as not counted', async () => {
   await takeOverOnPhone();
 

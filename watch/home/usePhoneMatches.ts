@@ -5,9 +5,8 @@ import { listOpenMatches, type Match } from '@/api/generated';
 import type { LocalMatch, MatchStore } from '@/sync';
 import { isInProgress } from '@/sync/localMatch';
 
+/** Shorter than the time between two points: a tap on a score that the phone has since advanced is discarded. */
 const POLL_INTERVAL_MS = 5_000;
-/** While the watch is the scorer, a poll only detects a takeover by the phone, so it is rarer to save battery. */
-const SCORING_POLL_INTERVAL_MS = 30_000;
 
 function isUpToDate(match: LocalMatch | undefined, serverMatch: Match): boolean {
   return match?.acknowledgedSeq === serverMatch.highestSeq && match.serverStatus === serverMatch.status;
@@ -29,11 +28,11 @@ async function downloadChangedMatches({ actions, getMatch, state }: MatchStore):
  * While the app is in the foreground, copies the phone's matches in progress to the watch, so that they can be scored
  * out of range. Returns false if the last attempt failed.
  */
-export function usePhoneMatches(store: MatchStore, isScoring: boolean): boolean {
+export function usePhoneMatches(store: MatchStore): boolean {
   const { errorUpdatedAt, dataUpdatedAt } = useQuery({
     queryKey: ['phoneMatches'],
     queryFn: () => downloadChangedMatches(store),
-    refetchInterval: isScoring ? SCORING_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
     staleTime: 0,
     retry: false,
   });
