@@ -3,6 +3,7 @@ import type { Browser, Page } from '@playwright/test';
 import { API_URL, APP_URL } from '../support/environment';
 import type { Player } from '../support/players';
 import { getSignedInState } from '../support/test';
+import { relaunchApp, WATCH_PATH } from './relaunch';
 import type { ScreenCase } from './screens/screenCase';
 import type { Variant } from './variants';
 
@@ -33,10 +34,14 @@ export async function openDevice(browser: Browser, variant: Variant, player?: Pl
   return page;
 }
 
-export async function showScreen(page: Page, screen: ScreenCase): Promise<void> {
+export async function showScreen(page: Page, screen: ScreenCase, variant: Variant, player?: Player): Promise<void> {
   const { inputs = {}, taps = [], sheetInputs = {} } = screen;
   if (screen.isWebPage) await page.goto(`${API_URL}${screen.path}`);
-  else await navigateInApp(page, screen);
+  else if (screen.storedMatch ?? screen.path === WATCH_PATH) {
+    await setFault(page, screen.fault);
+    await relaunchApp(page, screen, variant, player);
+    await waitUntilSettled(page);
+  } else await navigateInApp(page, screen);
 
   await fillInputs(page, inputs);
   for (const name of taps) {
@@ -107,7 +112,8 @@ export async function captureScreen(page: Page, variant: Variant, path: string, 
     await waitUntilSettled(page);
   }
   await page.evaluate(shrinkTextToFit);
-  await page.screenshot({ path });
+  const isWatch = new URL(page.url()).pathname === WATCH_PATH;
+  await (isWatch ? page.getByTestId('watchCase') : page).screenshot({ path });
   await page.setViewportSize(variant.viewport);
 }
 

@@ -37,7 +37,7 @@ async function captureVariant(
   for (const [screenName, screen] of screens) {
     const outputPath = `screenshots/${variantName}/${screenName}.png`;
     try {
-      await showScreen(page, screen);
+      await showScreen(page, screen, variant, player);
       await captureScreen(page, variant, outputPath, args['full-height']);
       console.log(outputPath);
     } catch (error) {

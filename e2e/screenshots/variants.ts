@@ -1,12 +1,13 @@
 export type Variant = {
   viewport: { width: number; height: number };
   insets: { top: number; bottom: number };
+  watchDiameter: number;
   colorScheme: 'light' | 'dark';
   fontScale: number;
 };
 
-const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
-const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 }, watchDiameter: 192 };
+const REGULAR_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, watchDiameter: 227 };
 
 export const VARIANTS: Record<string, Variant> = {
   'small-light': { ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },

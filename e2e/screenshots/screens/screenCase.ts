@@ -1,3 +1,5 @@
+import type { LocalMatch } from '@/sync';
+
 import type { AccountName } from '../demoData';
 
 export type ScreenCase = {
@@ -12,6 +14,8 @@ export type ScreenCase = {
   account?: AccountName;
   /** How API requests fail once the screen opens. Use a path that the account has not loaded: cached data hides it. */
   fault?: 'pending' | 'serverError' | 'offline';
+  /** The app restarts with this match on the device. */
+  storedMatch?: LocalMatch;
   /** The path is one of the server's pages. It replaces the app, so such cases come last. */
   isWebPage?: boolean;
 };
