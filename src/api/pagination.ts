@@ -1,14 +1,21 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
 type Page = { nextCursor: string | null };
 
-/** Spread after a generated `...InfiniteOptions()` to follow the API's cursor pagination. */
-export const CURSOR_PAGINATION = {
+/** Runs a generated `...InfiniteOptions()` with the API's cursor pagination. */
+export function usePagedQuery<Data extends Page, Failure, Key extends QueryKey, PageParam>(
+  // The generated options mistype the two omitted keys, which would leave the query's `data` untyped.
+  options: Omit<UseInfiniteQueryOptions<Data, Failure, unknown, Key, string | PageParam>, 'initialData' | 'select'>,
+): UseInfiniteQueryResult<InfiniteData<Data>, Failure> {
   // The generated type has no `undefined`, and the API reads an empty cursor as the first page.
-  initialPageParam: '',
-  getNextPageParam: (page: Page): string | null => page.nextCursor,
-  // The generated options mistype these two, which would leave the query's `data` untyped.
-  initialData: undefined,
-  select: undefined,
-};
+  return useInfiniteQuery({ ...options, initialPageParam: '', getNextPageParam: (page) => page.nextCursor });
+}
 
 type PageRequest<Row> = (options: { query: { cursor?: string } }) => Promise<{ data: Page & { results: Row[] } }>;
 

@@ -1,11 +1,10 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Challenge } from '@/api/generated';
 import { listChallengesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { ListCard } from '@/components/ListCard';
 import { MessageCard } from '@/components/MessageCard';
@@ -57,10 +56,7 @@ function OpenChallenges({ challenges }: { challenges: Challenge[] }): ReactNode 
 export function ChallengeList(): ReactNode {
   const { t } = useTranslation('challenges');
   const { data: openChallenges = [], refetch: refetchOpen } = useOpenChallenges();
-  const pastQuery = useInfiniteQuery({
-    ...listChallengesInfiniteOptions({ query: { isOpen: false } }),
-    ...CURSOR_PAGINATION,
-  });
+  const pastQuery = usePagedQuery(listChallengesInfiniteOptions({ query: { isOpen: false } }));
   const hasPast = flattenPages(pastQuery.data).length > 0;
   const hasAny = hasPast || openChallenges.length > 0;
   const create = { label: t('create'), icon: 'plus', onPress: () => router.push('/challenges/new') } as const;

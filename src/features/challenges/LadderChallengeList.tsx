@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LadderChallenge } from '@/api/generated';
 import { listLadderChallengesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { ArrangedMatchButtons } from '@/components/arrangedMatch/ArrangedMatchButtons';
 import { ListRow } from '@/components/ListRow';
 import { MessageCard } from '@/components/MessageCard';
@@ -47,10 +46,7 @@ function LadderChallengeRow({ challenge }: { challenge: LadderChallenge }): Reac
 
 export function LadderChallengeList({ ladderId, header }: { ladderId: string; header: ReactNode }): ReactNode {
   const { t } = useTranslation('challenges');
-  const query = useInfiniteQuery({
-    ...listLadderChallengesInfiniteOptions({ path: { id: ladderId } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listLadderChallengesInfiniteOptions({ path: { id: ladderId } }));
   return (
     <QueryList
       isCard

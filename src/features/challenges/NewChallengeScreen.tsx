@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '@/api/errors';
 import type { Person } from '@/api/generated';
 import { listLadderEntriesInfiniteOptions, sendChallengeMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
@@ -50,9 +50,8 @@ export type NewChallengeParams = { toId?: string; sport?: string; ladderId?: str
 /** A ladder's entries include players whom the people list leaves out, such as blocked ones. */
 function useOpponent(toId: string, ladderId = ''): Person | undefined {
   const { data: people = [] } = usePeople();
-  const { data: entries } = useInfiniteQuery({
+  const { data: entries } = usePagedQuery({
     ...listLadderEntriesInfiniteOptions({ path: { id: ladderId } }),
-    ...CURSOR_PAGINATION,
     enabled: ladderId !== '',
   });
   return [...people, ...flattenPages(entries).map(({ player }) => player)].find(({ id }) => id === toId);

@@ -1,11 +1,11 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club, ClubMember } from '@/api/generated';
 import { listClubMembersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -91,9 +91,8 @@ export function MembersSection({ club }: { club: Club }): ReactNode {
   const { t } = useTranslation('clubs');
   const [search, setSearch] = useState('');
   const [managedMember, setManagedMember] = useState<ClubMember | null>(null);
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     ...listClubMembersInfiniteOptions({ path: { id: club.id }, query: { search: search.trim() } }),
-    ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
   });
 

@@ -1,10 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listClubMatchesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { MatchCard } from '@/components/match';
 import { MessageCard } from '@/components/MessageCard';
@@ -13,7 +12,7 @@ import { toMatchView } from '@/sync';
 
 export function ResultsSection({ clubId }: { clubId: string }): ReactNode {
   const { t } = useTranslation('clubs');
-  const query = useInfiniteQuery({ ...listClubMatchesInfiniteOptions({ path: { id: clubId } }), ...CURSOR_PAGINATION });
+  const query = usePagedQuery(listClubMatchesInfiniteOptions({ path: { id: clubId } }));
 
   return (
     <QueryList

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RatedPerson } from '@/api/generated';
 import { listFriendsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
@@ -48,7 +47,7 @@ function FriendRow({ friend }: { friend: RatedPerson }): ReactNode {
 
 function FriendList(): ReactNode {
   const { t } = useTranslation('friends');
-  const friends = useInfiniteQuery({ ...listFriendsInfiniteOptions(), ...CURSOR_PAGINATION });
+  const friends = usePagedQuery(listFriendsInfiniteOptions());
   const requests = useFriendRequests();
 
   return (

@@ -1,8 +1,7 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { listMatchesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import type { InfiniteQueryState } from '@/components/PagedList';
 import { flattenPages } from '@/components/QueryList';
 import { formatMonth } from '@/format/dates';
@@ -28,10 +27,7 @@ function groupByMonth(matches: MatchView[]): HistoryItem[] {
 /** Until the first page arrives, as when offline, the items come from the cached recent matches. */
 export function useHistory(filters: HistoryFilters): { items: HistoryItem[]; query: InfiniteQueryState<unknown> } {
   const { id: userId } = useCurrentUser();
-  const query = useInfiniteQuery({
-    ...listMatchesInfiniteOptions({ query: buildHistoryQuery(filters) }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listMatchesInfiniteOptions({ query: buildHistoryQuery(filters) }));
   const isIncluded = useCallback((match: MatchView) => isInHistory(match, filters, userId), [filters, userId]);
   const pages = query.data;
   const serverMatches = useMemo(() => flattenPages(pages), [pages]);

@@ -1,4 +1,4 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +8,7 @@ import {
   listClubMembersInfiniteOptions,
   listLadderEntriesQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, fetchAllRows } from '@/api/pagination';
+import { fetchAllRows, usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FormScreen } from '@/components/FormScreen';
@@ -37,9 +37,8 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactNode {
   const [search, setSearch] = useState('');
   const [userIds, setUserIds] = useState<string[]>([]);
   const entrantIds = useEntrantIds(ladder.id);
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     ...listClubMembersInfiniteOptions({ path: { id: ladder.groupId }, query: { search: search.trim() || undefined } }),
-    ...CURSOR_PAGINATION,
     placeholderData: keepPreviousData,
   });
   const mutation = useMutation({ ...addLadderPlayersMutation(), onSuccess: goBack });

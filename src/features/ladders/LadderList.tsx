@@ -1,11 +1,10 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Ladder } from '@/api/generated';
 import { listLaddersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { CompetitionCard } from '@/components/CompetitionCard';
 import { joinCaption } from '@/components/match/matchCaptions';
@@ -43,10 +42,7 @@ function LadderCard({ ladder }: { ladder: Ladder }): ReactNode {
 
 export function LadderList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactNode {
   const { t } = useTranslation('ladders');
-  const query = useInfiniteQuery({
-    ...listLaddersInfiniteOptions({ query: { groupId: clubId } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listLaddersInfiniteOptions({ query: { groupId: clubId } }));
   const create = {
     label: t('list.create'),
     icon: 'plus',

@@ -1,11 +1,10 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LadderMove } from '@/api/generated';
 import { listLadderMovesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { joinCaption } from '@/components/match/matchCaptions';
@@ -35,10 +34,7 @@ function MoveRow({ move }: { move: LadderMove }): ReactNode {
 
 export function MoveList({ ladderId, header }: { ladderId: string; header: ReactNode }): ReactNode {
   const { t } = useTranslation('ladders');
-  const query = useInfiniteQuery({
-    ...listLadderMovesInfiniteOptions({ path: { id: ladderId } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listLadderMovesInfiniteOptions({ path: { id: ladderId } }));
   return (
     <QueryList
       isCard

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import {
   listLadderEntriesInfiniteOptions,
   removeLadderPlayerMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryList } from '@/components/QueryList';
@@ -21,10 +21,7 @@ type Selection = { entry: LadderEntry; overlay: 'sheet' | 'removal' | null };
 export function PositionList({ ladder, header }: { ladder: LadderDetail; header: ReactNode }): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
   const queryClient = useQueryClient();
-  const query = useInfiniteQuery({
-    ...listLadderEntriesInfiniteOptions({ path: { id: ladder.id } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listLadderEntriesInfiniteOptions({ path: { id: ladder.id } }));
   // The entry outlives its overlay, which still shows it while closing.
   const [selection, setSelection] = useState<Selection | null>(null);
   const closeOverlay = (overlay: Selection['overlay']): void =>

@@ -1,4 +1,3 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { View } from 'react-native';
 
 import type { LeaderboardRow } from '@/api/generated';
 import { getLeaderboardInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { MessageCard } from '@/components/MessageCard';
 import { PagedList } from '@/components/PagedList';
 import { flattenPages } from '@/components/QueryList';
@@ -58,10 +57,7 @@ export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
   const filter = useCurrentUser().isMember ? chosenFilter : DEFAULT_FILTER;
   const [visibleRows, setVisibleRows] = useState<LeaderboardRow[]>([]);
 
-  const query = useInfiniteQuery({
-    ...getLeaderboardInfiniteOptions({ query: { sport, groupId: clubId, ...filter } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(getLeaderboardInfiniteOptions({ query: { sport, groupId: clubId, ...filter } }));
   const rows = useMemo(() => flattenPages(query.data), [query.data]);
   const firstPage = query.data?.pages[0];
   const hasRanking = firstPage !== undefined && firstPage.rankedCount > 0;

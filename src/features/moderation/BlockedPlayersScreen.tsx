@@ -1,9 +1,9 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listBlockedPlayersInfiniteOptions, unblockPlayerMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 
 export function BlockedPlayersScreen(): ReactNode {
   const { t } = useTranslation('moderation');
-  const query = useInfiniteQuery({ ...listBlockedPlayersInfiniteOptions(), ...CURSOR_PAGINATION });
+  const query = usePagedQuery(listBlockedPlayersInfiniteOptions());
   const unblock = useMutation(unblockPlayerMutation());
 
   return (

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import {
   listNotificationsInfiniteOptions,
   markNotificationsReadMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { IconButton } from '@/components/IconButton';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryList } from '@/components/QueryList';
@@ -19,7 +19,7 @@ import { useUnreadCount } from './useUnreadCount';
 
 export function InboxScreen(): ReactNode {
   const { t } = useTranslation('notifications');
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION, staleTime: 0 });
+  const query = usePagedQuery({ ...listNotificationsInfiniteOptions(), staleTime: 0 });
   const markRead = useMutation(markNotificationsReadMutation());
   const count = useUnreadCount();
 

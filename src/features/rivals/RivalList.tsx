@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Rival } from '@/api/generated';
 import { addRivalMutation, listRivalsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -60,7 +60,7 @@ function MemberRivalList(): ReactNode {
   const { t } = useTranslation('rivals');
   const user = useCurrentUser();
   const picker = useDisclosure();
-  const query = useInfiniteQuery({ ...listRivalsInfiniteOptions(), ...CURSOR_PAGINATION });
+  const query = usePagedQuery(listRivalsInfiniteOptions());
   const addRival = useMutation(addRivalMutation());
   const rivals = flattenPages(query.data);
   const addAction = { label: t('add'), icon: 'plus', onPress: picker.open } as const;

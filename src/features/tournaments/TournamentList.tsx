@@ -1,10 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { TournamentSummary } from '@/api/generated';
 import { listTournamentsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION } from '@/api/pagination';
+import { usePagedQuery } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { CardSkeleton } from '@/components/CardSkeleton';
 import { CompetitionCard } from '@/components/CompetitionCard';
@@ -17,10 +16,7 @@ import { TournamentStatusPill } from './TournamentStatusPill';
 
 export function TournamentList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactNode {
   const t = useTournamentText();
-  const query = useInfiniteQuery({
-    ...listTournamentsInfiniteOptions({ query: { groupId: clubId } }),
-    ...CURSOR_PAGINATION,
-  });
+  const query = usePagedQuery(listTournamentsInfiniteOptions({ query: { groupId: clubId } }));
   const createAction = { label: t('list.create'), onPress: () => router.push(`/tournaments/new?groupId=${clubId}`) };
   const hasTournaments = flattenPages(query.data).length > 0;
 
