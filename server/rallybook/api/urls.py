@@ -3,6 +3,8 @@ from django.urls import include, path
 from rallybook.api.health import HealthView
 
 urlpatterns = [
+    # First, because Django tries the patterns in order and most requests are syncs.
+    path("", include("rallybook.api.matches.urls")),
     path("health", HealthView.as_view()),
     path("", include("rallybook.api.accounts.urls")),
     path("", include("rallybook.api.achievements.urls")),
@@ -15,7 +17,6 @@ urlpatterns = [
     path("", include("rallybook.api.ladders.urls")),
     path("", include("rallybook.api.leaderboards.urls")),
     path("", include("rallybook.api.live.urls")),
-    path("", include("rallybook.api.matches.urls")),
     path("", include("rallybook.api.moderation.urls")),
     path("", include("rallybook.api.notifications.urls")),
     path("", include("rallybook.api.organiser_results.urls")),

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from rallybook.api.matches.fields import Json, ShallowCopySerializer
+from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import EventBatchField, SetScoreSerializer
 from rallybook.api.matches.setup_serializers import MatchSetupSerializer
 from rallybook.common.choices import Side, Sport
@@ -31,7 +31,7 @@ class SyncMatchSerializer(MatchSetupSerializer):
         return attrs | _validate_ending(attrs) | _validate_context(attrs)
 
 
-class SyncRequestSerializer(ShallowCopySerializer[Json]):
+class SyncRequestSerializer(serializers.Serializer[Json]):
     match = SyncMatchSerializer()
     events = EventBatchField()
 
@@ -53,8 +53,13 @@ class DisputeMatchRequestSerializer(ConfirmMatchRequestSerializer):
     reason = serializers.CharField(max_length=DISPUTE_REASON_MAX_LENGTH, required=False, allow_blank=True)
 
 
-def build_sync_request(body: Json) -> SyncRequest:
-    """Convert the validated data of a SyncRequestSerializer."""
+# All requests share one instance, so that its fields are built once. `run_validation` keeps no state.
+_sync_serializer = SyncRequestSerializer()
+
+
+def parse_sync_request(data: object) -> SyncRequest:
+    """Raises ValidationError for an invalid request body."""
+    body = _sync_serializer.run_validation(data)
     match = body["match"]
     setup = MatchSetup(
         sport=match["sport"],

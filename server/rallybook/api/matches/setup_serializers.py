@@ -3,7 +3,7 @@
 from rest_framework import serializers
 
 from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH
-from rallybook.api.matches.fields import Json, ShallowCopySerializer
+from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import ScoringOptionsField
 from rallybook.api.serializers import NameField
 from rallybook.common.choices import Sport
@@ -14,7 +14,7 @@ from rallybook.matches.sync_request import PlayerRef
 MAX_SIDE_SIZE = max(SIDE_SIZES[MatchFormat.TEAM])
 
 
-class PlayerRefSerializer(ShallowCopySerializer[PlayerRef]):
+class PlayerRefSerializer(serializers.Serializer[PlayerRef]):
     """A registered player or a guest: exactly one of the two fields."""
 
     userId = serializers.UUIDField(source="user_id", required=False)
@@ -36,7 +36,7 @@ def check_options_kind(sport: str, options: Json) -> None:
         raise serializers.ValidationError({"options": {"kind": [f"Must be {expected_kind} for {sport}."]}})
 
 
-class MatchRulesSerializer(ShallowCopySerializer[Json]):
+class MatchRulesSerializer(serializers.Serializer[Json]):
     """A sport with a format and options that fit it."""
 
     sport = serializers.ChoiceField(Sport.choices)

@@ -11,7 +11,7 @@ from rallybook.api.matches.request_serializers import (
     ContextResultQuerySerializer,
     DisputeMatchRequestSerializer,
     SyncRequestSerializer,
-    build_sync_request,
+    parse_sync_request,
 )
 from rallybook.api.matches.serializers import MatchDetailSerializer, MatchSerializer, prefetch_match_replies
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
@@ -49,8 +49,7 @@ class MatchSyncView(AuthenticatedView):
     @extend_schema(operation_id="syncMatch", request=SyncRequestSerializer, responses=MatchSerializer)
     def post(self, request: AuthenticatedRequest) -> Response:
         """Create or update one match with a batch of its events. Idempotent."""
-        sync_request = build_sync_request(self.validate_body(SyncRequestSerializer))
-        match = sync_match(scorer=request.user, request=sync_request, now=timezone.now())
+        match = sync_match(scorer=request.user, request=parse_sync_request(request.data), now=timezone.now())
         return self.build_response(MatchSerializer, match)
 
 
