@@ -50,5 +50,6 @@ async def open_socket(transactional_db):
 
     yield connect_socket
     for socket in sockets:
-        await socket.send_input({"type": "websocket.disconnect", "code": 1000})
-        await socket.wait(REPLY_TIMEOUT_SECONDS)
+        if not socket.future.done():
+            await socket.send_input({"type": "websocket.disconnect", "code": 1000})
+            await socket.wait(REPLY_TIMEOUT_SECONDS)

@@ -1,8 +1,11 @@
 import json
+from unittest.mock import AsyncMock
 
 import pytest
 from channels.db import database_sync_to_async
+from channels.layers import get_channel_layer
 from django.test import Client
+from redis import RedisError
 
 from rallybook.accounts.models import DeviceKind, Session, User
 from rallybook.accounts.sessions import end_session, start_session
@@ -108,6 +111,14 @@ async def test_socket_closes_at_its_maximum_age(open_socket, user, monkeypatch):
     socket = await open_socket(user)
 
     assert await socket.receive_close_code() == CloseCode.RECONNECT
+
+
+async def test_ping_ends_the_socket_while_redis_is_down(open_socket, user, monkeypatch):
+    socket = await open_socket(user)
+    monkeypatch.setattr(get_channel_layer(), "send", AsyncMock(side_effect=RedisError))
+
+    with pytest.raises(RedisError):
+        await socket.send_request(type="ping")
 
 
 @pytest.mark.parametrize(
