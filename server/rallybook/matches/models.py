@@ -21,6 +21,8 @@ from rallybook.matches.choices import (
 
 DISPUTE_REASON_MAX_LENGTH = 140
 FORMER_PLAYER_NAME = "Former player"
+# What a reply reads of an AbstractPlayer, as arguments of `QuerySet.only`.
+PLAYER_FIELDS = ("position", "guest_name", "user__display_name", "user__photo")
 
 
 class Match(UUIDModel):

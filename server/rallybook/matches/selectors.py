@@ -9,12 +9,11 @@ from rallybook.clubs.selectors import get_membership
 from rallybook.common.errors import NotFoundError
 from rallybook.matches.choices import OPEN_STATUSES, RESULT_STATUSES, MatchStatus
 from rallybook.matches.logs import Log
-from rallybook.matches.models import Match, MatchLog, Participant
+from rallybook.matches.models import PLAYER_FIELDS, Match, MatchLog, Participant
 
 # Django lets a prefetch fill a cached_property, here `Match.players`.
 _PLAYERS_PROPERTY = "players"
-# What a list of matches reads of each player.
-_PLAYER_FIELDS = ("match", "side", "position", "guest_name", "is_hidden", "user__display_name", "user__photo")
+_PARTICIPANT_FIELDS = (*PLAYER_FIELDS, "match", "side", "is_hidden")
 # A match with no sync for this long was left unfinished, so there is nothing to follow.
 _LIVE_IDLE_TIMEOUT = timedelta(minutes=30)
 # Bounds the scan of the club's index.
@@ -55,7 +54,7 @@ def get_log(match: Match) -> Log:
 
 def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
     """Fill `Match.players` for all of `matches` in one query."""
-    participants = Participant.objects.select_related("user").only(*_PLAYER_FIELDS).order_by("side", "position")
+    participants = Participant.objects.select_related("user").only(*_PARTICIPANT_FIELDS).order_by("side", "position")
     return matches.prefetch_related(Prefetch("participants", participants, to_attr=_PLAYERS_PROPERTY))
 
 

@@ -143,3 +143,7 @@ class SetScoreSerializer(ShallowCopySerializer[Json]):
     pointsA = serializers.IntegerField(min_value=0)
     pointsB = serializers.IntegerField(min_value=0)
     tiebreak = serializers.BooleanField()
+
+    def to_representation(self, instance: Json) -> Json:
+        """A set score is stored in the API's shape."""
+        return instance

@@ -2,28 +2,40 @@
 
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import Prefetch, QuerySet
 from rest_framework import serializers
 
+from rallybook.api.images import build_image_url
 from rallybook.api.matches.fields import BlankAsNullChoiceField, Json, ShallowCopySerializer
 from rallybook.api.matches.scoring_serializers import ScoreEventField, ScoringOptionsField, SetScoreSerializer
 from rallybook.api.ratings import RatingChangeSerializer
 from rallybook.common.choices import Side, Sport
 from rallybook.matches.choices import ContextType, EndReason, MatchFormat, MatchStatus
-from rallybook.matches.models import Match, Participant
+from rallybook.matches.models import AbstractPlayer, Match
 from rallybook.matches.permissions import get_permissions
 from rallybook.matches.selectors import prefetch_players
+from rallybook.ratings.models import RatingChange
 
 
 def prefetch_match_replies(matches: QuerySet[Match]) -> QuerySet[Match]:
-    return prefetch_players(matches).prefetch_related("rating_changes")
+    rating_changes = RatingChange.objects.only("match", "user", "rating_before", "change")
+    return prefetch_players(matches).prefetch_related(Prefetch("rating_changes", rating_changes))
 
 
-class MatchPlayerSerializer(ShallowCopySerializer[Participant]):
+class MatchPlayerSerializer(ShallowCopySerializer[AbstractPlayer]):
     userId = serializers.UUIDField(source="user_id", allow_null=True, help_text="Null for a guest or a former player.")
     displayName = serializers.CharField(source="display_name")
     photoUrl = serializers.ImageField(source="user.photo", allow_null=True)
     isGuest = serializers.BooleanField(source="is_guest")
+
+    def to_representation(self, instance: AbstractPlayer) -> Json:
+        # A list has up to 100 players, and running the fields above takes twice as long as building the dict.
+        return {
+            "userId": instance.user_id,
+            "displayName": instance.display_name,
+            "photoUrl": build_image_url(self.context["request"], instance.user.photo.name) if instance.user else None,
+            "isGuest": instance.is_guest,
+        }
 
 
 class MatchSerializer(ShallowCopySerializer[Match]):
