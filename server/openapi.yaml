@@ -3816,7 +3816,12 @@ components:
       type: object
       properties:
         draw:
-          $ref: '#/components/schemas/Draw'
+          allOf:
+          - $ref: '#/components/schemas/Draw'
+          description: Holds the first 128 fixtures.
+        matchCount:
+          type: integer
+          description: Of the whole draw, without byes.
         endsAt:
           type: string
           format: date-time
@@ -3826,6 +3831,7 @@ components:
       - draw
       - endsAt
       - fitsDates
+      - matchCount
     EndReason:
       enum:
       - completed
@@ -5325,8 +5331,7 @@ components:
       - token
     RatedPerson:
       type: object
-      description: A person with a rating for each sport played. The queryset must
-        pass through `annotate_rating_pairs`.
+      description: A person with a rating for each sport played.
       properties:
         id:
           type: string

@@ -3,23 +3,30 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from typing import NamedTuple
-from uuid import UUID
+from itertools import islice
+from operator import itemgetter
+from uuid import UUID, uuid4
 
 from django.db import models
-from django.db.models import OuterRef, QuerySet, Subquery
-from django.db.models.functions import JSONArray
+from django.db.models import OuterRef, QuerySet, Subquery, TextField
+from django.db.models.functions import Cast, JSONArray
 
 from rallybook.matches.choices import ContextType, EndReason, MatchStatus
 from rallybook.matches.models import Match
 from rallybook.matches.scoring import ScoringOptions, SetScore, Side
-from rallybook.matches.scoring.rules import OPPONENTS, count_sets_won, create_tally, get_set_tally
+from rallybook.matches.scoring.rules import OPPONENTS, WinCondition, get_set_condition, get_set_tally
 from rallybook.tournaments.errors import DrawPublishedError
 from rallybook.tournaments.models import Entrant, Tournament, TournamentFixture
-from rallybook.tournaments.planning import FixtureRow, plan_draw
+from rallybook.tournaments.planning import plan_draw
 from rallybook.tournaments.seeding import seed_entrants
 from rallybook.tournaments.selectors import get_entrants
 from rallybook.tournaments.standings import Result, Standing, build_standings
+
+# Holds any knockout, and a round robin of up to 16 entrants.
+MAX_PREVIEW_FIXTURE_COUNT = 128
+# Both are in the order of DrawFixture's fields.
+_FIXTURE_COLUMNS = ("id", "round", "position", "seed_a", "seed_b", "is_bye", "winner", "court")
+_SCORE_COLUMNS = ("status", "end_reason", "sets")
 
 
 class TournamentFixtureStatus(models.TextChoices):
@@ -31,14 +38,8 @@ class TournamentFixtureStatus(models.TextChoices):
     FINISHED = "finished"
 
 
-class _MatchScore(NamedTuple):
-    id: UUID
-    status: str
-    end_reason: str
-    sets: list[SetScore]
-
-
-class DrawFixture(NamedTuple):
+@dataclass(slots=True)
+class DrawFixture:
     """A fixture with the score of its result or live match. `winner` is set once the result counts."""
 
     id: UUID
@@ -46,13 +47,28 @@ class DrawFixture(NamedTuple):
     position: int
     seed_a: int | None
     seed_b: int | None
-    scheduled_at: datetime | None
-    court: int | None
-    status: str
+    is_bye: bool
     winner: str
-    end_reason: str
-    match_id: UUID | None
-    sets: list[SetScore]
+    court: int | None
+    scheduled_at: datetime | None
+    match_id: UUID | None = None
+    match_status: str = ""
+    match_end_reason: str = ""
+    sets: Sequence[SetScore] = ()
+
+    @property
+    def status(self) -> str:
+        if self.winner:
+            return TournamentFixtureStatus.BYE if self.is_bye else TournamentFixtureStatus.FINISHED
+        if not self.match_status:
+            return TournamentFixtureStatus.SCHEDULED
+        is_pending = self.match_status in (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED)
+        return self.match_status if is_pending else TournamentFixtureStatus.LIVE
+
+    @property
+    def end_reason(self) -> str:
+        is_awarded = self.winner and not self.is_bye and not self.match_status
+        return EndReason.WALKOVER if is_awarded else self.match_end_reason
 
 
 @dataclass(frozen=True)
@@ -70,7 +86,10 @@ class Draw:
 
 @dataclass(frozen=True)
 class DrawPreview:
+    """`draw` holds at most MAX_PREVIEW_FIXTURE_COUNT fixtures. The other fields describe the whole schedule."""
+
     draw: Draw
+    match_count: int
     ends_at: datetime
     fits_dates: bool
 
@@ -91,8 +110,9 @@ def preview_draw(tournament: Tournament) -> DrawPreview:
         raise DrawPublishedError
     entrants = get_draw(tournament).entrants
     plan = plan_draw(tournament, len(entrants))
-    fixtures = [_describe_fixture(fixture, None) for fixture in plan.fixtures]
-    return DrawPreview(Draw(tournament, entrants, fixtures), plan.ends_at, plan.fits_dates)
+    first_fixtures = islice(plan.generate_fixtures(), MAX_PREVIEW_FIXTURE_COUNT)
+    fixtures = [DrawFixture(uuid4(), **fixture._asdict()) for fixture in first_fixtures]
+    return DrawPreview(Draw(tournament, entrants, fixtures), len(plan.schedule), plan.ends_at, plan.fits_dates)
 
 
 def get_live_matches(fixtures: QuerySet[TournamentFixture]) -> QuerySet[Match]:
@@ -106,67 +126,48 @@ def get_live_matches(fixtures: QuerySet[TournamentFixture]) -> QuerySet[Match]:
 def _read_fixtures(tournament: Tournament) -> list[DrawFixture]:
     # Of two live matches of one fixture, the last updated is kept.
     live_matches = get_live_matches(tournament.fixtures.filter(winner="")).order_by("updated_at")
-    live_scores = {
-        row[0]: _MatchScore(*row[1:]) for row in live_matches.values_list("context_id", *_MatchScore._fields)
-    }
+    live_scores = {row[0]: row[1:] for row in live_matches.values_list("context_id", "id", *_SCORE_COLUMNS)}
     # A subquery reads each result by primary key. For a join, PostgreSQL may scan the matches of every club.
-    results = Match.objects.filter(id=OuterRef("match")).values(score=JSONArray("status", "end_reason", "sets"))
+    results = Match.objects.filter(id=OuterRef("match")).values(score=JSONArray(*_SCORE_COLUMNS))
+    # Django's timestamp loader takes ten times as long as reading text with `fromisoformat`.
     rows = tournament.fixtures.order_by("round", "position").values_list(
-        *FixtureRow._fields, "match", Subquery(results)
+        *_FIXTURE_COLUMNS, Cast("scheduled_at", TextField()), "match", Subquery(results)
     )
     fixtures = []
-    for *columns, match_id, result in rows:
-        row = FixtureRow(*columns)
-        fixtures.append(_describe_fixture(row, _MatchScore(match_id, *result) if result else live_scores.get(row.id)))
+    for *columns, start_time, match_id, result in rows:
+        score = (match_id, *result) if result else live_scores.get(columns[0], ())
+        fields = (*columns, start_time and datetime.fromisoformat(start_time), *score)
+        fixtures.append(DrawFixture(*fields))
     return fixtures
 
 
-def _describe_fixture(fixture: FixtureRow, score: _MatchScore | None) -> DrawFixture:
-    is_awarded = bool(fixture.winner) and not fixture.is_bye and score is None
-    return DrawFixture(
-        id=fixture.id,
-        round=fixture.round,
-        position=fixture.position,
-        seed_a=fixture.seed_a,
-        seed_b=fixture.seed_b,
-        scheduled_at=fixture.scheduled_at,
-        court=fixture.court,
-        status=_get_status(fixture, score),
-        winner=fixture.winner,
-        end_reason=EndReason.WALKOVER if is_awarded else score.end_reason if score else "",
-        match_id=score.id if score else None,
-        sets=score.sets if score else [],
-    )
-
-
-def _get_status(fixture: FixtureRow, score: _MatchScore | None) -> str:
-    if fixture.winner:
-        return TournamentFixtureStatus.BYE if fixture.is_bye else TournamentFixtureStatus.FINISHED
-    if score is None:
-        return TournamentFixtureStatus.SCHEDULED
-    is_pending = score.status in (MatchStatus.AWAITING_CONFIRM, MatchStatus.DISPUTED)
-    return score.status if is_pending else TournamentFixtureStatus.LIVE
-
-
 def _rank_entrants(tournament: Tournament, entrant_count: int, fixtures: Sequence[DrawFixture]) -> list[Standing]:
-    results = []
-    for fixture in fixtures:
-        if fixture.winner and fixture.seed_a and fixture.seed_b:
-            seeds: dict[Side, int] = {"A": fixture.seed_a, "B": fixture.seed_b}
-            results.append(
-                _build_result(tournament.options, seeds, "A" if fixture.winner == "A" else "B", fixture.sets)
-            )
+    options: ScoringOptions = tournament.options
+    # Basketball's periods are not sets.
+    set_conditions = (
+        []
+        if options["kind"] == "periods"
+        else [get_set_condition(options, index) for index in range(options["bestOf"])]
+    )
+    results = [
+        _build_result(options, set_conditions, {"A": fixture.seed_a, "B": fixture.seed_b}, fixture)
+        for fixture in fixtures
+        if fixture.winner and fixture.seed_a and fixture.seed_b
+    ]
     return build_standings(entrant_count, results)
 
 
-def _build_result(options: ScoringOptions, seeds: dict[Side, int], winner: Side, sets: list[SetScore]) -> Result:
-    """An unfinished set counts its games or points but is won by no one. Basketball's periods are not sets."""
+def _build_result(
+    options: ScoringOptions, set_conditions: list[WinCondition], seeds: dict[Side, int], fixture: DrawFixture
+) -> Result:
+    """An unfinished set counts its games or points but is won by no one."""
+    winner: Side = "A" if fixture.winner == "A" else "B"
     loser = OPPONENTS[winner]
-    tallies = [get_set_tally(options, set_score) for set_score in sets]
-    sets_won = create_tally() if options["kind"] == "periods" else count_sets_won(options, sets)
+    tallies = [get_set_tally(options, set_score) for set_score in fixture.sets]
+    set_winners = list(map(WinCondition.find_winner, set_conditions, tallies))
     return Result(
         winner=seeds[winner],
         loser=seeds[loser],
-        sets=(sets_won[winner], sets_won[loser]),
-        points=(sum(tally[winner] for tally in tallies), sum(tally[loser] for tally in tallies)),
+        sets=(set_winners.count(winner), set_winners.count(loser)),
+        points=(sum(map(itemgetter(winner), tallies)), sum(map(itemgetter(loser), tallies))),
     )

@@ -91,7 +91,7 @@ class Entrant(UUIDModel):
 
     @cached_property
     def players(self) -> list["EntrantPlayer"]:
-        """`selectors.get_entrants` prefetches these for a whole tournament."""
+        """`selectors.get_entrants` fills this for a whole tournament."""
         return sorted(self.roster.all(), key=lambda player: player.position)
 
     @property

@@ -1,10 +1,9 @@
 """Who meets whom, as pure functions of the entrant count. Seeds and rounds start at 1, positions at 0."""
 
-from dataclasses import dataclass
+from typing import NamedTuple
 
 
-@dataclass(frozen=True)
-class Pairing:
+class Pairing(NamedTuple):
     """A seed is None for a bye's missing opponent, and for the winner of a feeder that is still to be played."""
 
     round: int

@@ -1,9 +1,9 @@
 """Turns a tournament's setup into unsaved fixtures, for the preview and for publishing."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import NamedTuple
-from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from rallybook.common.choices import Side
@@ -13,10 +13,9 @@ from rallybook.tournaments.pairings import Pairing, build_knockout, build_round_
 from rallybook.tournaments.scheduling import CourtSlot, Timetable, build_schedule
 
 
-class FixtureRow(NamedTuple):
-    """Columns of a TournamentFixture. Building 2,016 model instances takes several times as long."""
+class PlannedFixture(NamedTuple):
+    """The columns of a TournamentFixture that the draw decides."""
 
-    id: UUID
     round: int
     position: int
     seed_a: int | None
@@ -29,10 +28,18 @@ class FixtureRow(NamedTuple):
 
 @dataclass(frozen=True)
 class DrawPlan:
-    fixtures: list[FixtureRow]
+    """`schedule` holds every pairing but the byes."""
+
+    pairings: list[Pairing]
+    schedule: dict[Pairing, CourtSlot]
     ends_at: datetime
     last_day: date
     fits_dates: bool
+
+    def generate_fixtures(self) -> Iterator[PlannedFixture]:
+        for pairing in self.pairings:
+            scheduled_at, court = self.schedule.get(pairing, (None, None))
+            yield PlannedFixture(*pairing, scheduled_at, court, winner=Side.A if pairing.is_bye else "")
 
 
 def plan_draw(tournament: Tournament, entrant_count: int) -> DrawPlan:
@@ -48,26 +55,13 @@ def plan_draw(tournament: Tournament, entrant_count: int) -> DrawPlan:
         court_count=tournament.court_count,
     )
     pairings = build_knockout(entrant_count) if tournament.is_knockout else build_round_robin(entrant_count)
-    schedule = build_schedule(pairings, timetable, is_knockout=tournament.is_knockout)
+    schedule = build_schedule(pairings, timetable)
     last_start = max(slot.starts_at for slot in schedule.values())
     last_day = last_start.astimezone(time_zone).date()
     return DrawPlan(
-        fixtures=[_build_fixture(pairing, schedule.get(pairing)) for pairing in pairings],
+        pairings=pairings,
+        schedule=schedule,
         ends_at=last_start + tournament.slot_duration,
         last_day=last_day,
         fits_dates=tournament.ends_on is None or last_day <= tournament.ends_on,
-    )
-
-
-def _build_fixture(pairing: Pairing, slot: CourtSlot | None) -> FixtureRow:
-    return FixtureRow(
-        id=uuid4(),
-        round=pairing.round,
-        position=pairing.position,
-        seed_a=pairing.seed_a,
-        seed_b=pairing.seed_b,
-        is_bye=pairing.is_bye,
-        winner=Side.A if pairing.is_bye else "",
-        scheduled_at=slot.starts_at if slot else None,
-        court=slot.court if slot else None,
     )

@@ -1,10 +1,11 @@
 """Assigns a start time and a court to each pairing. Pure functions."""
 
-from collections import Counter
+from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, time, timedelta
 from itertools import count, islice
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 from rallybook.tournaments.pairings import Pairing, get_feeder_keys
@@ -25,33 +26,32 @@ class Timetable:
     court_count: int
 
 
-@dataclass(frozen=True)
-class CourtSlot:
+class CourtSlot(NamedTuple):
     starts_at: datetime
     court: int
 
 
-def build_schedule(pairings: Sequence[Pairing], timetable: Timetable, *, is_knockout: bool) -> dict[Pairing, CourtSlot]:
+def build_schedule(pairings: Sequence[Pairing], timetable: Timetable) -> dict[Pairing, CourtSlot]:
     """Give each pairing, in order, the first free court after its entrants' earlier matches and its feeders.
 
     Byes get no slot. Courts are numbered from 1.
     """
-    used_courts: Counter[int] = Counter()
+    used_courts: defaultdict[int, int] = defaultdict(int)
     # The first slot index at which each dependency is met.
-    ready_slots: dict[_Dependency, int] = {}
+    ready_slots: defaultdict[_Dependency, int] = defaultdict(int)
     assignments: dict[Pairing, tuple[int, int]] = {}
     for pairing in pairings:
         if pairing.is_bye:
             continue
-        seeds = [seed for seed in (pairing.seed_a, pairing.seed_b) if seed is not None]
-        feeders = get_feeder_keys(pairing.round, pairing.position) if is_knockout else []
-        dependencies: list[_Dependency] = [*seeds, *feeders]
-        slot_index = max(ready_slots.get(dependency, 0) for dependency in dependencies)
+        # A side without a seed is the winner of its feeder.
+        side_a = pairing.seed_a or get_feeder_keys(pairing.round, pairing.position)[0]
+        side_b = pairing.seed_b or get_feeder_keys(pairing.round, pairing.position)[1]
+        slot_index = max(ready_slots[side_a], ready_slots[side_b])
         while used_courts[slot_index] == timetable.court_count:
             slot_index += 1
         used_courts[slot_index] += 1
         assignments[pairing] = (slot_index, used_courts[slot_index])
-        ready_slots |= dict.fromkeys((*seeds, (pairing.round, pairing.position)), slot_index + 1)
+        ready_slots[side_a] = ready_slots[side_b] = ready_slots[pairing.round, pairing.position] = slot_index + 1
 
     start_times = list(islice(_generate_start_times(timetable), max(used_courts) + 1))
     return {pairing: CourtSlot(start_times[index], court) for pairing, (index, court) in assignments.items()}

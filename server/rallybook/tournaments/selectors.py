@@ -1,7 +1,9 @@
 from collections.abc import Collection
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 
 from rallybook.accounts.models import User
@@ -9,7 +11,10 @@ from rallybook.clubs.errors import OrganiserRequiredError
 from rallybook.clubs.models import ORGANISER_ROLES, ClubMembership
 from rallybook.clubs.selectors import get_club, is_organiser
 from rallybook.common.errors import NotFoundError
+from rallybook.matches.models import PLAYER_FIELDS
 from rallybook.tournaments.models import Entrant, EntrantPlayer, Tournament, TournamentStatus
+
+_ROSTER_FIELDS = (*PLAYER_FIELDS, "entrant__tournament", "entrant__seed", "entrant__is_withdrawn")
 
 
 def get_visible_tournaments(user: User) -> QuerySet[Tournament]:
@@ -57,9 +62,15 @@ def get_running_tournaments(user: User) -> QuerySet[Tournament]:
 
 def get_entrants(tournament: Tournament, seeds: Collection[int] | None = None) -> list[Entrant]:
     """Return the entrants, or those with one of `seeds`, by stored seed and with their players."""
-    players = EntrantPlayer.objects.select_related("user")
-    entrants = tournament.entrants.all() if seeds is None else tournament.entrants.filter(seed__in=seeds)
-    return list(entrants.prefetch_related(Prefetch("roster", players)).order_by("seed"))
+    players = EntrantPlayer.objects.filter(entrant__tournament=tournament)
+    if seeds is not None:
+        players = players.filter(entrant__seed__in=seeds)
+    players = players.select_related("entrant", "user").only(*_ROSTER_FIELDS).order_by("entrant__seed", "position")
+    entrants = []
+    for entrant, roster in groupby(players, key=attrgetter("entrant")):
+        entrant.players = list(roster)
+        entrants.append(entrant)
+    return entrants
 
 
 def _get_summaries(user: User) -> QuerySet[Tournament]:

@@ -4,6 +4,7 @@ from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from fractions import Fraction
 from itertools import groupby
+from typing import NamedTuple
 
 from django.db import models
 
@@ -27,8 +28,7 @@ class Tally:
         return Fraction(self.won, total) if total else Fraction(1, 2)
 
 
-@dataclass(frozen=True)
-class Result:
+class Result(NamedTuple):
     """`sets` and `points` are (the winner's, the loser's). `points` counts games in tennis and padel."""
 
     winner: int
@@ -97,10 +97,11 @@ def _tally_results(seeds: Collection[int], results: Sequence[Result]) -> dict[Ti
     tallies_by_rule = {rule: {seed: Tally() for seed in seeds} for rule in counts_by_rule}
     for rule, tallies in tallies_by_rule.items():
         for result, (winner_count, loser_count) in zip(results, counts_by_rule[rule], strict=True):
-            tallies[result.winner].won += winner_count
-            tallies[result.winner].lost += loser_count
-            tallies[result.loser].won += loser_count
-            tallies[result.loser].lost += winner_count
+            winner, loser = tallies[result.winner], tallies[result.loser]
+            winner.won += winner_count
+            winner.lost += loser_count
+            loser.won += loser_count
+            loser.lost += winner_count
     return tallies_by_rule
 
 

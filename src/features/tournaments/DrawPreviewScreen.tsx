@@ -37,7 +37,12 @@ function LoadedPreview({ preview, onRefresh }: { preview: DrawPreview; onRefresh
   const { id } = draw.tournament;
   const publication = useMutation({ ...publishDrawMutation(), onSettled: dialog.close });
   const time = formatDayAndTime(preview.endsAt);
-  const matchCount = draw.fixtures.filter(({ status }) => status !== 'bye').length;
+  const { matchCount } = preview;
+  const shownCount = draw.fixtures.length;
+  const summary =
+    shownCount < matchCount
+      ? t('preview.partialSummary', { matchCount, time, shownCount })
+      : t('preview.summary', { count: matchCount, time });
 
   function publishDraw(): void {
     publication.mutate(
@@ -53,12 +58,7 @@ function LoadedPreview({ preview, onRefresh }: { preview: DrawPreview; onRefresh
       footer={<Button label={t('preview.publish')} isDisabled={!preview.fitsDates} onPress={dialog.open} />}
     >
       {preview.fitsDates ? (
-        <Notice
-          isStrip
-          tone="primary"
-          icon="clock-outline"
-          message={t('preview.summary', { count: matchCount, time })}
-        />
+        <Notice isStrip tone="primary" icon="clock-outline" message={summary} />
       ) : (
         <Notice
           isStrip

@@ -116,6 +116,7 @@ export const tournaments = {
     title: 'Draw preview',
     summary_one: '1 match, finishing {{time}}.',
     summary_other: '{{count}} matches, finishing {{time}}.',
+    partialSummary: '{{matchCount}} matches, finishing {{time}}. Here are the first {{shownCount}}.',
     overrun: 'This runs until {{time}}, past your last day. Add days or courts, or shorten the matches.',
     publish: 'Publish draw',
     confirmTitle: 'Publish the draw?',

@@ -11,7 +11,13 @@ from rallybook.api.ratings import RatingField
 from rallybook.api.serializers import TimeOfDayField
 from rallybook.common.choices import Side, Sport
 from rallybook.matches.choices import EndReason, MatchFormat
-from rallybook.tournaments.draws import Draw, DrawFixture, DrawPreview, TournamentFixtureStatus
+from rallybook.tournaments.draws import (
+    MAX_PREVIEW_FIXTURE_COUNT,
+    Draw,
+    DrawFixture,
+    DrawPreview,
+    TournamentFixtureStatus,
+)
 from rallybook.tournaments.models import Entrant, Tournament, TournamentStatus, TournamentType
 from rallybook.tournaments.standings import Standing, Tally, Tiebreak, TiebreakRule
 
@@ -68,7 +74,7 @@ class TournamentFixtureSerializer(serializers.Serializer[DrawFixture]):
     def to_representation(self, instance: DrawFixture) -> Json:
         # For 2,016 fixtures, running the fields above takes several times as long as building the dicts.
         return {
-            "id": str(instance.id),
+            "id": instance.id,
             "round": instance.round,
             "position": instance.position,
             "seedA": instance.seed_a,
@@ -78,7 +84,7 @@ class TournamentFixtureSerializer(serializers.Serializer[DrawFixture]):
             "status": instance.status,
             "winner": instance.winner or None,
             "endReason": instance.end_reason or None,
-            "matchId": instance.match_id and str(instance.match_id),
+            "matchId": instance.match_id,
             "sets": instance.sets,
         }
 
@@ -113,7 +119,8 @@ class DrawSerializer(serializers.Serializer[Draw]):
 
 
 class DrawPreviewSerializer(serializers.Serializer[DrawPreview]):
-    draw = DrawSerializer()
+    draw = DrawSerializer(help_text=f"Holds the first {MAX_PREVIEW_FIXTURE_COUNT} fixtures.")
+    matchCount = serializers.IntegerField(source="match_count", help_text="Of the whole draw, without byes.")
     endsAt = serializers.DateTimeField(source="ends_at")
     fitsDates = serializers.BooleanField(source="fits_dates")
 

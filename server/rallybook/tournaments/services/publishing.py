@@ -31,7 +31,7 @@ def publish_draw(*, user: User, tournament_id: UUID, entrant_ids: Sequence[UUID]
 
     Entrant.objects.bulk_update(entrants, ["seed"])
     TournamentFixture.objects.bulk_create(
-        TournamentFixture(tournament_id=tournament.id, **row._asdict()) for row in plan.fixtures
+        TournamentFixture(tournament_id=tournament.id, **fixture._asdict()) for fixture in plan.generate_fixtures()
     )
     tournament.status = TournamentStatus.RUNNING
     tournament.ends_on = tournament.ends_on or plan.last_day

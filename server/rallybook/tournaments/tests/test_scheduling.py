@@ -47,7 +47,7 @@ def assert_within_courts_and_hours(schedule, timetable):
 
 
 def test_eight_entrants_on_two_courts_finish_with_the_final_at_half_past_eleven():
-    schedule = build_schedule(build_knockout(8), TIMETABLE, is_knockout=True)
+    schedule = build_schedule(build_knockout(8), TIMETABLE)
 
     assert format_slots(schedule) == [
         *[(1, "27 10:00")] * 2,
@@ -60,7 +60,7 @@ def test_eight_entrants_on_two_courts_finish_with_the_final_at_half_past_eleven(
 def test_play_resumes_at_the_local_opening_time_after_a_clock_change():
     timetable = replace(TIMETABLE, daily_end_time=time(10, 45))
 
-    schedule = build_schedule(build_knockout(4), timetable, is_knockout=True)
+    schedule = build_schedule(build_knockout(4), timetable)
 
     assert format_slots(schedule) == [(1, "27 10:00"), (1, "27 10:00"), (2, "28 09:00")]
 
@@ -69,7 +69,7 @@ def test_play_resumes_at_the_local_opening_time_after_a_clock_change():
 @settings(max_examples=5, deadline=None)
 @given(timetable=timetables)
 def test_knockout_matches_follow_their_feeders_on_free_courts(entrant_count, timetable):
-    schedule = build_schedule(build_knockout(entrant_count), timetable, is_knockout=True)
+    schedule = build_schedule(build_knockout(entrant_count), timetable)
     start_times = {(pairing.round, pairing.position): slot.starts_at for pairing, slot in schedule.items()}
 
     assert len(schedule) == entrant_count - 1
@@ -85,7 +85,7 @@ def test_knockout_matches_follow_their_feeders_on_free_courts(entrant_count, tim
 def test_round_robin_double_books_no_entrant_and_no_court(entrant_count, timetable):
     pairings = build_round_robin(entrant_count)
 
-    schedule = build_schedule(pairings, timetable, is_knockout=False)
+    schedule = build_schedule(pairings, timetable)
 
     assert list(schedule) == pairings
     assert_within_courts_and_hours(schedule, timetable)

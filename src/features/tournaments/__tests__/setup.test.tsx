@@ -12,8 +12,8 @@ function createUndrawnScenario(fields: Partial<Tournament>) {
   const { fixtures } = scenario.draw;
   scenario.draw.fixtures = [];
 
-  function addPreview(fitsDates: boolean) {
-    const body = { draw: { ...scenario.draw, fixtures }, endsAt: '2027-01-16T13:00:00Z', fitsDates };
+  function addPreview(fitsDates: boolean, matchCount = fixtures.length) {
+    const body = { draw: { ...scenario.draw, fixtures }, matchCount, endsAt: '2027-01-16T13:00:00Z', fitsDates };
     scenario.server.addRoute('GET', `${TOURNAMENT_URL}/bracket/preview`, () => ({ body }));
   }
   return { ...scenario, addPreview };
@@ -106,6 +106,15 @@ test('publishing sends the previewed seeding', async () => {
   expect(server.requests.find(({ method }) => method === 'POST')?.body).toEqual({
     entrantIds: [100, 101, 102, 103].map(buildId),
   });
+});
+
+test('a preview that holds only the first matches says so', async () => {
+  const { server, maya, addPreview } = createUndrawnScenario({ status: 'open', canManage: true });
+  addPreview(true, 190);
+
+  await renderApp({ server, user: maya, url: `${TOURNAMENT_URL}/preview` });
+
+  expect(await screen.findByText(/^190 matches, finishing .* Here are the first 3\.$/)).toBeOnTheScreen();
 });
 
 test('a draw that overruns the dates cannot be published', async () => {

@@ -43,6 +43,24 @@ def test_preview_stores_nothing_and_equals_the_published_draw(api_client, user):
     assert preview["endsAt"] == "2027-01-16T11:30:00Z"
 
 
+def test_preview_of_a_large_round_robin_lists_the_first_fixtures_and_describes_them_all(api_client, user):
+    url = f"/tournaments/{create_draft(build_guest_names(20), organiser=user, type='roundRobin').id}"
+
+    preview = api_client.get(f"{url}/bracket/preview").json()
+
+    published = api_client.post(f"{url}/bracket").json()["fixtures"]
+    start_times = [fixture["scheduledAt"] for fixture in published]
+    assert [fixture["scheduledAt"] for fixture in preview["draw"]["fixtures"]] == start_times[:128]
+    assert preview["matchCount"] == 190
+    assert preview["endsAt"] > max(start_times)
+
+
+def test_preview_counts_no_bye_as_a_match(api_client, user):
+    draft = create_draft(build_guest_names(6), organiser=user)
+
+    assert api_client.get(f"/tournaments/{draft.id}/bracket/preview").json()["matchCount"] == 5
+
+
 def test_previewed_seeding_holds_when_a_rating_changes(api_client, user, players):
     url = f"/tournaments/{create_draft(players, organiser=user).id}"
     previewed_ids = [entrant["id"] for entrant in api_client.get(url).json()["entrants"]]
