@@ -2,20 +2,18 @@
 
 import unicodedata
 import zoneinfo
-from functools import cache
+from functools import cache, cached_property
 from typing import Any
 
-from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef, QuerySet
-from django.db.models.functions import JSONArray
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from rallybook.accounts.models import User
+from rallybook.api.images import build_image_url
 from rallybook.api.ratings import RatingSummarySerializer
 from rallybook.common.choices import Sport
 from rallybook.ratings.display import get_visible_rating
-from rallybook.ratings.models import SportRating
+from rallybook.ratings.people import RatedPerson
 from rallybook.ratings.tiers import get_tier
 
 _get_time_zones = cache(zoneinfo.available_timezones)
@@ -79,25 +77,30 @@ class PersonSerializer(serializers.Serializer[User]):
     photoUrl = serializers.ImageField(source="photo", allow_null=True)
 
 
-@extend_schema_field(RatingSummarySerializer(many=True))
-class RatingPairsField(serializers.Field[list[tuple[str, int]], Any, list[dict[str, object]], Any]):
-    """Serialises [sport, rating] pairs without a model and a serializer for each, as a club has thousands."""
+class RatedPersonSerializer(serializers.Serializer[RatedPerson]):
+    """A person with a rating for each sport played."""
 
-    def to_representation(self, value: list[tuple[str, int]]) -> list[dict[str, object]]:
-        is_member = self.context["request"].user.is_member
-        return [
-            {"sport": sport, "rating": get_visible_rating(rating, is_member=is_member), "tier": get_tier(rating)}
-            for sport, rating in value
-        ]
+    id = serializers.UUIDField()
+    displayName = serializers.CharField()
+    photoUrl = serializers.ImageField(allow_null=True)
+    ratings = RatingSummarySerializer(many=True)
 
+    def to_representation(self, instance: RatedPerson) -> dict[str, object]:
+        # For a club's thousands of ratings, running the fields above takes several times as long as building the dicts.
+        return {
+            "id": instance["id"],
+            "displayName": instance["display_name"],
+            "photoUrl": build_image_url(self.context["request"], instance["photo"]),
+            "ratings": [
+                {
+                    "sport": sport,
+                    "rating": get_visible_rating(rating, is_member=self._is_member),
+                    "tier": get_tier(rating),
+                }
+                for sport, rating in zip(instance["sports"], instance["sport_ratings"], strict=True)
+            ],
+        }
 
-class RatedPersonSerializer(PersonSerializer):
-    """A person with a rating for each sport played. The queryset must pass through `annotate_rating_pairs`."""
-
-    ratings = RatingPairsField(source="rating_pairs")
-
-
-def annotate_rating_pairs(people: QuerySet[User]) -> QuerySet[User]:
-    """Load only what RatedPersonSerializer reads, since building the rows is most of the cost of a long list."""
-    pairs = SportRating.objects.filter(user=OuterRef("id")).values(pair=JSONArray("sport", "rating"))
-    return people.only("display_name", "photo").annotate(rating_pairs=ArraySubquery(pairs))
+    @cached_property
+    def _is_member(self) -> bool:
+        return bool(self.context["request"].user.is_member)

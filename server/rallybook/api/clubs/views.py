@@ -17,12 +17,13 @@ from rallybook.api.clubs.serializers import (
 )
 from rallybook.api.images import IMAGE_REQUEST_SCHEMA, read_image_body
 from rallybook.api.matches.serializers import MatchSerializer, prefetch_match_replies
-from rallybook.api.serializers import RatedPersonSerializer, annotate_rating_pairs
+from rallybook.api.serializers import RatedPersonSerializer
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs.roles import change_role
 from rallybook.clubs.selectors import get_available_players, get_club, get_club_members, get_clubs, get_invited_club
 from rallybook.clubs.services import create_club, join_club, replace_invite_code, replace_logo, update_club
 from rallybook.matches.selectors import get_club_matches
+from rallybook.ratings.people import get_rated_people
 from rallybook.workflows.delete_club import delete_club
 from rallybook.workflows.remove_member import leave_club, remove_member
 
@@ -135,5 +136,5 @@ class PeopleView(PaginatedView):
 
     @extend_schema(operation_id="listPeople", responses=RatedPersonSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
-        people = annotate_rating_pairs(get_available_players(request.user))
+        people = get_rated_people(get_available_players(request.user))
         return self.build_page_response(RatedPersonSerializer, people)

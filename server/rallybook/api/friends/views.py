@@ -12,16 +12,17 @@ from rallybook.api.friends.serializers import (
     PlayerIdSerializer,
     RelationshipSerializer,
 )
-from rallybook.api.serializers import PersonSerializer, RatedPersonSerializer, annotate_rating_pairs
+from rallybook.api.serializers import PersonSerializer, RatedPersonSerializer
 from rallybook.api.views import AuthenticatedRequest, AuthenticatedView, PaginatedView
 from rallybook.clubs import friend_services
 from rallybook.clubs.friend_selectors import get_friend_code_owner, get_friend_requests, get_friends, get_relationship
+from rallybook.ratings.people import get_rated_people
 
 
 class FriendListView(PaginatedView):
     @extend_schema(operation_id="listFriends", responses=RatedPersonSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
-        return self.build_page_response(RatedPersonSerializer, annotate_rating_pairs(get_friends(request.user)))
+        return self.build_page_response(RatedPersonSerializer, get_rated_people(get_friends(request.user)))
 
 
 class FriendView(AuthenticatedView):
