@@ -5,7 +5,7 @@ from datetime import datetime
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Exists, OuterRef, Q
+from django.db.models import OuterRef
 
 from rallybook.accounts.models import User
 from rallybook.achievements.models import SportRecord
@@ -57,9 +57,9 @@ def get_visible_player(viewer: User, player_id: UUID) -> User:
     """Return the viewer, a friend, a club mate or someone from one of the viewer's matches, or raise NotFoundError."""
     if player_id == viewer.id:
         return viewer
-    is_known = Exists(get_known_players(viewer).filter(id=player_id))
-    has_shared_match = Exists(Participant.objects.filter(user=viewer, match__participants__user_id=player_id))
-    player = User.objects.filter(Q(is_known) | Q(has_shared_match), id=player_id).first()
+    player = get_known_players(viewer).filter(id=player_id).first()
+    if player is None:
+        player = User.objects.filter(id=player_id, participations__match__participants__user=viewer).first()
     if player is None:
         raise NotFoundError
     return player
@@ -73,7 +73,7 @@ def get_profile(viewer: User, player_id: UUID, now: datetime) -> Profile:
     records = list(player.records.annotate(recent_outcomes=recent_outcomes))
     ratings = {rating.sport: rating for rating in player.ratings.filter(matches_played__gt=0)}
     partner_ids = {partner_id for record in records for partner_id in record.partner_results}
-    partners = list(User.objects.filter(id__in=partner_ids).order_by("id"))
+    partners = list(User.objects.filter(id__in=partner_ids).only("display_name", "photo").order_by("id"))
     sports = [
         SportProfile(
             record=record,

@@ -7,7 +7,8 @@ from itertools import accumulate
 from operator import sub
 from uuid import UUID
 
-from django.db.models import Count, Expression, Q, Sum
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import Max, Q, Sum
 
 from rallybook.accounts.models import User
 from rallybook.clubs.selectors import get_known_players, get_membership
@@ -17,6 +18,7 @@ from rallybook.ratings.models import SportRating
 
 HISTORY_MATCH_COUNT = 50
 RECENT_PERIOD = timedelta(days=30)
+_LEADERBOARD_ORDER = ("-rating", "-matches_played", "user__display_name", "user_id")
 
 
 @dataclass(frozen=True)
@@ -47,15 +49,17 @@ class Forecast:
 def get_standings(viewer: User, player: User, club_id: UUID) -> list[ClubStanding]:
     """Return the player's rank among the club's rated players in each of their sports, most played first."""
     club = get_membership(viewer.id, club_id).club
-    club_ratings = SportRating.objects.filter(user__club_memberships__club=club, matches_played__gt=0)
-    ratings = list(club_ratings.filter(user=player))
-    aggregates: dict[str, Expression] = {}
-    for rating in ratings:
-        aggregates[f"{rating.sport}_rank"] = Count("id", filter=_build_higher_rank_filter(rating, player)) + 1
-        aggregates[f"{rating.sport}_count"] = Count("id", filter=Q(sport=rating.sport))
-    # One aggregate query reads the club's ratings once for all sports.
-    totals = club_ratings.aggregate(**aggregates) if ratings else {}
-    return [ClubStanding(row.sport, totals[f"{row.sport}_rank"], totals[f"{row.sport}_count"]) for row in ratings]
+    rankings = (
+        SportRating.objects.filter(user__club_memberships__club=club, matches_played__gt=0)
+        .values("sport")
+        .annotate(
+            user_ids=ArrayAgg("user_id", order_by=_LEADERBOARD_ORDER),
+            own_match_count=Max("matches_played", filter=Q(user=player)),
+        )
+        .filter(own_match_count__gt=0)
+        .order_by("-own_match_count", "sport")
+    )
+    return [ClubStanding(row["sport"], row["user_ids"].index(player.id) + 1, len(row["user_ids"])) for row in rankings]
 
 
 def get_rating_history(viewer: User, player: User, sport: str, now: datetime) -> RatingHistory:
@@ -95,12 +99,3 @@ def _forecast_side(side: Sequence[PlayerRating], opponents: Sequence[PlayerRatin
     return SideForecast(
         round(calculate_expected_score(side, opponents), 2), calculate_rating_change(side, opponents, is_winner=True)
     )
-
-
-def _build_higher_rank_filter(rating: SportRating, player: User) -> Q:
-    """Match the ratings that precede `rating` in the order of the leaderboard: rating, matches played, name, id."""
-    precedes = Q(user_id__lt=player.id, user__display_name=player.display_name)
-    precedes |= Q(user__display_name__lt=player.display_name)
-    precedes = Q(matches_played__gt=rating.matches_played) | Q(precedes, matches_played=rating.matches_played)
-    precedes = Q(rating__gt=rating.rating) | Q(precedes, rating=rating.rating)
-    return Q(precedes, sport=rating.sport)

@@ -6,8 +6,9 @@ from datetime import datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
-from django.db.models import Count, FilteredRelation, Q, QuerySet
+from django.db.models import Count, FilteredRelation, Func, OuterRef, Q, QuerySet, Subquery
 
 from rallybook.accounts.models import User
 from rallybook.clubs.models import Club, Friendship
@@ -67,6 +68,11 @@ class _Record:
     wins: int
 
 
+class _IntegerArray(Func):
+    template = "ARRAY[%(expressions)s]"
+    output_field = ArrayField(models.IntegerField())
+
+
 PAGE_SIZE = 50
 
 _SORT_KEYS: dict[str, Callable[[_Record], tuple[float, ...]]] = {
@@ -95,10 +101,7 @@ def get_leaderboard_page(
     if (period, sort) != (LeaderboardPeriod.ALL_TIME, LeaderboardSort.RATING) and not viewer.is_member:
         raise MembershipRequiredError
 
-    players = _get_players(viewer, club)
-    records = _get_records(players, sport)
-    if period_start := _get_period_start(period, viewer, club, now):
-        _limit_to_period(records, players, sport, period_start)
+    records = _get_records(_get_players(viewer, club), sport, _get_period_start(period, viewer, club, now))
     # The sort is stable, so players who are level stay in name order.
     ranked = sorted((record for record in records if record.matches_played), key=_SORT_KEYS[sort], reverse=True)
     ordered = ranked + [record for record in records if not record.matches_played]
@@ -125,13 +128,22 @@ def _get_players(viewer: User, club: Club | None) -> QuerySet[User]:
     return User.objects.filter(id__in=User.objects.filter(id=viewer.id).values("id").union(friend_ids))
 
 
-def _get_records(players: QuerySet[User], sport: str) -> list[_Record]:
+def _get_records(players: QuerySet[User], sport: str, period_start: datetime | None) -> list[_Record]:
+    lifetime_counts = _IntegerArray("sport_rating__matches_played", "sport_rating__wins")
     rows = (
-        players.annotate(sport_rating=FilteredRelation("ratings", condition=Q(ratings__sport=sport)))
+        players.annotate(
+            sport_rating=FilteredRelation("ratings", condition=Q(ratings__sport=sport)),
+            counts=_count_results(sport, period_start) if period_start else lifetime_counts,
+        )
         .order_by("display_name", "id")
-        .values_list("id", "sport_rating__rating", "sport_rating__matches_played", "sport_rating__wins")
+        .values_list("id", "sport_rating__rating", "sport_rating__matches_played", "counts")
     )
-    return [_Record(user_id, rating or 0, count or 0, count or 0, wins or 0) for user_id, rating, count, wins in rows]
+    return [
+        _Record(user_id, rating, lifetime_match_count, *(counts or (0, 0)))
+        if lifetime_match_count
+        else _Record(user_id, 0, 0, 0, 0)
+        for user_id, rating, lifetime_match_count, counts in rows
+    ]
 
 
 def _get_period_start(period: str, viewer: User, club: Club | None, now: datetime) -> datetime | None:
@@ -143,16 +155,11 @@ def _get_period_start(period: str, viewer: User, club: Club | None, now: datetim
     return None
 
 
-def _limit_to_period(records: list[_Record], players: QuerySet[User], sport: str, start: datetime) -> None:
-    rows = (
-        Participant.objects.filter(user__in=players, sport=sport, played_at__gte=start, is_rated=True)
-        .exclude(outcome="")
-        .values_list("user_id")
-        .annotate(match_count=Count("*"), wins=Count("outcome", filter=Q(outcome=Outcome.WIN)))
-    )
-    counts = {user_id: (match_count, wins) for user_id, match_count, wins in rows}
-    for record in records:
-        record.matches_played, record.wins = counts.get(record.user_id, (0, 0))
+def _count_results(sport: str, start: datetime) -> Subquery:
+    """Select the outer user's [matches played, wins] since `start`, or NULL without a match."""
+    results = Participant.objects.filter(user=OuterRef("id"), sport=sport, played_at__gte=start, is_rated=True)
+    counts = _IntegerArray(Count("*"), Count("outcome", filter=Q(outcome=Outcome.WIN)))
+    return Subquery(results.exclude(outcome="").values("user").annotate(counts=counts).values("counts"))
 
 
 def _build_standing(user: User, record: _Record, index: int) -> Standing:
