@@ -9,6 +9,8 @@ from typing import Any, NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from django.db.models.fields.json import KeyTextTransform
+
 from rallybook.accounts.models import User
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import UNSUBMITTED_STATUSES, EndReason, MatchFormat, MatchStatus, OrganiserAction
@@ -34,6 +36,7 @@ _COLUMNS = (
     "Rating change",
     "Rating after",
 )
+_LABELS = {choice.value: choice.label.capitalize() for choice in (*Sport, *MatchFormat, *EndReason, *MatchStatus)}
 # A spreadsheet reads a cell that starts with one of these as a formula, a number or a date.
 _NON_TEXT_PREFIXES = tuple("=+-@＝＋－＠0123456789")  # noqa: RUF001 (Excel accepts the full-width forms too)
 
@@ -48,7 +51,7 @@ class _MatchRow(NamedTuple):
     status: str
     match__format: str
     match__club__name: str | None
-    match__options__kind: str
+    scoring_kind: str
     match__sets: list[SetScore]
     match__winner: str
     match__end_reason: str
@@ -57,19 +60,22 @@ class _MatchRow(NamedTuple):
 
 def export_matches(user: User) -> str:
     """Return CSV with a row for each finished match, hidden ones included, oldest first and in the user's time zone."""
-    participations = user.participations.exclude(status__in=UNSUBMITTED_STATUSES).order_by("played_at", "match_id")
-    names = _get_player_names(user)
-    changes = _get_rating_columns(user)
+    participations = (
+        user.participations.exclude(status__in=UNSUBMITTED_STATUSES)
+        .annotate(scoring_kind=KeyTextTransform("kind", "match__options"))
+        .order_by("played_at", "match_id")
+    )
+    names, rating_cells, time_zone = _get_player_names(user), _get_rating_cells(user), ZoneInfo(user.time_zone)
     output = StringIO()
-    writer = csv.DictWriter(output, _COLUMNS, quoting=csv.QUOTE_NONNUMERIC)
-    writer.writeheader()
+    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer.writerow(_COLUMNS)
     for row in map(_MatchRow._make, participations.values_list(*_MatchRow._fields)):
-        writer.writerow(_describe_match(row, names, user) | changes.get(row.match_id, {}))
+        writer.writerow([*_describe_match(row, names, time_zone), *rating_cells.get(row.match_id, ("", ""))])
     return output.getvalue()
 
 
 def _get_player_names(user: User) -> _NamesBySide:
-    players = Participant.objects.filter(match__participants__user=user).order_by("position")
+    players = Participant.objects.filter(match__in=user.participations.values("match_id")).order_by("position")
     rows = players.values_list("match_id", "side", "user__display_name", "guest_name")
     names = defaultdict(list)
     for match_id, side, display_name, guest_name in rows:
@@ -77,30 +83,32 @@ def _get_player_names(user: User) -> _NamesBySide:
     return names
 
 
-def _get_rating_columns(user: User) -> dict[UUID, dict[str, object]]:
+def _get_rating_cells(user: User) -> dict[UUID, tuple[int, int]]:
+    """Return the cells Rating change and Rating after, by match id."""
     is_member = user.is_member
     return {
-        match_id: {"Rating change": change, "Rating after": get_visible_rating(before + change, is_member=is_member)}
+        match_id: (change, get_visible_rating(before + change, is_member=is_member))
         for match_id, before, change in user.rating_changes.values_list("match_id", "rating_before", "change")
     }
 
 
-def _describe_match(row: _MatchRow, names: _NamesBySide, user: User) -> dict[str, object]:
-    started_at = row.played_at.astimezone(ZoneInfo(user.time_zone))
+def _describe_match(row: _MatchRow, names: _NamesBySide, time_zone: ZoneInfo) -> list[object]:
+    """Return the cells from Date to Status."""
+    started_at = row.played_at.astimezone(time_zone)
     is_voided = row.match__organiser_action == OrganiserAction.VOIDED
-    return {
-        "Date": f"{started_at:%Y-%m-%d}",
-        "Time": f"{started_at:%H:%M}",
-        "Sport": Sport(row.sport).label.capitalize(),
-        "Format": MatchFormat(row.match__format).label,
-        "Club": _escape_formula(row.match__club__name or ""),
-        "Your side": _join_names(names[row.match_id, row.side]),
-        "Opponents": _join_names(names[row.match_id, _get_other_side(row.side)]),
-        "Score": " ".join(_format_set(set_score, row.side, row.match__options__kind) for set_score in row.match__sets),
-        "Result": row.match__winner and ("Won" if row.match__winner == row.side else "Lost"),
-        "Ending": row.match__end_reason and EndReason(row.match__end_reason).label.capitalize(),
-        "Status": "Voided" if is_voided else MatchStatus(row.status).label.capitalize(),
-    }
+    return [
+        started_at.date().isoformat(),
+        started_at.time().isoformat("minutes"),
+        _LABELS[row.sport],
+        _LABELS[row.match__format],
+        _escape_formula(row.match__club__name or ""),
+        _join_names(names[row.match_id, row.side]),
+        _join_names(names[row.match_id, _get_other_side(row.side)]),
+        " ".join([_format_set(set_score, row.side, row.scoring_kind) for set_score in row.match__sets]),
+        row.match__winner and ("Won" if row.match__winner == row.side else "Lost"),
+        row.match__end_reason and _LABELS[row.match__end_reason],
+        "Voided" if is_voided else _LABELS[row.status],
+    ]
 
 
 def _get_other_side(side: str) -> str:
@@ -109,8 +117,9 @@ def _get_other_side(side: str) -> str:
 
 def _format_set(set_score: Mapping[str, Any], side: str, scoring_kind: str) -> str:
     """`side` comes first. The en dash stops a spreadsheet from reading 6-4 as a date."""
-    order = (side, _get_other_side(side))
-    games, points = ("–".join(str(set_score[unit + each]) for each in order) for unit in ("games", "points"))
+    other_side = _get_other_side(side)
+    games = f"{set_score['games' + side]}–{set_score['games' + other_side]}"
+    points = f"{set_score['points' + side]}–{set_score['points' + other_side]}"
     if scoring_kind != "sets":
         return points
     return f"{games}({points})" if set_score["tiebreak"] else games
