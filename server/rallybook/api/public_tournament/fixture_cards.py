@@ -1,5 +1,6 @@
 """One fixture as the page shows it. Templates get only these values, so they cannot show more than names and scores."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
@@ -81,7 +82,7 @@ def _build_side(draw: Draw, fixture: DrawFixture, side: Side, live_score: MatchR
     )
 
 
-def _build_cells(options: ScoringOptions, sets: list[SetScore], side: Side) -> list[ScoreCell]:
+def _build_cells(options: ScoringOptions, sets: Sequence[SetScore], side: Side) -> list[ScoreCell]:
     """Games per set in tennis and padel, the total in basketball, and otherwise points per game."""
     if options["kind"] == "periods":
         return [_build_cell(sum_points(sets), side)] if sets else []
