@@ -1,17 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
+import { changeAppState } from '@test/appState';
 import { advanceTime } from '@test/renderApp';
 
 import { getZoneLabel, openPhoneMatch, pressButton } from './helpers';
 
 const MAYA_ZONE = /^Point to Maya/;
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
-function changeAppState(state: AppStateStatus) {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
-}
 
 /** The watch scores Maya's point. The phone then scores Tom's, before the watch polls again. */
 async function takeOverOnPhone() {

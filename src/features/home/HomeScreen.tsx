@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -11,6 +11,8 @@ import { formatLongDate } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
 import { usePeople } from '@/session/usePeople';
+
+import { useForegroundTime } from './useForegroundTime';
 
 type Props = { headerRight?: ReactNode; heroTrailing?: ReactNode; children: ReactNode };
 
@@ -24,7 +26,7 @@ export function HomeScreen({ headerRight, heroTrailing, children }: Props): Reac
   const { t } = useTranslation('home');
   const queryClient = useQueryClient();
   const user = useCurrentUser();
-  const now = new Date();
+  const now = useForegroundTime();
   // Fetched here so that the list is on the device before the user reaches a court with no signal.
   usePeople();
 
@@ -47,7 +49,8 @@ export function HomeScreen({ headerRight, heroTrailing, children }: Props): Reac
           onPress={() => router.push('/matches/new')}
         />
       </Hero>
-      {children}
+      {/* The key renews "Today" and "Tomorrow" in the sections, whose data may not have changed overnight. */}
+      <Fragment key={now.toDateString()}>{children}</Fragment>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
 
+import { changeAppState } from '@test/appState';
 import { createFakeSocketServer } from '@test/fakeSocketServer';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createInMemoryServer } from '@test/server';
@@ -21,13 +21,6 @@ async function openHome() {
   const submitResult = () => server.addMatch({ creator: tom, sideA: [tom], sideB: [maya] });
   return { server, socketServer, maya, club, submitResult };
 }
-
-function changeAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state)));
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 test('the socket’s address is the API’s, without the token', async () => {
   const { socketServer } = await openHome();

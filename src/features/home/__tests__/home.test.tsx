@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { changeAppState } from '@test/appState';
 import { createClubMates } from '@test/clubMates';
 import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -62,4 +63,27 @@ test('a cold start with no network starts a match like the last one in two taps'
   await pressButton('Start scoring');
 
   expect(await screen.findByRole('button', { name: 'Point to Tom Hartley' })).toBeOnTheScreen();
+});
+
+test('the greeting and the dates are renewed when the app returns the next morning', async () => {
+  const { server, maya, tom } = createClubMates();
+  await renderApp({ server, user: maya });
+  jest.setSystemTime(new Date(2027, 0, 11, 20));
+  server.addMatch({
+    creator: maya,
+    sideA: [maya],
+    sideB: [tom],
+    status: 'confirmed',
+    startedAt: new Date().toISOString(),
+  });
+  changeAppState('background');
+  changeAppState('active');
+  await screen.findByText(/· Today/);
+  changeAppState('background');
+  jest.setSystemTime(new Date(2027, 0, 12, 8));
+
+  changeAppState('active');
+
+  expect(screen.getByText('Morning, Maya')).toBeOnTheScreen();
+  expect(screen.getByText(/· Yesterday/)).toBeOnTheScreen();
 });
