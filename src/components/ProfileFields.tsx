@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { type Sport, SPORTS } from '@/scoring';
 
+import { FieldError } from './FieldError';
 import { FormTextField } from './FormTextField';
 import { SportMultiGrid } from './SportGrid';
 import { Text } from './Text';
@@ -36,11 +37,7 @@ export function ProfileFields({ control }: { control: Control<Profile> }): React
         autoCorrect={false}
       />
       <Text variant="label">{t('sportsLabel')}</Text>
-      {fieldState.error && (
-        <Text variant="bodySmall" tone="danger" role="alert">
-          {fieldState.error.message}
-        </Text>
-      )}
+      <FieldError message={fieldState.error?.message} />
       <SportMultiGrid values={sports.value} onChange={sports.onChange} />
     </>
   );

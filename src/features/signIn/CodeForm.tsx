@@ -8,6 +8,7 @@ import { requestCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
+import { CODE_INPUT_PROPS } from '@/components/codeInput';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/Toast';
@@ -61,6 +62,7 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactNode {
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
+        {...CODE_INPUT_PROPS}
         onChangeText={changeCode}
       />
       <Button label={t('code.submit')} isLoading={verification.isPending} onPress={() => submitCode(code)} />

@@ -8,38 +8,30 @@ import { BrandBackground } from '@/components/BrandBackground';
 import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
 import { SportGlyph } from '@/components/SportGlyph';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { SPORTS } from '@/scoring';
-import { CONTROL_MAX_FONT_SCALE, createStyles, radii, spacing, useTheme } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
-export function SignInScreen(): ReactNode {
+/** With large text the form needs the height, so only the logo and the name remain. */
+function Brand(): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
   const { colors } = useTheme();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  const isLargeText = useIsLargeText();
+  const Layout = isLargeText ? Row : Stack;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <StatusBar style="light" />
-      <ScrollView
-        ref={scrollViewRef}
-        // The keyboard shrinks the view, which would leave the form below the brand out of sight.
-        onLayout={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
-          <Logo size={68} />
-          <Text variant="displayLarge" role="heading" allowFontScaling={false}>
-            {t('common:appName')}
-          </Text>
-          <Text variant="subheading" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
+    <Layout gap="md">
+      <Logo size={isLargeText ? 48 : 68} />
+      <Text variant={isLargeText ? 'display' : 'displayLarge'} role="heading" allowFontScaling={false}>
+        {t('common:appName')}
+      </Text>
+      {!isLargeText && (
+        <>
+          <Text variant="subheading" tone="muted">
             {t('tagline')}
           </Text>
           <Row isWrapping>
@@ -47,6 +39,33 @@ export function SignInScreen(): ReactNode {
               <SportGlyph key={sport} sport={sport} size={22} color={colors.accent} />
             ))}
           </Row>
+        </>
+      )}
+    </Layout>
+  );
+}
+
+export function SignInScreen(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
+  // The keyboard, an error or the next step would otherwise leave the form's button out of sight.
+  const revealForm = (): void => scrollViewRef.current?.scrollToEnd({ animated: false });
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <StatusBar style="light" />
+      <ScrollView
+        ref={scrollViewRef}
+        onLayout={revealForm}
+        onContentSizeChange={revealForm}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
+          <Brand />
         </BrandBackground>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
           {isCodeSent ? (
@@ -66,7 +85,6 @@ const useStyles = createStyles(({ colors }) => ({
   brand: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.xxl,
     paddingBottom: spacing.xl + radii.xxl,
   },

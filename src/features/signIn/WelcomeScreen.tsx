@@ -36,7 +36,9 @@ export function WelcomeScreen(): ReactNode {
       footer={<Button label={t('common:actions.continue')} isLoading={update.isPending} onPress={submitForm} />}
     >
       <Hero overline={t('welcome.overline')} title={t('welcome.title')}>
-        <Text tone="muted">{t('welcome.message')}</Text>
+        <Text variant="bodySmall" tone="muted">
+          {t('welcome.message')}
+        </Text>
       </Hero>
       <ProfileFields control={control} />
       {signInEmail !== undefined && (

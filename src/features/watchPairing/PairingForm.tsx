@@ -10,6 +10,7 @@ import { approveWatchPairingMutation } from '@/api/generated/@tanstack/react-que
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CODE_INPUT_PROPS } from '@/components/codeInput';
 import { FormTextField } from '@/components/FormTextField';
 import { showToast } from '@/components/Toast';
 
@@ -40,6 +41,7 @@ export function PairingForm(): ReactNode {
         name="code"
         label={t('form.label')}
         hint={t('form.hint')}
+        {...CODE_INPUT_PROPS}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
