@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { findPlayer } from '@/components/match/matchSides';
 import { Text } from '@/components/Text';
 import { getFirstName } from '@/format/names';
@@ -26,13 +24,6 @@ export function DisputeCard({ match }: { match: Match }): ReactNode {
       message={t('dispute.explanation')}
     >
       {match.disputeReason !== '' && <Text>{t('dispute.reason', { reason: match.disputeReason })}</Text>}
-      {match.canEdit && (
-        <Button
-          label={t('actions.edit')}
-          icon="pencil-outline"
-          onPress={() => router.push(`/matches/${match.id}/edit`)}
-        />
-      )}
     </IssueCard>
   );
 }

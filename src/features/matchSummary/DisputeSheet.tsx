@@ -41,7 +41,9 @@ export function DisputeSheet({ match, onClose }: Props): ReactNode {
       title={t('dispute.sheetTitle')}
       footer={<Button label={t('dispute.send')} isLoading={dispute.isPending} onPress={sendDispute} />}
     >
-      <Text tone="muted">{t('dispute.explanation')}</Text>
+      <Text variant="bodySmall" tone="muted">
+        {t('dispute.explanation')}
+      </Text>
       <TextField
         label={t('dispute.reasonLabel')}
         placeholder={t('dispute.reasonPlaceholder')}

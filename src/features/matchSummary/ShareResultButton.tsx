@@ -19,7 +19,7 @@ import { useDisclosure } from '@/components/useDisclosure';
 import { formatLongDate } from '@/format/dates';
 import { useServices } from '@/services/context';
 import type { MatchView } from '@/sync';
-import { FontScalingContext, spacing } from '@/theme';
+import { FontScalingContext, radii, spacing } from '@/theme';
 
 import { formatHeadline } from './headline';
 
@@ -74,11 +74,14 @@ export function ShareResultButton({ match }: { match: MatchView }): ReactNode {
         title={t('share.title')}
         footer={<Button label={t('share.action')} isLoading={status === 'sharing'} onPress={shareCard} />}
       >
-        {/* Android flattens a view that draws nothing itself, and could then not capture it. */}
-        <View ref={cardRef} collapsable={false}>
-          <FontScalingContext value={false}>
-            <ResultCard match={match} />
-          </FontScalingContext>
+        {/* The preview has rounded corners. The image is square, since chat apps fill transparency with black. */}
+        <View style={styles.preview}>
+          {/* Android flattens a view that draws nothing itself, and could then not capture it. */}
+          <View ref={cardRef} collapsable={false}>
+            <FontScalingContext value={false}>
+              <ResultCard match={match} />
+            </FontScalingContext>
+          </View>
         </View>
         <FieldError message={status === 'failed' ? t('share.failed') : undefined} />
       </Sheet>
@@ -86,4 +89,7 @@ export function ShareResultButton({ match }: { match: MatchView }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: spacing.xl, padding: spacing.xl } });
+const styles = StyleSheet.create({
+  preview: { overflow: 'hidden', borderRadius: radii.xl },
+  card: { gap: spacing.xl, padding: spacing.xl },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
-import { canRematch, getMatchPermissions } from '@/components/match/matchPermissions';
+import { canRematch, getMatchPermissions, isAwaitingUser } from '@/components/match/matchPermissions';
 import { getRematchContext, type MatchView, useMatchActions } from '@/sync';
 
 import { ConfirmationButtons } from './ConfirmationButtons';
@@ -39,6 +39,13 @@ function OpenLiveMatchButton({ match }: { match: MatchView }): ReactNode {
   );
 }
 
+function EditScoreButton({ match }: { match: MatchView }): ReactNode {
+  const { t } = useTranslation('matchSummary');
+  return (
+    <Button label={t('actions.edit')} icon="pencil-outline" onPress={() => router.push(`/matches/${match.id}/edit`)} />
+  );
+}
+
 /** Returns null when the user has nothing to do, so that the screen draws no empty footer. */
 export function renderSummaryFooter(
   match: MatchView,
@@ -46,6 +53,7 @@ export function renderSummaryFooter(
   rematchAlternative: ReactNode,
 ): ReactElement | null {
   if (match.serverMatch?.canConfirm) return <ConfirmationButtons match={match.serverMatch} />;
+  if (isAwaitingUser(match)) return <EditScoreButton match={match} />;
   if (match.status === 'live' || match.status === 'paused') return <OpenLiveMatchButton match={match} />;
   return canRematch(match, userId) ? <RematchButtons match={match} alternative={rematchAlternative} /> : null;
 }

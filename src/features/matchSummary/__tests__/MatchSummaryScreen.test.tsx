@@ -196,3 +196,13 @@ test('an unknown match says that it is not available', async () => {
 
   expect(await screen.findByText('This match isn’t available')).toBeOnTheScreen();
 });
+
+test('the scorer of a disputed result is offered Edit score in place of Rematch', async () => {
+  const { server, maya, result } = createOpponents();
+  const id = server.addMatch({ ...result, status: 'disputed' });
+
+  await renderApp({ server, user: maya, url: `/matches/${id}` });
+
+  expect(await screen.findByRole('button', { name: 'Edit score' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Rematch' })).toBeNull();
+});
