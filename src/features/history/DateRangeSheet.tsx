@@ -1,4 +1,5 @@
 import { endOfYear } from 'date-fns/endOfYear';
+import { isSameDay } from 'date-fns/isSameDay';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { startOfYear } from 'date-fns/startOfYear';
@@ -27,6 +28,10 @@ function getPeriodRanges(today: Date): Record<(typeof PERIODS)[number], DateRang
   };
 }
 
+function isSameRange(first: DateRange, second: DateRange): boolean {
+  return isSameDay(first.firstDay, second.firstDay) && isSameDay(first.lastDay, second.lastDay);
+}
+
 type Props = { value: DateRange | null; onChange: (range: DateRange | null) => void; onClose: () => void };
 
 /** Mount it only while it is open, so that the draft starts from `value`. */
@@ -51,7 +56,12 @@ export function DateRangeSheet({ value, onChange, onClose }: Props): ReactNode {
       <ChipRow isWrapping>
         <Chip label={t('filters.anyTime')} isSelected={!value} onPress={() => applyRange(null)} />
         {PERIODS.map((period) => (
-          <Chip key={period} label={t(`periods.${period}`)} onPress={() => applyRange(periodRanges[period])} />
+          <Chip
+            key={period}
+            label={t(`periods.${period}`)}
+            isSelected={value !== null && isSameRange(value, periodRanges[period])}
+            onPress={() => applyRange(periodRanges[period])}
+          />
         ))}
       </ChipRow>
       <ListCard>

@@ -42,7 +42,7 @@ export function HistoryRow({ match }: { match: MatchView }): ReactNode {
       <ActionSheet
         isOpen={menu.isOpen}
         onClose={menu.close}
-        title={t('options')}
+        title={formatMatchCaption(match)}
         actions={[
           visibilityAction,
           canDelete && {
@@ -60,5 +60,5 @@ export function HistoryRow({ match }: { match: MatchView }): ReactNode {
 
 // The button's touch target overlaps the row's own padding.
 const styles = StyleSheet.create({
-  menuButton: { width: MIN_TOUCH_SIZE, marginLeft: -spacing.xl, marginRight: -spacing.xs },
+  menuButton: { width: MIN_TOUCH_SIZE, marginLeft: -(spacing.xl + spacing.xs) },
 });

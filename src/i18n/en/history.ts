@@ -27,7 +27,6 @@ export const history = {
   noResults: { title: 'No matches found', message: 'Try another sport, opponent or date.' },
   noHidden: { title: 'No hidden matches', message: 'A match that you hide waits here until you show it again.' },
   hiddenNotice: 'Hidden matches still count, and other players still see them.',
-  options: 'Match options',
   optionsFor: 'Options for {{match}}',
   hide: { label: 'Hide from History', hint: 'It still counts for your rating and stats', done: 'Match hidden' },
   show: { label: 'Show in History', hint: 'Put it back with your other matches', done: 'Match is back in History' },

@@ -127,3 +127,15 @@ test("Android's back button returns from the hidden matches to History", async (
 
   expect(await screen.findByRole('button', { name: 'Hidden matches' })).toBeOnTheScreen();
 });
+
+test('the date sheet marks the period that is applied', async () => {
+  const { server, maya, result } = createScenario();
+  server.addMatch(result);
+  await renderApp({ server, user: maya, url: '/history' });
+  await pressControl('Date');
+  await pressControl('Last 7 days');
+
+  fireEvent.press(screen.getByRole('button', { selected: true }));
+
+  expect(await screen.findByRole('button', { name: 'Last 7 days' })).toBeSelected();
+});
