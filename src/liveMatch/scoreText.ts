@@ -23,6 +23,14 @@ export function formatCurrentSetName(state: MatchState): string {
   return t(`scoring:setNames.${key}`, { number });
 }
 
+/** "Maya wins" or "Maya & Priya win". */
+export function formatWinner({ state, players, sideNames }: ScoreModel, winner: Side): string {
+  const winners = players[winner];
+  // A team's only entry is a person if it has an account, and otherwise the team's name.
+  const isOnePerson = state.config.format === 'singles' || (winners.length === 1 && winners[0]?.userId !== null);
+  return t(isOnePerson ? 'result.playerWins' : 'result.teamWins', { name: sideNames[winner] });
+}
+
 /** The first name of the partner who serves. Undefined outside doubles. */
 function getServingPartnerName({ scoreboard: { serve }, players }: ScoreModel): string | undefined {
   const partner = serve && serve.playerIndex !== null ? players[serve.side][serve.playerIndex] : undefined;

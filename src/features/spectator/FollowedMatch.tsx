@@ -15,7 +15,7 @@ import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { useIsLiveInterrupted } from '@/live/liveContext';
 import { formatCurrentSetName } from '@/liveMatch/scoreText';
-import { useScoreModel } from '@/liveMatch/useScoreModel';
+import { type ScoreModel, useScoreModel } from '@/liveMatch/useScoreModel';
 import { SIDES } from '@/scoring';
 import { isInProgress } from '@/sync';
 import { CONTROL_MAX_FONT_SCALE, createStyles, spacing } from '@/theme';
@@ -29,7 +29,6 @@ export function FollowedMatch({ match }: { match: MatchDetail }): ReactNode {
   const insets = useSafeAreaInsets();
   const model = useScoreModel(match);
   const isInPlay = isInProgress(match) && !model.state.winner;
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
@@ -47,18 +46,22 @@ export function FollowedMatch({ match }: { match: MatchDetail }): ReactNode {
         {isInPlay && <ConnectionPill isPaused={match.status === 'paused'} />}
       </Row>
       <View style={styles.body}>
-        {isInPlay ? (
-          <>
-            <ScoreFace {...getZoneScore(model, 'A')} />
-            <SetsStrip state={model.state} sides={SIDES} sideNames={model.sideNames} />
-            <ScoreFace {...getZoneScore(model, 'B')} />
-            <Commentary match={match} model={model} />
-          </>
-        ) : (
-          <FinalScore match={match} model={model} />
-        )}
+        {isInPlay ? <RunningScore match={match} model={model} /> : <FinalScore match={match} model={model} />}
       </View>
     </View>
+  );
+}
+
+/** Holds the wake lock, so that the phone can sleep once the match is over. */
+function RunningScore({ match, model }: { match: MatchDetail; model: ScoreModel }): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <ScoreFace {...getZoneScore(model, 'A')} />
+      <SetsStrip state={model.state} sides={SIDES} sideNames={model.sideNames} />
+      <ScoreFace {...getZoneScore(model, 'B')} />
+      <Commentary match={match} model={model} />
+    </>
   );
 }
 
