@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { BrandBackground } from './BrandBackground';
 import { Row } from './Row';
@@ -23,8 +23,8 @@ export function Hero({ overline, title, trailing, children, style }: HeroProps):
       {(overline ?? title) ? (
         <Stack gap="xs">
           {(overline ?? trailing) ? (
-            <Row justify="space-between" isWrapping>
-              <Text variant="overline" tone="muted">
+            <Row justify="space-between" style={styles.topLine}>
+              <Text variant="overline" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
                 {overline}
               </Text>
               {trailing}
@@ -44,4 +44,6 @@ export function Hero({ overline, title, trailing, children, style }: HeroProps):
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.md, padding: spacing.lg + 2, borderRadius: radii.xl },
+  // A pill that does not fit beside the overline goes above it, and does not part it from the title.
+  topLine: { flexWrap: 'wrap-reverse' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '@/theme';
+import { BAR_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radii, spacing, useIsLargeText, useTheme } from '@/theme';
 
 import type { ButtonAction } from './Button';
 import { ControlLabel } from './ControlLabel';
@@ -28,17 +28,18 @@ export function Notice({
   isStrip,
 }: NoticeProps): ReactNode {
   const { backgroundColor, color } = getFillColors(useTheme().colors, tone);
+  const isLargeText = useIsLargeText();
 
   return (
     <Row role="alert" aria-live="polite" style={[isStrip ? styles.strip : styles.box, { backgroundColor }]}>
-      <Icon name={icon} size={18} color={color} />
+      {!isLargeText && <Icon name={icon} size={18} color={color} />}
       <Text
         variant="bodySmall"
         color={color}
         isFlexible
         style={styles.message}
         // A strip does not scroll, so at full scale it would take half of a small screen.
-        {...(isStrip && { maxFontSizeMultiplier: CONTROL_MAX_FONT_SCALE })}
+        {...(isStrip && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
       >
         {message}
       </Text>
@@ -57,6 +58,6 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.lg },
   box: { paddingHorizontal: spacing.md, borderRadius: radii.md },
   message: { paddingVertical: 10 },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatSideName } from '@/format/names';
 import { formatScoreLine, getScoreColumns, type ScoreColumn } from '@/format/scores';
 import { type SetScore, type Side, SIDES, type Sport } from '@/scoring';
-import { CONTROL_MAX_FONT_SCALE, spacing, useIsLargeText } from '@/theme';
+import { BAR_MAX_FONT_SCALE, CONTROL_MAX_FONT_SCALE, spacing, useIsLargeText } from '@/theme';
 
 import type { AvatarSubject } from './Avatar';
 import { AvatarStack } from './AvatarStack';
@@ -34,7 +34,7 @@ export function Scoreboard({ sport, sideA, sideB, sets, winner, size = 'regular'
   const columns = getScoreColumns(sport, sets);
   const isDense = columns.length > MAX_SPACIOUS_COLUMN_COUNT;
   const hasAvatars = !useIsLargeText() && !isDense;
-  const metrics = { ...SIZES[size], ...(isDense && { score: SIZES.regular.score }) };
+  const metrics = { ...SIZES[size], ...(isDense && { name: SIZES.regular.name, score: SIZES.regular.score }) };
   const players = { A: sideA, B: sideB };
   const getName = (side: Side): string => formatSideName(players[side].map(({ name }) => name));
   const score = formatScoreLine(sport, sets);
@@ -54,7 +54,7 @@ export function Scoreboard({ sport, sideA, sideB, sets, winner, size = 'regular'
               variant={metrics.name}
               tone={winner && winner !== side ? 'muted' : 'default'}
               numberOfLines={1}
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={isDense ? BAR_MAX_FONT_SCALE : CONTROL_MAX_FONT_SCALE}
             >
               {getName(side)}
             </Text>

@@ -15,9 +15,9 @@ export function SectionHeader({ title, icon, action }: SectionHeaderProps): Reac
   const isLargeText = useIsLargeText();
 
   return (
-    <Row gap="md" style={styles.header}>
+    <Row isWrapping={isLargeText} gap="none" style={styles.header}>
       {icon && !isLargeText && <IconTile icon={icon} />}
-      <Text role="heading" variant="subheading" isFlexible>
+      <Text role="heading" variant="subheading" style={styles.title}>
         {title}
       </Text>
       {action && <Button {...action} variant="text" size="small" />}
@@ -27,5 +27,6 @@ export function SectionHeader({ title, icon, action }: SectionHeaderProps): Reac
 
 const styles = StyleSheet.create({
   // The negative margin keeps a heading closer to its own section than to the previous one.
-  header: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+  header: { minHeight: MIN_TOUCH_SIZE, columnGap: spacing.md, alignContent: 'center', marginBottom: -spacing.sm },
+  title: { flexGrow: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, spacing } from '@/theme';
 
 import { Card } from './Card';
 import { ControlLabel } from './ControlLabel';
@@ -16,7 +16,7 @@ export function StatTile({ value, label, onPress }: StatTileProps): ReactNode {
       <ControlLabel variant="heading" isTabular>
         {value}
       </ControlLabel>
-      <Text variant="caption" tone="muted" align="center">
+      <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
         {label}
       </Text>
     </Card>

@@ -1,7 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { FontScalingContext, textVariants, useTheme, type TextVariant } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, FontScalingContext, textVariants, useTheme, type TextVariant } from '@/theme';
 
 import { TEXT_TONE_ROLES, type TextTone } from './tones';
 
@@ -20,9 +20,13 @@ type TextProps = NativeTextProps & {
 /** Above this size, one word can be wider than a small phone. */
 const MAX_SCALED_FONT_SIZE = 36;
 
+/** A surname or an email address of this length would break mid-word on a small phone at 200%. */
+const LONG_WORD_PATTERN = /[^\s-]{15}/;
+
 /** Body text doubles. Headings are already legible, so the larger they are, the less they grow. */
-function getMaxFontScale(fontSize: number): number {
-  return Math.min(2, Math.max(1.25, MAX_SCALED_FONT_SIZE / fontSize));
+function getMaxFontScale(fontSize: number, content: ReactNode): number {
+  const hasLongWord = typeof content === 'string' && LONG_WORD_PATTERN.test(content);
+  return Math.min(hasLongWord ? CONTROL_MAX_FONT_SCALE : 2, Math.max(1.25, MAX_SCALED_FONT_SIZE / fontSize));
 }
 
 export function Text({
@@ -42,7 +46,7 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={isFontScalingAllowed}
-      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variantStyle.fontSize, props.children)}
       {...props}
       style={[
         styles.text,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { findUserSide } from '@/components/match/matchSides';
 import type { PointValue } from '@/scoring';
 import { brandColors, palette } from '@/theme/colors';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics';
@@ -16,7 +17,9 @@ const POINT_VALUES: PointValue[] = [1, 2, 3];
 
 /** The buttons sit beside the strip, where the circle is widest. */
 export function BasketballZone({ model, userId, side, isTop, onUndo }: ZoneProps): ReactNode {
-  const { t } = useTranslation('liveScoring');
+  const { t } = useTranslation(['liveScoring', 'common']);
+  // There is room for about five characters, so the user's team is named by the user alone.
+  const isOwnSide = findUserSide(model.match, userId) === side;
 
   return (
     <View
@@ -48,7 +51,7 @@ export function BasketballZone({ model, userId, side, isTop, onUndo }: ZoneProps
             allowFontScaling={false}
             style={styles.name}
           >
-            {formatShortSideName(model.match, side, userId)}
+            {isOwnSide ? t('common:you') : formatShortSideName(model.match, side, userId)}
           </Text>
           <Text variant="heading" color={palette.white} allowFontScaling={false} style={styles.score}>
             {model.scoreboard.pointLabels[side]}

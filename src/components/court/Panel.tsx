@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { mapSides } from '@/scoring';
-import { brandColors, palette, radii, spacing, useIsLargeText } from '@/theme';
+import { brandColors, CONTROL_MAX_FONT_SCALE, palette, radii, spacing, useIsLargeText } from '@/theme';
 import type { ScoreModel } from '@/liveMatch/useScoreModel';
 import { BrandBackground } from '../BrandBackground';
 import { Icon, type IconName } from '../Icon';
@@ -28,7 +28,7 @@ export function Panel({ icon, title, message, children }: PanelProps): ReactNode
           <Text role="heading" variant="display" align="center">
             {title}
           </Text>
-          <Text tone="muted" align="center">
+          <Text tone="muted" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
             {message}
           </Text>
         </Stack>

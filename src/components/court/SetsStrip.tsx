@@ -34,6 +34,7 @@ export function SetsStrip({ state: { config, sets }, sides, sideNames }: SetsStr
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             isFlexible
+            style={styles.name}
           >
             {sideNames[side]}
           </Text>
@@ -70,6 +71,7 @@ const ScoreCell = memo(function ScoreCell({ score, isCurrent, isAhead }: ScoreCe
 
 const useStyles = createStyles(({ colors }) => ({
   strip: { gap: 2, paddingVertical: 6, paddingLeft: spacing.lg, paddingRight: spacing.md },
+  name: { marginRight: spacing.xs },
   cell: { minWidth: 30, flexShrink: 0 },
   currentCell: {
     minWidth: 38,

@@ -32,7 +32,7 @@ export function ScoreGrid({ form, sport, sideNames }: Props): ReactNode {
         {SIDES.map((side) => (
           <View key={side} style={styles.column}>
             <Text
-              variant="label"
+              variant="captionStrong"
               tone={`side${side}`}
               align="center"
               numberOfLines={2}

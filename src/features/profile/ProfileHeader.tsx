@@ -25,6 +25,7 @@ export function ProfileHeader({ player, sports, pill }: Props): ReactNode {
   return (
     <Row gap="md" isWrapping={isLargeText}>
       <Avatar name={player.displayName} id={player.id} photoUrl={player.photoUrl} size={56} />
+      {isLargeText && pill}
       <Row isFlexible isWrapping gap="xs" justify="space-between" style={isLargeText && { minWidth: '100%' }}>
         <Stack gap="none" style={{ flexShrink: 1 }}>
           <Text role="heading" variant="heading">
@@ -36,7 +37,7 @@ export function ProfileHeader({ player, sports, pill }: Props): ReactNode {
             </Text>
           )}
         </Stack>
-        {pill}
+        {!isLargeText && pill}
       </Row>
     </Row>
   );

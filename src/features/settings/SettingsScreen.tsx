@@ -49,7 +49,12 @@ export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactNo
           subtitle={t('notifications.subtitle')}
           onPress={() => router.push('/settings/notifications')}
         />
-        <ListRow icon="watch" title={t('watch')} onPress={() => router.push('/settings/watch')} />
+        <ListRow
+          icon="watch"
+          title={t('watch.title')}
+          subtitle={t('watch.subtitle')}
+          onPress={() => router.push('/settings/watch')}
+        />
         <ListRow icon="account-cancel-outline" title={t('blocked')} onPress={() => router.push('/settings/blocked')} />
         <ListRow
           icon="earth"

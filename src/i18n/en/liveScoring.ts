@@ -35,7 +35,8 @@ export const liveScoring = {
   },
   server: { title: 'Who’s serving?', first: '{{name}}, 1st server', second: '{{name}}, 2nd server' },
   paused: {
-    title: 'Paused at {{scoreA}}–{{scoreB}}',
+    // The word joiner keeps the score on one line.
+    title: 'Paused at {{scoreA}}–\u2060{{scoreB}}',
     message: 'The score is saved. Pick it up whenever you’re ready.',
   },
   timeout: { title: 'Timeout', resume: 'Back to play' },

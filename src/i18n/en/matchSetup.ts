@@ -9,7 +9,7 @@ export const matchSetup = {
     addToSide: 'Add player to {{side}}',
     remove: 'Remove {{name}}',
     pickerTitle: 'Choose a player',
-    search: 'Search, or type a guest’s name',
+    search: 'Search or add a guest',
     searchMembers: 'Search',
     addGuest: 'Add “{{name}}” as a guest',
     guestHint: 'A match with a guest is unrated',

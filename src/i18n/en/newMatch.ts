@@ -11,7 +11,7 @@ export const newMatch = {
   context: {
     title: 'Counts for',
     none: 'Just us',
-    clubDescription: 'Members can follow it and see the result',
+    clubDescription: 'Members can see the score',
     noneDescription: 'Not listed in any club or group',
   },
   rated: { title: 'Rated match', on: 'The result moves ratings', off: 'Friendly: ratings stay put' },

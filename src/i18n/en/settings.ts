@@ -4,7 +4,7 @@ export const settings = {
   profile: { hint: 'Edit your name, photo and sports', edit: 'Edit profile', saved: 'Profile saved' },
   notifications: { title: 'Notifications', subtitle: 'Reminders and email' },
   membership: { title: 'Membership', member: 'Member', free: 'Free' },
-  watch: 'Score from your watch',
+  watch: { title: 'Watch', subtitle: 'Score from your wrist' },
   blocked: 'Blocked players',
   timeZone: { title: 'Time zone', subtitle: '{{timeZone}}, from this phone' },
   pages: { support: 'Support', privacy: 'Privacy policy', terms: 'Terms of use' },
