@@ -53,9 +53,9 @@ export function ScoreFace(props: ScoreFaceProps): ReactNode {
       style={styles.face}
     >
       <Row justify="space-between" style={styles.heading}>
-        <Text variant="heading" color={palette.white} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+        <ControlLabel variant="heading" color={palette.white} maxFontSizeMultiplier={1}>
           {name}
-        </Text>
+        </ControlLabel>
         {serveLabel && <ServeBadge sport={sport} label={serveLabel} />}
         {controls && stakeBadge}
       </Row>
@@ -88,7 +88,7 @@ const ServeBadge = memo(function ServeBadge({ sport, label }: { sport: Sport; la
 function StakeBadge({ label }: { label: string }): ReactNode {
   return (
     <View style={[styles.badge, styles.stakeBadge]}>
-      <ControlLabel variant="overline" color={palette.greenDeepest}>
+      <ControlLabel variant="overline" color={palette.greenDeepest} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
         {label}
       </ControlLabel>
     </View>

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ControlLabel } from '@/components/ControlLabel';
 import { goBack } from '@/components/goBack';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
-import { Text } from '@/components/Text';
 import { formatDuration } from '@/format/dates';
 import type { Sport } from '@/scoring';
-import { CONTROL_MAX_FONT_SCALE } from '@/theme';
+import { BAR_MAX_FONT_SCALE } from '@/theme';
 
 import { useSpokenScore } from './preferences';
 import { useElapsedTime } from './useElapsedTime';
@@ -27,17 +27,9 @@ export const LiveHeader = memo(function LiveHeader({ sport, setName, startedAt }
   return (
     <Row gap="none">
       <IconButton icon="chevron-down" tone="default" label={t('leave')} onPress={goBack} />
-      <Text
-        role="heading"
-        variant="label"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        isTabular
-        isFlexible
-      >
+      <ControlLabel role="heading" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isTabular isFlexible>
         {[t(`common:sports.${sport}`), setName, duration].filter(Boolean).join(' · ')}
-      </Text>
+      </ControlLabel>
       <IconButton
         icon={isSpeechOn ? 'volume-high' : 'volume-off'}
         tone={isSpeechOn ? 'default' : 'muted'}

@@ -49,7 +49,8 @@ const useStyles = createStyles(({ colors }) => ({
   line: { height: 30, marginVertical: spacing.xs + 2 },
   changeOfEnds: {
     alignSelf: 'center',
-    paddingHorizontal: spacing.xl,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
