@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type BySide, getSetName, isMatchTiebreak, type Side, SIDES, type Sport } from '@/scoring';
-import { BAR_MAX_FONT_SCALE } from '@/theme';
+import { BAR_MAX_FONT_SCALE, CONTROL_MAX_FONT_SCALE, fontFamilies } from '@/theme';
 
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
@@ -96,6 +96,7 @@ function TallyInputs({ title, texts, isInvalid, getLabel, onChange }: TallyInput
             isInvalid={isInvalid}
             inputMode="numeric"
             maxLength={3}
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
             selectTextOnFocus
             style={styles.input}
             onChangeText={(text) => onChange({ ...texts, [side]: text })}
@@ -106,4 +107,7 @@ function TallyInputs({ title, texts, isInvalid, getLabel, onChange }: TallyInput
   );
 }
 
-const styles = StyleSheet.create({ column: { flex: 1 }, input: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  input: { fontFamily: fontFamilies.semiBold, fontSize: 18, textAlign: 'center' },
+});

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -28,7 +29,14 @@ function MissingMatch({ query }: { query: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation('matchSummary');
   // With data and no match, its deletion is queued on this device.
   if (hasErrorCode(query.error, 'not_found') || query.data) {
-    return <MessageCard icon="help-circle-outline" title={t('missing.title')} message={t('missing.message')} />;
+    return (
+      <MessageCard
+        icon="help-circle-outline"
+        title={t('missing.title')}
+        message={t('missing.message')}
+        action={{ label: t('missing.action'), onPress: () => router.dismissTo('/history') }}
+      />
+    );
   }
   const skeleton = [168, 64, 280].map((height) => <CardSkeleton key={height} height={height} />);
   return <QueryFallback query={query} skeleton={skeleton} />;

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { formatSetName } from '@/components/match/matchCaptions';
-import { getSideNames } from '@/components/match/matchSides';
+import { findUserSide, getSideNames } from '@/components/match/matchSides';
 import { Text } from '@/components/Text';
 import { formatScoreLine } from '@/format/scores';
 import { getMatchBreakdown, getMatchStatistics, type SetBreakdown } from '@/scoring';
+import { useCurrentUser } from '@/session/currentUser';
 import type { MatchView } from '@/sync';
 
 import { GamePoints } from './GamePoints';
@@ -55,6 +56,7 @@ function TypedSets({ match }: { match: MatchView }): ReactNode {
 
 /** Momentum, statistics, and every set, game and point. A typed score has only its sets. */
 export function PlayDetails({ match }: { match: MatchView }): ReactNode {
+  const user = useCurrentUser();
   const { breakdowns, statistics } = useMemo(() => {
     const events = match.events ?? [];
     return { breakdowns: getMatchBreakdown(match, events), statistics: getMatchStatistics(match, events) };
@@ -63,7 +65,11 @@ export function PlayDetails({ match }: { match: MatchView }): ReactNode {
   if (breakdowns.length === 0) return match.endReason && match.sets.length > 0 ? <TypedSets match={match} /> : null;
   return (
     <>
-      <StatisticsCard statistics={statistics} names={getSideNames(match)} />
+      <StatisticsCard
+        statistics={statistics}
+        names={getSideNames(match)}
+        chartSide={findUserSide(match, user.id) ?? 'A'}
+      />
       {breakdowns.map((breakdown) => (
         <SetCard key={breakdown.set.index} match={match} breakdown={breakdown} />
       ))}

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { RatingChange as PlayerRatingChange } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { toAvatarSubject } from '@/components/match/MatchScoreboard';
 import { findRatingChange, getSidePlayers } from '@/components/match/matchSides';
 import { RatingChange } from '@/components/RatingChange';
@@ -58,6 +59,7 @@ function PlayerTile({ player, ratingChange }: PlayerTileProps): ReactNode {
             </Row>
           )}
         </Stack>
+        {!ratingChange && <Icon name="chevron-right" tone="muted" />}
       </Row>
     </Card>
   );

@@ -8,8 +8,8 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatPercent } from '@/format/numbers';
-import { type BySide, mapSides, type MatchStatistics, SIDES, type WinRatio } from '@/scoring';
-import { createStyles, radii } from '@/theme';
+import { type BySide, mapSides, type MatchStatistics, type Side, SIDES, type WinRatio } from '@/scoring';
+import { CONTROL_MAX_FONT_SCALE, createStyles, radii } from '@/theme';
 
 type StatisticRowProps = { label: string; names: BySide<string>; values: BySide<number>; texts?: BySide<string> };
 
@@ -35,7 +35,7 @@ function StatisticRow({
         <Text variant="label" isTabular isFlexible>
           {texts.A}
         </Text>
-        <Text variant="caption" tone="muted" align="center">
+        <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {label}
         </Text>
         <Text variant="label" align="right" isTabular isFlexible>
@@ -59,13 +59,14 @@ function getWinRate({ won, played }: WinRatio): number {
   return played === 0 ? 0 : won / played;
 }
 
-export function StatisticsCard({
-  statistics,
-  names,
-}: {
+type Props = {
   statistics: MatchStatistics;
   names: BySide<string>;
-}): ReactNode {
+  /** The side whose lead the chart draws upwards. */
+  chartSide: Side;
+};
+
+export function StatisticsCard({ statistics, names, chartSide }: Props): ReactNode {
   const { t } = useTranslation('matchSummary');
   const { momentum, pointsWon, servePoints, breakPoints, longestRun } = statistics;
   const chartLabel = t('statistics.chartLabel', {
@@ -82,10 +83,10 @@ export function StatisticsCard({
           {t('statistics.momentum')}
         </Text>
         <Text variant="caption" tone="muted">
-          {t('statistics.lead', { name: names.A })}
+          {t('statistics.lead', { name: names[chartSide] })}
         </Text>
       </Row>
-      <LineChart values={momentum} label={chartLabel} height={96} />
+      <LineChart values={momentum.map((lead) => (chartSide === 'A' ? lead : -lead))} label={chartLabel} height={96} />
       <Row>
         <Text variant="captionStrong" tone="sideA" isFlexible>
           {names.A}

@@ -11,6 +11,7 @@ import { LineChart } from '@/components/LineChart';
 import { ListRow } from '@/components/ListRow';
 import { joinCaption } from '@/components/match/matchCaptions';
 import { Notice } from '@/components/Notice';
+import { QueryFallback } from '@/components/QueryFallback';
 import { Row } from '@/components/Row';
 import { Skeleton } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
@@ -33,7 +34,7 @@ function RatingChart({ query }: { query: UseQueryResult<RatingHistory, unknown> 
     const label = t('rating.chart', { first: ratings[0] ?? 0, last: ratings.at(-1) ?? 0 });
     return <LineChart values={ratings} label={label} height={CHART_HEIGHT} />;
   }
-  if (!query.isError) return <Skeleton height={CHART_HEIGHT} />;
+  if (!query.isError) return <QueryFallback query={query} skeleton={<Skeleton height={CHART_HEIGHT} />} />;
   const retry = { label: t('common:actions.retry'), onPress: () => void query.refetch() };
   return <Notice tone="neutral" message={t('rating.chartError')} action={retry} />;
 }

@@ -1,6 +1,6 @@
 export const matchSummary = {
   title: 'Match summary',
-  missing: { title: 'This match isn’t available', message: 'It may have been deleted.' },
+  missing: { title: 'This match isn’t available', message: 'It may have been deleted.', action: 'See your matches' },
   headline: {
     youWon: 'You won',
     youLost: 'You lost',

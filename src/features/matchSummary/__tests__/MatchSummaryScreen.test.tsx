@@ -206,3 +206,12 @@ test('the scorer of a disputed result is offered Edit score in place of Rematch'
   expect(await screen.findByRole('button', { name: 'Edit score' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Rematch' })).toBeNull();
 });
+
+test('the momentum chart rises with the lead of a viewer on side B', async () => {
+  const { server, tom, result } = createOpponents();
+  const id = server.addMatch({ ...result, events: buildEvents('A*48') });
+
+  await renderApp({ server, user: tom, url: `/matches/${id}` });
+
+  expect(await screen.findByText('Above the line: Tom Hartley ahead')).toBeOnTheScreen();
+});
