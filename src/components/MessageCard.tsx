@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, useIsLargeText } from '@/theme';
 
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
@@ -20,9 +20,10 @@ type MessageCardProps = {
 
 /** An empty or error state, with at most one action. */
 export function MessageCard({ icon, title, message, tone, action }: MessageCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} tone={tone} size={56} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} size={56} />}
       <Stack gap="xs">
         <Text role="heading" variant="subheading" align="center">
           {title}

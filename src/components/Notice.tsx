@@ -18,6 +18,8 @@ type NoticeProps = {
   action?: ButtonAction;
   /** Square and full-width, for use directly under the header. */
   isStrip?: boolean;
+  /** It does not scroll, so its text grows less, or it would take half of a small screen. */
+  isPinned?: boolean;
 };
 
 export function Notice({
@@ -26,6 +28,7 @@ export function Notice({
   icon = 'information-outline',
   action,
   isStrip,
+  isPinned = isStrip,
 }: NoticeProps): ReactNode {
   const { backgroundColor, color } = getFillColors(useTheme().colors, tone);
   const isLargeText = useIsLargeText();
@@ -38,8 +41,7 @@ export function Notice({
         color={color}
         isFlexible
         style={styles.message}
-        // A strip does not scroll, so at full scale it would take half of a small screen.
-        {...(isStrip && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
+        {...(isPinned && { maxFontSizeMultiplier: BAR_MAX_FONT_SCALE })}
       >
         {message}
       </Text>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { mapSides } from '@/scoring';
-import { brandColors, CONTROL_MAX_FONT_SCALE, palette, radii, spacing, useIsLargeText } from '@/theme';
 import type { ScoreModel } from '@/liveMatch/useScoreModel';
+import { brandColors, CONTROL_MAX_FONT_SCALE, palette, radii, spacing, useIsLargeText } from '@/theme';
+
 import { BrandBackground } from '../BrandBackground';
 import { Icon, type IconName } from '../Icon';
-import { Scoreboard } from '../Scoreboard';
+import { MatchScoreboard } from '../match/MatchScoreboard';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 
@@ -39,20 +39,10 @@ export function Panel({ icon, title, message, children }: PanelProps): ReactNode
 }
 
 export function PanelScore({ model: { state, players } }: { model: ScoreModel }): ReactNode {
-  const people = mapSides((side) =>
-    players[side].map(({ userId, displayName }) => ({ id: userId ?? undefined, name: displayName })),
-  );
-
+  const { config, sets, winner } = state;
   return (
     <View style={styles.score}>
-      <Scoreboard
-        sport={state.config.sport}
-        sideA={people.A}
-        sideB={people.B}
-        sets={state.sets}
-        winner={state.winner}
-        size="large"
-      />
+      <MatchScoreboard match={{ sport: config.sport, sideA: players.A, sideB: players.B, sets, winner }} size="large" />
     </View>
   );
 }

@@ -38,7 +38,7 @@ function MissingMatch({ query }: { query: QueryState<unknown> }): ReactNode {
       />
     );
   }
-  const skeleton = [168, 64, 280].map((height) => <CardSkeleton key={height} height={height} />);
+  const skeleton = [168, 72, 280].map((height) => <CardSkeleton key={height} height={height} />);
   return <QueryFallback query={query} skeleton={skeleton} />;
 }
 

@@ -18,6 +18,6 @@ const APPEARANCES = {
 
 export function OutcomeNotice({ outcome }: { outcome: Outcome | Error }): ReactNode {
   const { t } = useTranslation('membership');
-  if (outcome instanceof Error) return <Notice {...APPEARANCES.error} message={getErrorMessage(outcome)} />;
-  return <Notice {...APPEARANCES[outcome]} message={t(`outcomes.${outcome}`)} />;
+  if (outcome instanceof Error) return <Notice isPinned {...APPEARANCES.error} message={getErrorMessage(outcome)} />;
+  return <Notice isPinned {...APPEARANCES[outcome]} message={t(`outcomes.${outcome}`)} />;
 }

@@ -42,25 +42,20 @@ export function ReportScreen({ name, userId, clubId }: ReportSubject): ReactNode
       hasUnsavedInput={formState.isDirty}
       title={t('report.title')}
       footer={
-        <>
-          <FieldError message={fieldState.error?.message} />
-          <Button
-            label={t('report.send')}
-            isLoading={report.isPending}
-            onPress={handleSubmit((values) => report.mutate({ body: { userId, clubId, ...values } }))}
-          />
-        </>
+        <Button
+          label={t('report.send')}
+          isLoading={report.isPending}
+          onPress={handleSubmit((values) => report.mutate({ body: { userId, clubId, ...values } }))}
+        />
       }
     >
-      <Text variant="bodySmall" tone="muted">
-        {t('report.privacy', { name })}
-      </Text>
       <ChipChoice
         label={t('report.heading')}
         options={zReportReason.options.map((value) => ({ value, label: t(`report.reasons.${value}`) }))}
         value={reason.value}
         onChange={reason.onChange}
       />
+      <FieldError message={fieldState.error?.message} />
       <FormTextField
         control={control}
         name="details"
@@ -69,6 +64,9 @@ export function ReportScreen({ name, userId, clubId }: ReportSubject): ReactNode
         hasCounter
         maxLength={DETAILS_MAX_LENGTH}
       />
+      <Text variant="bodySmall" tone="muted">
+        {t('report.privacy', { name })}
+      </Text>
     </FormScreen>
   );
 }
