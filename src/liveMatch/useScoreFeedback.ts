@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { hasGameEnded, type MatchState, type ScoreAction } from '@/scoring';
+import { runAfterPaint } from '@/sync/afterPaint';
 
 import { formatAnnouncement } from './scoreText';
 import type { LiveMatchModel } from './useLiveMatch';
@@ -23,8 +24,10 @@ export function useScoreFeedback(model: LiveMatchModel, onAnnouncement?: (text: 
     previous.current = { state: model.state, seq: lastEvent?.seq };
     if (!lastEvent || lastEvent.seq === previousSeq) return;
     void playHaptic(previousState, model.state, lastEvent);
-    const announcement = formatAnnouncement(model, previousState, lastEvent);
-    AccessibilityInfo.announceForAccessibility(announcement);
-    onAnnouncement?.(announcement);
+    runAfterPaint(() => {
+      const announcement = formatAnnouncement(model, previousState, lastEvent);
+      AccessibilityInfo.announceForAccessibility(announcement);
+      onAnnouncement?.(announcement);
+    });
   }, [model, lastEvent, onAnnouncement]);
 }

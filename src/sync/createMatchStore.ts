@@ -61,9 +61,10 @@ export function createMatchStore(options: MatchStoreOptions): MatchStore {
     hasWriteFailure: false,
     unreadableCount: 0,
   }));
-  const storage = createRecordStorage(options.storage, accountId, (hasWriteFailure) =>
-    state.setState({ hasWriteFailure }),
-  );
+  const storage = createRecordStorage(options.storage, accountId, (hasWriteFailure) => {
+    // Each `setState` runs every subscriber's selector, and this is called after each write.
+    if (hasWriteFailure !== state.getState().hasWriteFailure) state.setState({ hasWriteFailure });
+  });
   let abortController = new AbortController();
   let queue: UploadQueue | undefined;
   let loading: Promise<void> | undefined;

@@ -1,11 +1,12 @@
 import { ApiError, isNetworkError } from '@/api/errors';
 import { getRetryDelayMs } from '@/api/retryDelay';
 
+import { runAfterPaint } from './afterPaint';
 import { isBlocked } from './localMatch';
 import type { MatchRecord, RecordTable, SyncFailure } from './types';
 
 export type UploadQueue = {
-  /** Uploads the record in the next task, unless a request for it is in flight or it is waiting to be retried. */
+  /** Uploads the record after the next paint, unless a request for it is in flight or it is waiting to be retried. */
   scheduleUpload(id: string): void;
   /** Uploads every unsynced record now, whatever its backoff. */
   retryUploads(): void;
@@ -67,8 +68,7 @@ export function createUploadQueue({ table, signal, upload, onFailureChange }: Up
 
   return {
     scheduleUpload(id) {
-      // A timer, because a request that is built in the tap's own task delays the paint of the score.
-      setTimeout(() => {
+      runAfterPaint(() => {
         if (!backoffs.has(id) || !needsUpload(table.get(id))) void drainRecord(id);
       });
     },

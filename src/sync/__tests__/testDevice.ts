@@ -6,6 +6,7 @@ import { convertAxiosError } from '@/api/errors';
 import { createClient } from '@/api/generated/client';
 import type { Side } from '@/scoring';
 
+import { AFTER_PAINT_DELAY_MS } from '../afterPaint';
 import { createMatchStore, type MatchStore } from '../createMatchStore';
 import type { Device, MatchSetup } from '../types';
 
@@ -103,7 +104,7 @@ export function submitWin(store: MatchStore, id: string) {
 
 /** Runs every pending write and request, but no retry timer. */
 export async function flushPromises() {
-  await jest.advanceTimersByTimeAsync(0);
+  await jest.advanceTimersByTimeAsync(AFTER_PAINT_DELAY_MS);
 }
 
 export async function syncDevice({ actions }: MatchStore) {

@@ -8,6 +8,7 @@ async function startMatch(latencyMs?: number) {
   const { server, maya, tom, setup } = createSyncScenario();
   const phone = await startDevice({ server, user: maya, latencyMs });
   const id = phone.actions.createMatch(setup);
+  await flushPromises();
   await jest.advanceTimersByTimeAsync(latencyMs ?? 0);
   server.requests.length = 0;
   return { server, maya, tom, setup, phone, id };
