@@ -1,6 +1,6 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 
-import type { ScoreAction } from '@/scoring';
+import { canUndo, type ScoreAction } from '@/scoring';
 import type { LocalMatch } from '@/sync';
 import { useMatchActions } from '@/sync/storeHooks';
 
@@ -9,6 +9,7 @@ import { useTapGuard } from './useTapGuard';
 
 export type LiveMatchModel = ScoreModel & {
   match: LocalMatch;
+  canUndo: boolean;
   /** Appends `action`, unless it comes from the second tap of an accidental double tap. */
   recordTap: (action: ScoreAction) => void;
 };
@@ -22,10 +23,7 @@ export function useLiveMatch(match: LocalMatch): LiveMatchModel {
   // The watch may have scored further since this device last saw the match.
   useEffect(() => retrySync(), [retrySync]);
 
-  const recordTap = useCallback(
-    (action: ScoreAction) => runGuarded(() => appendEvent(id, action)),
-    [runGuarded, appendEvent, id],
-  );
+  const recordTap = (action: ScoreAction): void => runGuarded(() => appendEvent(id, action));
 
-  return { ...scoreModel, match, recordTap };
+  return { ...scoreModel, match, canUndo: canUndo(match.events), recordTap };
 }

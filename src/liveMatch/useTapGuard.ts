@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { createTapGuard } from '@/scoring';
 
@@ -6,10 +6,7 @@ import { createTapGuard } from '@/scoring';
 export function useTapGuard(): (action: () => void) => void {
   const [acceptTap] = useState(createTapGuard);
 
-  return useCallback(
-    (action) => {
-      if (acceptTap(Date.now())) action();
-    },
-    [acceptTap],
-  );
+  return (action) => {
+    if (acceptTap(Date.now())) action();
+  };
 }

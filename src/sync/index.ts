@@ -11,6 +11,7 @@ export {
   useLocalMatch,
   useLocalMatches,
   useMatchActions,
+  useMatchSelector,
   useQueueStatus,
   useStoreFailures,
   useSyncIssueIds,

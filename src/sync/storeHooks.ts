@@ -19,8 +19,13 @@ export function useMatchActions(): MatchActions {
   return useMatchStore().actions;
 }
 
+/** Undefined if the device does not hold the match. */
+export function useMatchSelector<Value>(id: string, select: (match: LocalMatch) => Value): Value | undefined {
+  return useStoreSelector(({ records: { [id]: record } }) => (isLocalMatch(record) ? select(record) : undefined));
+}
+
 export function useLocalMatch(id: string): LocalMatch | undefined {
-  return useStoreSelector(({ records: { [id]: record } }) => (isLocalMatch(record) ? record : undefined));
+  return useMatchSelector(id, (match) => match);
 }
 
 /** Newest first. */

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -46,12 +46,14 @@ export function ScoreFace(props: ScoreFaceProps): ReactNode {
   const stakeBadge = stake && <StakeBadge label={t(`stakes.${stake}`)} />;
 
   return (
-    <LinearGradient
-      colors={gradients[`side${side}`]}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.8, y: 1 }}
-      style={styles.face}
-    >
+    <View style={styles.face}>
+      {/* A sibling of the score, so that a point does not render it. */}
+      <LinearGradient
+        colors={gradients[`side${side}`]}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={[StyleSheet.absoluteFill, styles.background]}
+      />
       <Row justify="space-between" style={styles.heading}>
         <ControlLabel variant="heading" color={palette.white} maxFontSizeMultiplier={1}>
           {name}
@@ -70,11 +72,11 @@ export function ScoreFace(props: ScoreFaceProps): ReactNode {
           {stakeBadge}
         </Row>
       )}
-    </LinearGradient>
+    </View>
   );
 }
 
-const ServeBadge = memo(function ServeBadge({ sport, label }: { sport: Sport; label: string }): ReactNode {
+function ServeBadge({ sport, label }: { sport: Sport; label: string }): ReactNode {
   return (
     <Row gap="xs" style={[styles.badge, styles.serveBadge]}>
       <SportGlyph sport={sport} size={16} color={darkColors.onAccent} />
@@ -83,7 +85,7 @@ const ServeBadge = memo(function ServeBadge({ sport, label }: { sport: Sport; la
       </ControlLabel>
     </Row>
   );
-});
+}
 
 function StakeBadge({ label }: { label: string }): ReactNode {
   return (
@@ -98,7 +100,8 @@ function StakeBadge({ label }: { label: string }): ReactNode {
 const BADGE_ROW_HEIGHT = 28;
 
 const styles = StyleSheet.create({
-  face: { flex: 1, padding: spacing.md, borderRadius: radii.xxl },
+  face: { flex: 1, padding: spacing.md },
+  background: { borderRadius: radii.xxl },
   heading: { minHeight: BADGE_ROW_HEIGHT, paddingLeft: spacing.xs },
   footer: { height: BADGE_ROW_HEIGHT },
   badge: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },

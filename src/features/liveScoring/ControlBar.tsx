@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ButtonAction } from '@/components/Button';
@@ -21,7 +21,7 @@ type ControlBarProps = {
   onOpenMenu: () => void;
 };
 
-export const ControlBar = memo(function ControlBar(props: ControlBarProps): ReactNode {
+export function ControlBar(props: ControlBarProps): ReactNode {
   const { matchId, winner, canUndo, isPaused, hasPeriods, onTap, onOpenMenu } = props;
   const { t } = useTranslation('liveScoring');
   const { undo, pauseMatch, resumeMatch, submitMatch } = useMatchActions();
@@ -59,7 +59,7 @@ export const ControlBar = memo(function ControlBar(props: ControlBarProps): Reac
       )}
     </Row>
   );
-});
+}
 
 type ControlProps = ButtonAction & { isAccent?: boolean; isDisabled?: boolean };
 

@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Side } from '@/scoring';
+import { type Side, SIDES } from '@/scoring';
 
 import { getZoneScore } from '@/components/court/ScoreFace';
 import { SetsStrip } from '@/components/court/SetsStrip';
 import type { LiveMatchModel } from '@/liveMatch/useLiveMatch';
 import { PausePanel, TimeoutPanel, TossPanel } from './BreakPanels';
-import { useZoneSwap } from './preferences';
 import { ScoreZone } from './ScoreZone';
 
+const SWAPPED_SIDES: readonly Side[] = ['B', 'A'];
+
 /** The two tap zones, or the panel that replaces them while play is stopped. */
-export function Court({ model }: { model: LiveMatchModel }): ReactNode {
+export function Court({ model, isSwapped }: { model: LiveMatchModel; isSwapped: boolean }): ReactNode {
   const { match, state, sideNames, recordTap } = model;
-  const [isSwapped] = useZoneSwap(match.id);
   const lastEvent = match.events.at(-1);
   // A timeout that was already in the log when the screen opened is over.
   const [endedTimeoutSeq, setEndedTimeoutSeq] = useState(lastEvent?.seq);
@@ -24,7 +24,7 @@ export function Court({ model }: { model: LiveMatchModel }): ReactNode {
   }
   if (state.isTossDue) return <TossPanel model={model} />;
 
-  const sides: [Side, Side] = isSwapped ? ['B', 'A'] : ['A', 'B'];
+  const sides = isSwapped ? SWAPPED_SIDES : SIDES;
   const [topZone, bottomZone] = sides.map((side) => (
     <ScoreZone key={side} {...getZoneScore(model, side)} onTap={recordTap} />
   ));

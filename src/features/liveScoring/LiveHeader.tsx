@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ControlLabel } from '@/components/ControlLabel';
@@ -18,7 +18,7 @@ const CLOCK_INTERVAL_MS = 15_000;
 /** A match that started longer ago was left and resumed, so the elapsed time is not playing time. */
 const MAX_SHOWN_DURATION_MS = 6 * 60 * 60 * 1000;
 
-export const LiveHeader = memo(function LiveHeader({ sport, setName, startedAt }: LiveHeaderProps): ReactNode {
+export function LiveHeader({ sport, setName, startedAt }: LiveHeaderProps): ReactNode {
   const { t } = useTranslation(['liveScoring', 'common']);
   const [isSpeechOn, toggleSpeech] = useSpokenScore();
   const elapsedMs = useElapsedTime(startedAt, CLOCK_INTERVAL_MS);
@@ -38,4 +38,4 @@ export const LiveHeader = memo(function LiveHeader({ sport, setName, startedAt }
       />
     </Row>
   );
-});
+}

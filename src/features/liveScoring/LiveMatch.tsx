@@ -1,11 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
-import { type ReactNode, use, useCallback, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenNoticeContext } from '@/components/ScreenNoticeContext';
-import { canUndo } from '@/scoring';
 import type { LocalMatch } from '@/sync';
 import { createStyles, spacing } from '@/theme';
 
@@ -16,7 +15,6 @@ import { ControlBar } from './ControlBar';
 import { Court } from './Court';
 import { LiveHeader } from './LiveHeader';
 import { MatchMenu, type MenuPage } from './MatchMenu';
-import { useSpokenScore } from './preferences';
 import { ResultPanel } from './ResultPanel';
 import { StatusLine } from './StatusLine';
 
@@ -26,14 +24,14 @@ function speakText(text: string): void {
   Speech.speak(text, { language: 'en-GB' });
 }
 
-export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
+type LiveMatchProps = { match: LocalMatch; isSpeechOn: boolean; isSwapped: boolean };
+
+export function LiveMatch({ match, isSpeechOn, isSwapped }: LiveMatchProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const notices = use(ScreenNoticeContext);
   const model = useLiveMatch(match);
   const [menuPage, setMenuPage] = useState<MenuPage | null>(null);
-  const openMenu = useCallback(() => setMenuPage('options'), []);
-  const [isSpeechOn] = useSpokenScore();
   const { winner } = model.state;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useScoreFeedback(model, isSpeechOn ? speakText : undefined);
@@ -47,16 +45,16 @@ export function LiveMatch({ match }: { match: LocalMatch }): ReactNode {
       />
       {notices}
       <View style={styles.body}>
-        {winner ? <ResultPanel model={model} winner={winner} /> : <Court model={model} />}
+        {winner ? <ResultPanel model={model} winner={winner} /> : <Court model={model} isSwapped={isSwapped} />}
         <StatusLine model={model} />
         <ControlBar
           matchId={match.id}
           winner={winner}
-          canUndo={canUndo(match.events)}
+          canUndo={model.canUndo}
           isPaused={match.status === 'paused'}
           hasPeriods={match.options.kind === 'periods' && !match.options.targetPoints}
           onTap={model.recordTap}
-          onOpenMenu={openMenu}
+          onOpenMenu={() => setMenuPage('options')}
         />
       </View>
       {menuPage && <MatchMenu model={model} page={menuPage} onPageChange={setMenuPage} />}

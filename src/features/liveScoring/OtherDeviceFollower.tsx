@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { MatchDetail } from '@/api/generated';
 import { getMatchOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useLiveTopic } from '@/live/liveContext';
-import { type LocalMatch, useMatchActions } from '@/sync';
+import { type LocalMatch, useMatchActions, useMatchSelector } from '@/sync';
 
 /** False when the server has only echoed this device's own events. */
 function hasUnseenChange(match: LocalMatch, serverMatch: MatchDetail): boolean {
@@ -16,19 +16,21 @@ function hasUnseenChange(match: LocalMatch, serverMatch: MatchDetail): boolean {
 }
 
 /** Copies the watch's points and result into the open match as they arrive, so that the phone can take over. */
-export function OtherDeviceFollower({ match }: { match: LocalMatch }): null {
-  const { id, acknowledgedSeq, isUnsynced, serverStatus } = match;
+export function OtherDeviceFollower({ matchId: id }: { matchId: string }): null {
   const { adoptServerMatch } = useMatchActions();
-  const isOnServer = serverStatus !== null;
+  const isOnServer = useMatchSelector(id, ({ serverStatus }) => serverStatus !== null) ?? false;
   useLiveTopic(isOnServer ? `match.${id}` : null);
   const { data, dataUpdatedAt } = useQuery({ ...getMatchOptions({ path: { id } }), enabled: isOnServer });
-  const isBehind = !isUnsynced && data !== undefined && hasUnseenChange(match, data);
+  // Undefined unless the server is ahead, so that this device's own points do not render the component.
+  const outdatedSeq = useMatchSelector(id, (match) =>
+    !match.isUnsynced && data && hasUnseenChange(match, data) ? match.acknowledgedSeq : undefined,
+  );
 
   // Runs again for each later change, and after a download that a further point has overtaken.
   useEffect(() => {
     // A failed download loses nothing: the next upload detects a diverged log too.
-    if (isBehind) adoptServerMatch(id).catch(() => undefined);
-  }, [isBehind, dataUpdatedAt, acknowledgedSeq, adoptServerMatch, id]);
+    if (outdatedSeq !== undefined) adoptServerMatch(id).catch(() => undefined);
+  }, [outdatedSeq, dataUpdatedAt, adoptServerMatch, id]);
 
   return null;
 }

@@ -13,31 +13,43 @@ type ScoreZoneProps = ZoneScore & { onTap: (action: ScoreAction) => void };
 
 const BASKET_VALUES: readonly PointValue[] = [1, 2, 3];
 
+/** Compared by props, because the caller builds a new `ZoneScore` for both zones on each point. */
 export const ScoreZone = memo(function ScoreZone({ onTap, ...zoneScore }: ScoreZoneProps): ReactNode {
   const { side, sport, name, score, serveLabel, serveCall, stake } = zoneScore;
-  const { t } = useTranslation(['liveScoring', 'scoring']);
-  const stakeLabel = stake && t(`scoring:stakes.${stake}`);
+  const { t } = useTranslation('scoring');
+  const stakeLabel = stake && t(`stakes.${stake}`);
 
   if (sport === 'basketball') {
     return <ScoreFace {...zoneScore} controls={<BasketButtons side={side} name={name} onTap={onTap} />} />;
   }
+  const valueText = [score, serveLabel, serveCall, stakeLabel].filter(Boolean).join(', ');
   return (
-    <Touchable
-      aria-label={t('zone.point', { name })}
-      aria-valuetext={[score, serveLabel, serveCall, stakeLabel].filter(Boolean).join(', ')}
-      onPress={() => onTap({ type: 'point', side, pointValue: 1 })}
-      style={styles.target}
-    >
+    <RallyButton side={side} name={name} valueText={valueText} onTap={onTap}>
       <ScoreFace {...zoneScore} />
-    </Touchable>
+    </RallyButton>
   );
 });
 
-const BasketButtons = memo(function BasketButtons({
-  side,
-  name,
-  onTap,
-}: Pick<ScoreZoneProps, 'side' | 'name' | 'onTap'>): ReactNode {
+type ButtonProps = Pick<ScoreZoneProps, 'side' | 'name' | 'onTap'>;
+
+type RallyButtonProps = ButtonProps & { valueText: string; children: ReactNode };
+
+function RallyButton({ side, name, valueText, onTap, children }: RallyButtonProps): ReactNode {
+  const { t } = useTranslation('liveScoring');
+
+  return (
+    <Touchable
+      aria-label={t('zone.point', { name })}
+      aria-valuetext={valueText}
+      onPress={() => onTap({ type: 'point', side, pointValue: 1 })}
+      style={styles.target}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+function BasketButtons({ side, name, onTap }: ButtonProps): ReactNode {
   const { t } = useTranslation('liveScoring');
 
   return (
@@ -54,7 +66,7 @@ const BasketButtons = memo(function BasketButtons({
       ))}
     </Row>
   );
-});
+}
 
 const styles = StyleSheet.create({
   target: { flex: 1 },

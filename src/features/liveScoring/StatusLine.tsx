@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ControlLabel } from '@/components/ControlLabel';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
-import { canUndo } from '@/scoring';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
 
 import { formatSituation } from '@/liveMatch/scoreText';
@@ -17,6 +16,7 @@ export function StatusLine({ model }: { model: LiveMatchModel }): ReactNode {
   const { colors } = useTheme();
   const { match, state } = model;
   const situation = state.winner ? null : formatSituation(model);
+  const isHintShown = match.status === 'live' && !model.canUndo;
 
   if (state.isChangeOfEnds) {
     return (
@@ -38,7 +38,7 @@ export function StatusLine({ model }: { model: LiveMatchModel }): ReactNode {
         </ControlLabel>
       ) : (
         <ControlLabel variant="bodySmall" color={colors.textMuted}>
-          {match.status === 'live' && !canUndo(match.events) ? hint : ''}
+          {isHintShown ? hint : ''}
         </ControlLabel>
       )}
     </Row>
