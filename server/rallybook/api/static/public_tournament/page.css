@@ -1,15 +1,12 @@
 :root { --column-width: 1000px; --connector: color-mix(in srgb, var(--muted) 45%, transparent); }
 
-body { font-size: 1rem; }
 .seed, .score, td { font-variant-numeric: tabular-nums; }
 main.column { gap: 1.25rem; }
-h1 { font-size: 1.5rem; }
-h2 { font-size: 1.125rem; }
+h1 { font-size: min(1.5rem, 9vw); }
 .hero { padding-bottom: 1.25rem; }
 .brand { margin-bottom: 0.25rem; }
 section > h2 { margin-bottom: 0.6rem; }
-.muted { margin-top: 0.6rem; font-size: 0.875rem; }
-.overline { font-size: 0.75rem; }
+.muted { margin-top: 0.6rem; }
 [data-refreshed]:empty { display: none; }
 
 #connection { display: flex; align-items: center; gap: 0.5rem; font-size: 0.875rem; }
@@ -19,8 +16,8 @@ section > h2 { margin-bottom: 0.6rem; }
 .when-offline, .offline .when-online { display: none; }
 .offline .when-offline { display: inline; }
 
-#shortcuts:not(:empty) { display: flex; gap: 0.5rem; }
-#shortcuts a { flex: 1; border-radius: 1.5rem; background: var(--tint); font-size: 0.875rem; font-weight: 600; line-height: 3rem; text-align: center; text-decoration: none; }
+#shortcuts:not(:empty) { display: flex; flex-wrap: wrap; gap: 8px; }
+#shortcuts a { flex: 1; padding: 0 12px; border-radius: 1.5rem; background: var(--tint); font-size: 0.875rem; font-weight: 600; line-height: max(48px, 2em); text-align: center; text-decoration: none; white-space: nowrap; }
 #shortcuts a:active { opacity: 0.8; }
 
 .champion { display: grid; padding: 1.25rem; border-radius: 1.25rem; background: var(--accent); color: #10240f; font-size: 1.75rem; font-weight: 700; line-height: 1.25; }
@@ -31,7 +28,7 @@ section > h2 { margin-bottom: 0.6rem; }
 /* Fixture cards */
 
 #fixtures section + section { margin-top: 1.25rem; }
-.cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(17rem, 1fr)); gap: 0.5rem; }
+.cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr)); gap: 0.5rem; }
 .fixture { min-width: 0; padding: 0.5rem 0.75rem; border: 1px solid var(--border); border-radius: 0.875rem; background: var(--card); }
 .fixture header { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 0.5rem; color: var(--muted); font-size: 0.75rem; }
 .fixture header b { color: var(--warning-text); }
@@ -80,4 +77,19 @@ section > h2 { margin-bottom: 0.6rem; }
   .standings { font-size: 0.875rem; }
   .standings :is(th, td) { padding-inline: 0.45em; }
   .standings .detail + .detail { display: none; }
+}
+
+/* A phone with large text: scores go below their name, and the standings keep only wins and losses. */
+@media (max-width: 15em) {
+  main.column { gap: 20px; }
+  .champion { padding: 16px; font-size: 1.125rem; }
+  .fixture { padding: 8px 12px; border-radius: 14px; }
+  .bracket { --gap: 24px; }
+  .round { grid-auto-rows: auto; align-content: start; }
+  .round .slot::before, .round .slot::after { display: none; }
+  .side { flex-wrap: wrap; justify-content: flex-end; row-gap: 0; }
+  .name { min-width: calc(100% - 1.5em); }
+  .standings :is(th, td) { padding-inline: 0.2em; }
+  .standings thead th { font-size: 0.5rem; }
+  .standings .detail { display: none; }
 }

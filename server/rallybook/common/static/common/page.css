@@ -39,14 +39,14 @@ body {
   margin: 0;
   background: var(--page);
   color: var(--text);
-  font: 16px/1.55 system-ui, sans-serif;
+  font: 1rem/1.55 system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
 h1, h2, h3, p, ul { margin: 0; }
-h1 { font-size: 30px; line-height: 1.2; }
-h2 { font-size: 18px; line-height: 1.3; }
-ul { display: grid; gap: 8px; padding-left: 20px; }
+h1 { font-size: min(1.875rem, 10vw); line-height: 1.2; }
+h2 { font-size: 1.125rem; line-height: 1.3; }
+ul { display: grid; gap: 8px; padding-left: 1.25em; }
 li::marker, a { color: var(--primary-text); }
 
 .column { width: 100%; max-width: var(--column-width); margin: 0 auto; padding: 0 16px; }
@@ -55,14 +55,14 @@ main.column { display: flex; flex: 1; flex-direction: column; gap: 12px; padding
 .hero { padding: 20px 0 28px; border-radius: 0 0 24px 24px; background: linear-gradient(135deg, #05301d, #0a7a44); color: #ffffff; }
 .hero .column { display: grid; gap: 8px; }
 .brand { display: flex; align-items: center; gap: 10px; margin-bottom: 16px; font-size: 18px; font-weight: 700; }
-.overline { color: var(--accent); font-size: 12px; font-weight: 600; letter-spacing: 1px; text-transform: uppercase; }
+.overline { color: var(--accent); font-size: 0.75rem; font-weight: 600; letter-spacing: 1px; text-transform: uppercase; }
 
 .card { display: grid; gap: 12px; padding: 20px; border: 1px solid var(--border); border-radius: 14px; background: var(--card); }
-.muted { color: var(--muted); font-size: 14px; }
-.notice { padding: 12px 16px; border-radius: 12px; background: var(--warning-tint); color: var(--warning-text); font-size: 14px; }
-.error { color: var(--danger-text); font-size: 14px; font-weight: 600; }
+.muted { color: var(--muted); font-size: 0.875rem; }
+.notice { padding: 12px 16px; border-radius: 12px; background: var(--warning-tint); color: var(--warning-text); font-size: 0.875rem; }
+.error { color: var(--danger-text); font-size: 0.875rem; font-weight: 600; }
 
-label { font-size: 14px; font-weight: 600; }
+label { font-size: 0.875rem; font-weight: 600; }
 input { width: 100%; min-height: 48px; padding: 0 14px; border: 1px solid var(--muted); border-radius: 12px; background: var(--card); color: inherit; font: inherit; }
 input::placeholder { color: var(--muted); }
 input[aria-invalid='true'] { border: 2px solid var(--danger-text); }
@@ -88,4 +88,10 @@ input[aria-invalid='true'] { border: 2px solid var(--danger-text); }
 .button.danger { background: var(--danger); }
 
 footer nav { display: flex; flex-wrap: wrap; justify-content: center; padding: 16px 0; }
-footer a { padding: 13px 7px; color: var(--muted); font-size: 14px; text-decoration: none; }
+footer a { padding: 13px 6px; color: var(--muted); font-size: 0.875rem; text-decoration: none; }
+
+/* In a media query, em is the browser's text size: this is a phone with large text. */
+@media (max-width: 15em) {
+  body { line-height: 1.35; hyphens: auto; }
+  .card { padding: 14px; }
+}
