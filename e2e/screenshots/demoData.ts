@@ -62,6 +62,10 @@ export async function fetchPathParams(player: Player): Promise<Record<string, st
       clubMatches,
       ({ contextType, status }) => contextType === 'tournament' && status === 'confirmed',
     ).id,
+    ladderMatch: findRow(
+      clubMatches,
+      ({ contextType, sideA }) => contextType === 'challenge' && sideA[0]?.displayName === 'Daniel Reyes',
+    ).id,
     ladder: findRow(await api.listLadders(clubOptions), ({ sport }) => sport === 'squash').id,
     pendingChallenge: findRow(challenges, ({ ladder }) => ladder !== null).id,
     acceptedChallenge: findRow(challenges, ({ status }) => status === 'accepted').id,

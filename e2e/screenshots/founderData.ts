@@ -1,4 +1,5 @@
 /** What the demo data lacks: a club with nothing in it, and one in which names are as long as they may be. */
+import { setHours } from 'date-fns/setHours';
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
@@ -23,7 +24,7 @@ function getRequestOptions({ client }: Player) {
 }
 
 async function createTournament(founder: Player, groupId: string, setup: Partial<api.CreateTournament>) {
-  const startsAt = startOfTomorrow().toISOString();
+  const startsAt = setHours(startOfTomorrow(), 10).toISOString();
   const body = { ...RULES, groupId, name: LONG_EVENT_NAME, type: 'singleElim', startsAt, ...setup } as const;
   return (await api.createTournament({ ...getRequestOptions(founder), body })).data.id;
 }
@@ -59,12 +60,18 @@ async function createLadders(founder: Player, groupId: string, members: [Player,
   const proposedAt = addDays(new Date(), 2).toISOString();
   const { data: challenge } = await api.sendChallenge({
     ...options,
-    body: { toId: members[0].id, sport: RULES.sport, ladderId: longLadder, proposedAt, message: 'u free weds?? 🎾' },
+    body: { toId: members[0].id, sport: RULES.sport, ladderId: longLadder, proposedAt, message: 'u free weds??' },
   });
-  return { emptyLadder, longLadder, longChallenge: challenge.id };
+  const disputedLadderMatch = await createDisputedMatch(longLadder, members);
+  return { emptyLadder, longLadder, longChallenge: challenge.id, disputedLadderMatch };
 }
 
-async function createDisputedMatch(groupId: string, [scorer, opponent]: [Player, Player]): Promise<string> {
+async function createDisputedMatch(ladderId: string, [opponent, scorer]: [Player, Player]): Promise<string> {
+  const { data: challenge } = await api.sendChallenge({
+    ...getRequestOptions(scorer),
+    body: { toId: opponent.id, sport: RULES.sport, ladderId, proposedAt: new Date().toISOString() },
+  });
+  await api.acceptChallenge({ ...getRequestOptions(opponent), path: { id: challenge.id } });
   const sets = [0, 1].map((index) => ({ index, gamesA: 6, gamesB: 4, pointsA: 0, pointsB: 0, tiebreak: false }));
   const match: api.SyncMatch = {
     ...RULES,
@@ -74,8 +81,8 @@ async function createDisputedMatch(groupId: string, [scorer, opponent]: [Player,
     status: 'awaitingConfirm',
     startedAt: new Date().toISOString(),
     sets,
-    contextType: 'club',
-    contextId: groupId,
+    contextType: 'challenge',
+    contextId: challenge.id,
   };
   const { id, revision } = (await api.syncMatch({ ...getRequestOptions(scorer), body: { match, events: [] } })).data;
   const body = { revision, reason: 'second set was 7-5 not 6-4' };
@@ -112,7 +119,6 @@ export async function createFounderData(founder: Player): Promise<PathParams> {
     emptyClub,
     longClub,
     longFixture: fixture.id,
-    clubDisputedMatch: await createDisputedMatch(longClub, members),
     ...(await createLadders(founder, longClub, members)),
     ...(await createTournaments(founder, longClub, players)),
   };

@@ -29,7 +29,6 @@ export const CLUB_SCREENS: ScreenTable = {
   'club-empty-tournaments': { path: '/clubs/:emptyClub?section=tournaments', account: 'founder' },
   'club-empty-fixtures': { path: '/clubs/:emptyClub?section=fixtures', account: 'founder' },
   'club-empty-results': { path: '/clubs/:emptyClub?section=results', account: 'founder' },
-  'club-long-ladders': { path: '/clubs/:longClub?section=ladders', account: 'founder' },
   'club-long-members': { path: '/clubs/:longClub?section=members', account: 'founder' },
   'club-member-menu': { path: '/clubs/:longClub?section=members', account: 'founder', taps: [/Manage Wilhelmina/] },
   'club-member-handover': {
@@ -37,6 +36,7 @@ export const CLUB_SCREENS: ScreenTable = {
     account: 'founder',
     taps: [/Manage Wilhelmina/, 'Make owner'],
   },
+  'club-long-ladders': { path: '/clubs/:longClub?section=members', account: 'founder', taps: ['Ladders'] },
   'club-leave': { path: '/clubs/:longClub/settings', account: 'founder', taps: ['Leave club'] },
   'empty-clubs': { path: '/clubs', account: 'newcomer' },
   friends: { path: '/friends' },
