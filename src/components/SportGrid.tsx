@@ -52,8 +52,16 @@ type SportGridProps = {
   sports?: readonly Sport[];
 };
 
+/** A tap on the selected sport is no change, so a form keeps the scoring that was chosen for it. */
 export function SportGrid({ value, onChange, sports }: SportGridProps): ReactNode {
-  return <SportTiles role="radio" sports={sports} selectedSports={[value]} onPress={onChange} />;
+  return (
+    <SportTiles
+      role="radio"
+      sports={sports}
+      selectedSports={[value]}
+      onPress={(sport) => sport !== value && onChange(sport)}
+    />
+  );
 }
 
 type SportMultiGridProps = { values: readonly Sport[]; onChange: (sports: Sport[]) => void };

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import type { Club, ClubKind } from '@/api/generated';
 import { FieldError } from '@/components/FieldError';
-import { FormTextField } from '@/components/FormTextField';
+import { NameField, nameSchema } from '@/components/NameField';
 import { SportMultiGrid } from '@/components/SportGrid';
 import { Text } from '@/components/Text';
 import { SPORTS } from '@/scoring';
@@ -16,7 +16,7 @@ type ClubDetails = Pick<Club, 'name' | 'sports'>;
 export function useClubForm(defaultValues: ClubDetails): UseFormReturn<ClubDetails> {
   const { t } = useTranslation('clubs');
   const schema = z.object({
-    name: z.string().trim().min(2, t('form.nameInvalid')).max(60, t('form.nameInvalid')),
+    name: nameSchema,
     sports: z.array(z.enum(SPORTS)).min(1, t('form.sportsInvalid')),
   });
   return useForm({ resolver: zodResolver(schema), defaultValues });
@@ -27,13 +27,7 @@ export function ClubFields({ control, kind }: { control: Control<ClubDetails>; k
   const { field: sports, fieldState } = useController({ control, name: 'sports' });
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        placeholder={t(`form.namePlaceholders.${kind}`)}
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="name" placeholder={t(`form.namePlaceholders.${kind}`)} />
       <Text variant="label">{t('form.sports')}</Text>
       <FieldError message={fieldState.error?.message} />
       <SportMultiGrid values={sports.value} onChange={sports.onChange} />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormTextField';
 import { ListCard } from '@/components/ListCard';
+import { NameField, nameSchema } from '@/components/NameField';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
 import { FormScreen } from '@/components/FormScreen';
 import { SportGrid } from '@/components/SportGrid';
@@ -14,18 +14,18 @@ import { Stepper } from '@/components/Stepper';
 import { SwitchRow } from '@/components/SwitchRow';
 import { getDefaultOptions, type ScoringOptions, type Sport, SPORTS } from '@/scoring';
 
-const NAME_MIN_LENGTH = 2;
-const NAME_MAX_LENGTH = 60;
 const MAX_CHALLENGE_RANGE = 10;
 const MARK_DIRTY = { shouldDirty: true };
 
-type LadderValues = {
-  name: string;
-  sport: Sport;
-  options: ScoringOptions;
-  challengeRange: number;
-  hasForfeits: boolean;
-};
+const formSchema = z.object({
+  name: nameSchema,
+  sport: z.enum(SPORTS),
+  options: z.custom<ScoringOptions>(),
+  challengeRange: z.number(),
+  hasForfeits: z.boolean(),
+});
+
+type LadderValues = z.infer<typeof formSchema>;
 
 type Props = {
   title: string;
@@ -39,14 +39,7 @@ type Props = {
 
 export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('ladders');
-  const schema = z.object({
-    name: z.string().trim().min(NAME_MIN_LENGTH, t('form.nameError')),
-    sport: z.enum(SPORTS),
-    options: z.custom<ScoringOptions>(),
-    challengeRange: z.number(),
-    hasForfeits: z.boolean(),
-  });
-  const { control, handleSubmit, setValue, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { control, handleSubmit, setValue, formState } = useForm({ resolver: zodResolver(formSchema), defaultValues });
   const [sport, options, challengeRange, hasForfeits] = useWatch({
     control,
     name: ['sport', 'options', 'challengeRange', 'hasForfeits'],
@@ -63,13 +56,7 @@ export function LadderForm({ title, submitLabel, defaultValues, sports, isSaving
       title={title}
       footer={<Button label={submitLabel} isLoading={isSaving} onPress={handleSubmit(onSubmit)} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        maxLength={NAME_MAX_LENGTH}
-      />
+      <NameField control={control} name="name" placeholder={t('form.namePlaceholder')} />
       {sports && <SportGrid sports={sports} value={sport} onChange={changeSport} />}
       <ListCard>
         <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setValue('options', next, MARK_DIRTY)} />

@@ -83,10 +83,7 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
         </Stack>
       }
     >
-      <SportGrid
-        value={sport}
-        onChange={(next) => next !== sport && setDraft(changeSport(draft, next, recentMatches))}
-      />
+      <SportGrid value={sport} onChange={(next) => setDraft(changeSport(draft, next, recentMatches))} />
       <FormatControl value={format} onChange={(next) => setDraft(changeFormat(draft, next))} />
       <SideCards sport={sport} format={format} sides={sides} onChange={(next) => setDraft({ ...draft, sides: next })} />
       {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(setup)}

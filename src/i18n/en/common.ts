@@ -53,10 +53,17 @@ export const common = {
     cancel: 'Keep editing',
     confirm: 'Discard',
   },
+  name: { label: 'Name', invalid: 'Give it a name of {{min}} to {{max}} characters.' },
   you: 'You',
   guest: 'Guest',
   sport: 'Sport',
-  days: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday', justNow: 'just now' },
+  days: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    justNow: 'just now',
+    at: '{{day}} at {{time}}',
+  },
   // No-break spaces keep a duration on one line.
   duration: { minutes: '{{minutes}}\u00a0min', hours: '{{hours}}\u00a0h\u00a0{{minutes}}' },
   form: {
@@ -71,6 +78,8 @@ export const common = {
   states: {
     loading: 'Loading',
     errorTitle: 'That didn’t load',
+    missingTitle: 'Not here any more',
+    goBack: 'Go back',
     offlineTitle: 'You’re offline',
     offlineMessage: 'This will load when you’re back online. You can still score matches.',
   },

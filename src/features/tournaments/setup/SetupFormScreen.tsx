@@ -7,8 +7,9 @@ import { type Control, useController, useForm } from 'react-hook-form';
 import { Button } from '@/components/Button';
 import { DateTimeRow } from '@/components/DateTimeRow';
 import { FieldError } from '@/components/FieldError';
-import { FormTextField } from '@/components/FormTextField';
+import { FormatControl } from '@/components/FormatControl';
 import { ListCard } from '@/components/ListCard';
+import { NameField } from '@/components/NameField';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
 import { FormScreen } from '@/components/FormScreen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -19,11 +20,13 @@ import { Text } from '@/components/Text';
 import { type MatchFormat, SPORT_FORMATS, SPORTS } from '@/scoring';
 
 import { useTournamentText } from '../drawText';
-import { createRules, createSetupSchema, NAME_MAX_LENGTH, type SetupValues } from './setupForm';
+import { createRules, createSetupSchema, type SetupValues } from './setupForm';
 
 const TYPES = ['singleElim', 'roundRobin'] as const;
 const COURT_RANGE = { min: 1, max: 32 };
 const SLOT_RANGE = { min: 10, max: 240, step: 5 };
+/** For the fields that the error of `endsAt` depends on. */
+const REVALIDATE_END = { deps: 'endsAt' } as const;
 
 type Props = {
   title: string;
@@ -52,13 +55,7 @@ export function SetupFormScreen({
       title={title}
       footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={handleSubmit(onSubmit)} />}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        maxLength={NAME_MAX_LENGTH}
-      />
+      <NameField control={control} name="name" placeholder={t('form.namePlaceholder')} />
       <RuleFields control={control} fixedFormat={fixedFormat} />
       <TypeField control={control} />
       <TimetableFields control={control} />
@@ -76,24 +73,13 @@ function RuleFields({ control, fixedFormat }: FieldsProps & Pick<Props, 'fixedFo
 
   return (
     <>
-      <SportGrid
-        sports={sports}
-        value={sport}
-        onChange={(next) => next !== sport && onChange(createRules(next, format))}
-      />
+      <SportGrid sports={sports} value={sport} onChange={(next) => onChange(createRules(next, format))} />
       {fixedFormat ? (
         <Text variant="caption" tone="muted">
-          {t('form.formatLocked')}
+          {t('form.formatLocked', { formatName: t(`common:formats.${fixedFormat}`) })}
         </Text>
       ) : (
-        format !== 'team' && (
-          <SegmentedControl
-            label={t('form.format')}
-            options={SPORT_FORMATS[sport].map((value) => ({ value, label: t(`common:formats.${value}`) }))}
-            value={format}
-            onChange={(next) => onChange({ ...rules, format: next })}
-          />
-        )
+        <FormatControl value={format} onChange={(next) => onChange({ ...rules, format: next })} />
       )}
       <ListCard>
         <ScoringOptionsRow sport={sport} value={options} onChange={(next) => onChange({ ...rules, options: next })} />
@@ -124,10 +110,10 @@ function TypeField({ control }: FieldsProps): ReactNode {
 
 function TimetableFields({ control }: FieldsProps): ReactNode {
   const t = useTournamentText();
-  const start = useController({ control, name: 'startsAt' }).field;
+  const start = useController({ control, name: 'startsAt', rules: REVALIDATE_END }).field;
   const { field: end, fieldState } = useController({ control, name: 'endsAt' });
   const courts = useController({ control, name: 'courtCount' }).field;
-  const slot = useController({ control, name: 'slotMinutes' }).field;
+  const slot = useController({ control, name: 'slotMinutes', rules: REVALIDATE_END }).field;
 
   /** The last day moves with the first, so the tournament keeps its length. */
   function changeFirstDay(startsAt: Date): void {

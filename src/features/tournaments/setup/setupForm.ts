@@ -7,11 +7,10 @@ import { getCalendars } from 'expo-localization';
 import { z } from 'zod';
 
 import type { Tournament, TournamentSetup, TournamentType } from '@/api/generated';
+import { nameSchema } from '@/components/NameField';
 import { getDefaultOptions, type MatchFormat, type ScoringOptions, type Sport, SPORT_FORMATS } from '@/scoring';
 
 import type { Translate } from '../drawText';
-
-export const NAME_MAX_LENGTH = 60;
 
 export type MatchRules = { sport: Sport; format: MatchFormat; options: ScoringOptions };
 
@@ -34,7 +33,7 @@ function getMinuteOfDay(date: Date): number {
 export function createSetupSchema(t: Translate): z.ZodType<SetupValues, SetupValues> {
   return z
     .object({
-      name: z.string().trim().min(2, t('form.nameInvalid')).max(NAME_MAX_LENGTH, t('form.nameInvalid')),
+      name: nameSchema,
       rules: z.custom<MatchRules>(),
       type: z.custom<TournamentType>(),
       startsAt: z.date(),
