@@ -36,7 +36,10 @@ export function Chip({
     <Touchable aria-label={accessibleLabel} aria-selected={isSelected} onPress={() => onPress()} style={styles.target}>
       <Row style={[styles.chip, styles[isSelected ? 'selected' : variant]]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <ControlLabel color={color}>{label}</ControlLabel>
+        {/* A dropdown may show a long name, which is better cut short than made tiny. */}
+        <ControlLabel color={color} {...(isDropdown && { minimumFontScale: 0.9 })}>
+          {label}
+        </ControlLabel>
         {isDropdown && <Icon name="chevron-down" size={16} color={color} />}
       </Row>
     </Touchable>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
-import { radii, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -46,7 +46,7 @@ export function ConfirmDialog({
       <Dialog visible dismissable={!isLoading} onDismiss={onClose} style={styles.dialog}>
         <View role="dialog" aria-label={title} style={styles.content}>
           <ScrollView contentContainerStyle={styles.text}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
               {title}
             </Text>
             <Text tone="muted">{message}</Text>
@@ -73,7 +73,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', borderRadius: radii.xxl },
+  dialog: { maxHeight: '85%', marginHorizontal: spacing.lg, borderRadius: radii.xxl },
   text: { gap: spacing.md, paddingBottom: spacing.sm },
   // `marginTop` replaces the margin that Paper gives a dialog's first child.
   content: { flexShrink: 1, marginTop: 0, gap: spacing.md, padding: spacing.xl },

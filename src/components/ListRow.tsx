@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
@@ -14,6 +14,10 @@ type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'ar
   subtitle?: ReactNode;
   icon?: IconSource;
   leading?: ReactNode;
+  /** A position in a ranked list, in a column of its own. */
+  rank?: number | string;
+  /** Like `icon`, it gives way to the text where the row is short of width. */
+  avatar?: ReactNode;
   value?: string;
   isValueStrong?: boolean;
   /** Non-interactive content at the end of the row. */
@@ -27,6 +31,10 @@ type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'ar
   isDisabled?: boolean;
 };
 
+const RANK_WIDTH = 22;
+/** Below this width, a rank and an avatar together leave too little for a name and a trailing figure. */
+const MIN_RANKED_AVATAR_WIDTH = 350;
+
 function getChevronName(isExpanded: boolean | undefined): IconName {
   if (isExpanded === undefined) return 'chevron-right';
   return isExpanded ? 'chevron-up' : 'chevron-down';
@@ -37,6 +45,8 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  rank,
+  avatar,
   value,
   isValueStrong,
   trailing,
@@ -50,6 +60,8 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = rank === undefined ? !isLargeText : width / fontScale >= MIN_RANKED_AVATAR_WIDTH;
   const Container = onPress ? Touchable : View;
 
   return (
@@ -59,6 +71,12 @@ export function ListRow({
         {...(onPress && { onPress: () => onPress(), isDisabled })}
         style={[styles.content, isLargeText && styles.largeContent, Boolean(control) && styles.beforeControl]}
       >
+        {rank !== undefined && (
+          <Text variant="label" tone="muted" isTabular style={[styles.rank, { minWidth: RANK_WIDTH * fontScale }]}>
+            {rank}
+          </Text>
+        )}
+        {hasAvatar && avatar}
         {leading}
         {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
         <View style={[styles.body, (isLargeText || !isValueStrong) && styles.wrapping]}>
@@ -114,6 +132,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  rank: { flexShrink: 0, marginRight: -spacing.xs },
   beforeControl: { paddingRight: spacing.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md, rowGap: 2 },
   // A value that does not fit beside the title moves below it.

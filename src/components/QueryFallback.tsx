@@ -2,8 +2,9 @@ import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, isNetworkError } from '@/api/errors';
+import { getErrorMessage, hasErrorCode, isNetworkError } from '@/api/errors';
 
+import { goBack } from './goBack';
 import { ListSkeleton } from './ListSkeleton';
 import { MessageCard } from './MessageCard';
 import { Stack } from './Stack';
@@ -18,7 +19,7 @@ export type QueryState<Data> = {
 
 type QueryFallbackProps = { query: QueryState<unknown>; skeleton?: ReactNode };
 
-/** The state of a query that has no data: offline, failed or loading. */
+/** The state of a query that has no data: offline, not found, failed or loading. */
 export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
   const error = query.fetchStatus === 'fetching' ? null : query.error;
@@ -32,6 +33,17 @@ export function QueryFallback({ query, skeleton = <ListSkeleton /> }: QueryFallb
         title={t('states.offlineTitle')}
         message={t('states.offlineMessage')}
         action={retry}
+      />
+    );
+  }
+  if (hasErrorCode(error, 'not_found')) {
+    const back = { label: t('states.goBack'), onPress: goBack };
+    return (
+      <MessageCard
+        icon="link-variant-off"
+        title={t('states.missingTitle')}
+        message={getErrorMessage(error)}
+        action={back}
       />
     );
   }

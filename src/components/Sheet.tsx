@@ -108,7 +108,13 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
           <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
             <View>
               <Row style={styles.header}>
-                <Text role="heading" variant="heading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isFlexible>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+                  isFlexible
+                >
                   {title}
                 </Text>
                 <IconButton icon="close" tone="muted" label={t('actions.close')} onPress={requestClose} />
@@ -125,7 +131,17 @@ function OpenSheet(props: Omit<SheetProps, 'isOpen'>): ReactNode {
 }
 
 function SheetBackdrop(props: ComponentProps<typeof BottomSheetBackdrop>): ReactNode {
-  return <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />;
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+    />
+  );
 }
 
 function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -145,6 +161,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  backdrop: { backgroundColor: colors.scrim },
   handle: { width: 40, backgroundColor: colors.borderStrong },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, backgroundColor: colors.page },
   body: { padding: spacing.lg, paddingTop: spacing.sm },

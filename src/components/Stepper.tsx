@@ -5,12 +5,14 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 
 import { ControlLabel } from './ControlLabel';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Row } from './Row';
 
 type StepperProps = {
   label: string;
+  icon?: IconName;
   value: number;
   onChange: (value: number) => void;
   min: number;
@@ -19,11 +21,21 @@ type StepperProps = {
   formatValue?: (value: number) => string;
 };
 
-export function Stepper({ label, value, onChange, min, max, step = 1, formatValue = String }: StepperProps): ReactNode {
+export function Stepper({
+  label,
+  icon,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <ListRow
+      icon={icon}
       title={label}
       control={
         <Row gap="none">

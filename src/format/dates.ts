@@ -57,6 +57,13 @@ export function formatDayAndTime(date: DateInput, now = new Date()): string {
   return `${formatRelativeDay(date, now)} ${formatTime(date)}`;
 }
 
+/** "tomorrow at 18:30" or "Sat 16 Jan at 10:00", for the middle of a sentence. */
+export function formatDeadline(date: DateInput, now = new Date()): string {
+  const day = formatRelativeDay(date, now);
+  const isDayName = Math.abs(differenceInCalendarDays(parseDate(date), now)) <= 1;
+  return i18next.t('days.at', { day: isDayName ? day.toLowerCase() : day, time: formatTime(date) });
+}
+
 /** "16 Jan", "16–17 Jan" or "30 Jan – 2 Feb". */
 export function formatDateRange(start: DateInput, end: DateInput, now = new Date()): string {
   const startDate = parseDate(start);

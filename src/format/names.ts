@@ -2,9 +2,9 @@ function splitWords(name: string): string[] {
   return name.trim().split(/\s+/);
 }
 
-/** The first character of the first and last words: "MO" for "Maya Okafor". */
+/** The first character of the first and last words: "MO" for "Maya Okafor". A note in brackets is skipped. */
 export function getInitials(name: string): string {
-  const [firstWord = '', ...otherWords] = splitWords(name);
+  const [firstWord = '', ...otherWords] = splitWords(name.replace(/\s\(.*\)/, ''));
   // Destructuring iterates by code point, so an emoji is not split into half a surrogate pair.
   const [firstInitial = ''] = firstWord;
   const [lastInitial = ''] = otherWords.at(-1) ?? '';

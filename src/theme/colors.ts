@@ -89,6 +89,8 @@ export const brandColors: ColorRoles = {
   primaryText: '#DFF768',
   tint: 'rgba(3, 30, 18, 0.4)',
   onTint: palette.white,
+  warningText: lightColors.warningText,
+  warningTint: lightColors.warningTint,
 };
 
 export const gradients = {

@@ -47,6 +47,13 @@ test('offers a retry after an error', async () => {
   expect(refetch).toHaveBeenCalledTimes(1);
 });
 
+test('offers a way back, not a retry, for something that was deleted', async () => {
+  await renderQuery({ error: new ApiError(404, 'not_found', 'Not Found') });
+
+  expect(screen.getByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
 test('shows the offline state after a network error', async () => {
   await renderQuery({ error: new ApiError(null, 'network_error', 'Network Error') });
 

@@ -6,24 +6,28 @@ import { StyleSheet } from 'react-native';
 import type { Person } from '@/api/generated';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
-import { spacing } from '@/theme';
+import { palette, spacing } from '@/theme';
 
 import { Avatar } from '../Avatar';
-import { Text } from '../Text';
+import { ControlLabel } from '../ControlLabel';
 import { Touchable } from '../Touchable';
 
 const AVATAR_SIZE = 56;
 
-/** One of two players who face each other across a `Row`. A tap opens their profile. */
+/** One of two players who face each other across a `Row` in a `Hero`. A tap opens their profile. */
 export function Contender({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const isUser = person.id === useCurrentUser().id;
   return (
     <Touchable onPress={() => router.push(`/players/${person.id}`)} style={styles.contender}>
-      <Avatar id={person.id} name={person.displayName} photoUrl={person.photoUrl} size={AVATAR_SIZE} />
-      <Text variant="label" align="center" numberOfLines={1}>
-        {isUser ? t('you') : getFirstName(person.displayName)}
-      </Text>
+      <Avatar
+        id={person.id}
+        name={person.displayName}
+        photoUrl={person.photoUrl}
+        size={AVATAR_SIZE}
+        ringColor={palette.white}
+      />
+      <ControlLabel align="center">{isUser ? t('you') : getFirstName(person.displayName)}</ControlLabel>
     </Touchable>
   );
 }

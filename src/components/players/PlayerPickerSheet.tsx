@@ -116,7 +116,7 @@ function PlayerPicker({
           {players.slice(0, MAX_ROW_COUNT).map((player) => (
             <ListRow
               key={getPlayerKey(player)}
-              leading={<Avatar name={player.displayName} id={player.userId} photoUrl={player.photoUrl} />}
+              avatar={<Avatar name={player.displayName} id={player.userId} photoUrl={player.photoUrl} />}
               title={player.displayName}
               subtitle={getCaption(player)}
               hasChevron={false}

@@ -15,7 +15,7 @@ import { useOptionsSummary } from '@/components/scoringOptions/useOptionsSummary
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useDisclosure } from '@/components/useDisclosure';
-import { formatDayAndTime } from '@/format/dates';
+import { formatDayAndTime, formatDeadline } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { useCurrentUser } from '@/session/currentUser';
 import { useMatchView } from '@/sync';
@@ -29,7 +29,7 @@ function StatusNotice({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
   const user = useCurrentUser();
   const { status, matchId, expiresAt, recipient } = challenge;
-  const params = { time: formatDayAndTime(expiresAt), name: getFirstName(recipient.displayName) };
+  const params = { time: formatDeadline(expiresAt), name: getFirstName(recipient.displayName) };
   switch (status) {
     case 'pending': {
       const key = needsReply(challenge, user.id) ? 'notices.toAnswer' : 'notices.waiting';
@@ -113,7 +113,7 @@ export function ChallengeDetails({ challenge }: { challenge: Challenge }): React
           />
         )}
       </ListCard>
-      <RescheduleSheet challenge={challenge} isOpen={rescheduleSheet.isOpen} onClose={rescheduleSheet.close} />
+      {rescheduleSheet.isOpen && <RescheduleSheet challenge={challenge} onClose={rescheduleSheet.close} />}
       <CancelChallengeDialog challenge={challenge} isOpen={cancelDialog.isOpen} onClose={cancelDialog.close} />
     </>
   );

@@ -16,6 +16,7 @@ import { useOpenChallenges } from '@/session/useOpenChallenges';
 import { needsReply } from './challengeMatch';
 import { AcceptedChallengeRow, ChallengeRow } from './ChallengeRows';
 import { ChallengesToAnswer } from './ChallengesToAnswer';
+import { useChallengesToAnswer } from './useChallengesToAnswer';
 
 function OpenChallenges({ challenges }: { challenges: Challenge[] }): ReactNode {
   const { t } = useTranslation('challenges');
@@ -58,6 +59,7 @@ export function ChallengeList(): ReactNode {
   const { data: openChallenges = [], refetch: refetchOpen } = useOpenChallenges();
   const pastQuery = usePagedQuery(listChallengesInfiniteOptions({ query: { isOpen: false } }));
   const hasPast = flattenPages(pastQuery.data).length > 0;
+  const hasChallengeToAnswer = useChallengesToAnswer().length > 0;
   const hasAny = hasPast || openChallenges.length > 0;
   const create = { label: t('create'), icon: 'plus', onPress: () => router.push('/challenges/new') } as const;
 
@@ -70,7 +72,7 @@ export function ChallengeList(): ReactNode {
       header={
         hasAny && (
           <>
-            <Button {...create} />
+            <Button {...create} variant={hasChallengeToAnswer ? 'secondary' : 'primary'} />
             <OpenChallenges challenges={openChallenges} />
             {hasPast && <SectionHeader icon="history" title={t('sections.past')} />}
           </>

@@ -25,7 +25,7 @@ export function ChallengeRow({ challenge }: { challenge: Challenge }): ReactNode
   const { id, displayName, photoUrl } = getChallengeOpponent(challenge, useCurrentUser().id);
   return (
     <ListRow
-      leading={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
+      avatar={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
       title={displayName}
       subtitle={formatChallengeCaption(challenge)}
       trailing={<ChallengeStatusPill status={challenge.status} />}

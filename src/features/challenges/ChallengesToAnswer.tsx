@@ -12,7 +12,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getFirstName } from '@/format/names';
-import { MIN_TOUCH_SIZE } from '@/theme';
+import { MIN_TOUCH_SIZE, useIsLargeText } from '@/theme';
 
 import { formatChallengeCaption } from './ChallengeRows';
 import { ReplyButtons } from './ReplyButtons';
@@ -20,12 +20,13 @@ import { useChallengesToAnswer } from './useChallengesToAnswer';
 
 function ReceivedChallengeCard({ challenge }: { challenge: Challenge }): ReactNode {
   const { t } = useTranslation('challenges');
+  const isLargeText = useIsLargeText();
   const { sender, message } = challenge;
   return (
     <Card>
       <Touchable onPress={() => router.push(`/challenges/${challenge.id}`)}>
         <Row gap="md" style={styles.heading}>
-          <Avatar id={sender.id} name={sender.displayName} photoUrl={sender.photoUrl} />
+          {!isLargeText && <Avatar id={sender.id} name={sender.displayName} photoUrl={sender.photoUrl} />}
           <Stack gap="none" isFlexible>
             <Text variant="label">{t('challengedYou', { name: getFirstName(sender.displayName) })}</Text>
             <Text variant="caption" tone="muted">

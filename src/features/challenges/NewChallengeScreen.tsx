@@ -84,10 +84,13 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
       router.replace(`/challenges/${id}`);
     },
   });
-  const submitForm = handleSubmit(({ proposedAt, ...fields }) =>
-    mutation.mutate({
-      body: { ...fields, ladderId, options: ladderId ? undefined : options, proposedAt: proposedAt.toISOString() },
-    }),
+  const submitForm = handleSubmit(
+    ({ proposedAt, ...fields }) =>
+      mutation.mutate({
+        body: { ...fields, ladderId, options: ladderId ? undefined : options, proposedAt: proposedAt.toISOString() },
+      }),
+    // The opponent's row and its error may have scrolled out of view.
+    (errors) => errors.toId && picker.open(),
   );
   const stake = opponent && t('stakes.sender', { name: getFirstName(opponent.displayName) });
 
@@ -110,7 +113,7 @@ export function NewChallengeScreen({ params }: { params: NewChallengeParams }): 
       <ListCard>
         <ListRow
           icon={opponent ? undefined : 'account-plus'}
-          leading={opponent && <Avatar id={opponent.id} name={opponent.displayName} photoUrl={opponent.photoUrl} />}
+          avatar={opponent && <Avatar id={opponent.id} name={opponent.displayName} photoUrl={opponent.photoUrl} />}
           title={opponent?.displayName ?? t('form.chooseOpponent')}
           subtitle={ladderId ? joinCaption(t(`common:sports.${sport}`), stake) : t('form.opponent')}
           onPress={ladderId ? undefined : picker.open}

@@ -8,15 +8,16 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { upcomingTimeSchema, WhenRows } from '@/components/WhenRows';
 
-type Props = { challenge: Challenge; isOpen: boolean; onClose: () => void };
+type Props = { challenge: Challenge; onClose: () => void };
 
-export function RescheduleSheet({ challenge, isOpen, onClose }: Props): ReactNode {
+/** Mounted only while it is open, so that it starts from the challenge's current time. */
+export function RescheduleSheet({ challenge, onClose }: Props): ReactNode {
   const { t } = useTranslation(['challenges', 'common']);
   const [time, setTime] = useState(() => new Date(challenge.proposedAt));
   const mutation = useMutation({ ...rescheduleChallengeMutation(), onSuccess: onClose });
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen
       onClose={onClose}
       title={t('actions.reschedule')}
       footer={

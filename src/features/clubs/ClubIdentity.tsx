@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Club, Invite } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
@@ -7,18 +8,19 @@ import { Row } from '@/components/Row';
 import { SportGlyph } from '@/components/SportGlyph';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { palette } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, palette, useIsLargeText } from '@/theme';
 
 /** The logo, name, size and sports of a club, for use in a `Hero`. */
 export function ClubIdentity({ club }: { club: Club | Invite }): ReactNode {
   const { t } = useTranslation(['clubs', 'common']);
+  const Container = useIsLargeText() ? Stack : Row;
   const sportNames = club.sports.map((sport) => t(`common:sports.${sport}`));
 
   return (
-    <Row gap="md">
+    <Container gap="md">
       <Avatar name={club.name} id={club.id} photoUrl={club.logoUrl} size={60} ringColor={palette.white} />
-      <Stack gap="xs" isFlexible>
-        <Text role="heading" variant="subheading">
+      <Stack gap="xs" style={styles.details}>
+        <Text role="heading" variant="subheading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {club.name}
         </Text>
         <Text variant="bodySmall" tone="muted">
@@ -30,6 +32,8 @@ export function ClubIdentity({ club }: { club: Club | Invite }): ReactNode {
           ))}
         </Row>
       </Stack>
-    </Row>
+    </Container>
   );
 }
+
+const styles = StyleSheet.create({ details: { flexShrink: 1 } });

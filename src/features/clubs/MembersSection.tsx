@@ -2,6 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Club, ClubMember } from '@/api/generated';
 import { listClubMembersInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -35,10 +36,10 @@ function MemberRow({ club, member, onManage }: { club: Club; member: ClubMember;
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} id={id} photoUrl={photoUrl} />}
+      avatar={<Avatar name={displayName} id={id} photoUrl={photoUrl} />}
       title={displayName}
       subtitle={
-        <Row isWrapping>
+        <Row isWrapping style={styles.subtitle}>
           {member.role !== 'member' && <StatusPill tone="primary" label={t(`roles.${member.role}`)} />}
           <Text variant="caption" tone="muted">
             {t('members.joined', { date: formatDate(member.joinedAt) })}
@@ -103,7 +104,8 @@ export function MembersSection({ club }: { club: Club }): ReactNode {
         isCard
         header={
           <>
-            <ClubHero club={club} />
+            {/* The hero would keep the search results under the keyboard. */}
+            {search === '' && <ClubHero club={club} />}
             {(club.memberCount >= MIN_SEARCHABLE_MEMBER_COUNT || search !== '') && (
               <SearchField value={search} onChangeText={setSearch} placeholder={t('members.search')} maxLength={30} />
             )}
@@ -112,10 +114,17 @@ export function MembersSection({ club }: { club: Club }): ReactNode {
         keyExtractor={(member) => member.user.id}
         renderItem={(member) => <MemberRow club={club} member={member} onManage={() => setManagedMember(member)} />}
         empty={
-          <MessageCard icon="account-search" title={t('members.noMatchTitle')} message={t('members.noMatchMessage')} />
+          <MessageCard
+            icon="account-search"
+            title={t('members.noMatchTitle')}
+            message={t('members.noMatchMessage')}
+            action={{ label: t('invite.title'), onPress: () => router.push(`/clubs/${club.id}/invite`) }}
+          />
         }
       />
       <MemberMenu club={club} member={managedMember} onClose={() => setManagedMember(null)} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ subtitle: { rowGap: 2 } });

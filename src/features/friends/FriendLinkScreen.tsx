@@ -14,7 +14,7 @@ import { QueryView } from '@/components/QueryView';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { palette } from '@/theme';
+import { BAR_MAX_FONT_SCALE, palette } from '@/theme';
 
 import { openFriendsAfterAdding } from './friendNavigation';
 
@@ -42,7 +42,7 @@ export function FriendLinkScreen({ code }: { code: string }): ReactNode {
               <Hero overline={t('add.overline')}>
                 <Row gap="md">
                   <Avatar name={displayName} id={id} photoUrl={photoUrl} size={60} ringColor={palette.white} />
-                  <Text role="heading" variant="heading" isFlexible>
+                  <Text role="heading" variant="heading" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isFlexible>
                     {displayName}
                   </Text>
                 </Row>

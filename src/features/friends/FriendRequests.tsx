@@ -30,7 +30,7 @@ function RequestRow({ request: { user, isIncoming } }: { request: FriendRequest 
 
   return (
     <ListRow
-      leading={<Avatar name={name} id={id} photoUrl={user.photoUrl} />}
+      avatar={<Avatar name={name} id={id} photoUrl={user.photoUrl} />}
       title={name}
       subtitle={t(isIncoming ? 'requests.incoming' : 'requests.outgoing')}
       onPress={() => router.push(`/players/${id}`)}

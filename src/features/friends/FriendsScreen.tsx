@@ -29,7 +29,7 @@ function FriendRow({ friend }: { friend: RatedPerson }): ReactNode {
 
   return (
     <ListRow
-      leading={<Avatar name={friend.displayName} id={friend.id} photoUrl={friend.photoUrl} />}
+      avatar={<Avatar name={friend.displayName} id={friend.id} photoUrl={friend.photoUrl} />}
       title={friend.displayName}
       subtitle={
         mostPlayed

@@ -60,7 +60,7 @@ function OpponentPicker({ value, onChange }: PickerProps): ReactNode {
             {opponents.map((opponent) => (
               <ListRow
                 key={opponent.userId ?? opponent.displayName}
-                leading={<Avatar name={opponent.displayName} id={opponent.userId} />}
+                avatar={<Avatar name={opponent.displayName} id={opponent.userId} />}
                 title={opponent.displayName}
                 subtitle={joinCaption(
                   !opponent.userId && t('common:guest'),

@@ -1,4 +1,5 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -74,7 +75,7 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactNode {
             <Text variant="bodySmall" tone="muted">
               {t('add.hint')}
             </Text>
-            <SearchField value={search} onChangeText={setSearch} placeholder={t('add.search')} />
+            <SearchField value={search} onChangeText={setSearch} placeholder={t('add.search')} maxLength={30} />
           </>
         }
         renderItem={({ id, displayName, photoUrl }) => {
@@ -83,7 +84,7 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactNode {
             <ListRow
               role="checkbox"
               aria-checked={index >= 0}
-              leading={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
+              avatar={<Avatar id={id} name={displayName} photoUrl={photoUrl} />}
               title={displayName}
               trailing={
                 index >= 0 ? (
@@ -97,7 +98,16 @@ export function AddPlayersScreen({ ladder }: { ladder: Ladder }): ReactNode {
             />
           );
         }}
-        empty={<MessageCard icon="account-check" title={t('add.emptyTitle')} message={t('add.emptyMessage')} />}
+        empty={
+          !query.hasNextPage && (
+            <MessageCard
+              icon="account-check"
+              title={t('add.emptyTitle')}
+              message={t('add.emptyMessage')}
+              action={{ label: t('add.invite'), onPress: () => router.push(`/clubs/${ladder.groupId}/invite`) }}
+            />
+          )
+        }
       />
     </FormScreen>
   );

@@ -1,30 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { LadderDetail, LadderEntry } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { OutcomeDots } from '@/components/OutcomeDots';
-import { Row } from '@/components/Row';
 import { StatusPill } from '@/components/StatusPill';
-import { Text } from '@/components/Text';
 import { formatDate } from '@/format/dates';
-import { spacing } from '@/theme';
 
 import { getEligibility } from './eligibility';
 import { openChallengeForm } from './ladderRoutes';
 import { PositionChange } from './PositionChange';
 
-// Below this width, the avatar would leave no room for the form beside a button.
-const MIN_WIDTH_FOR_AVATAR = 350;
-
 type Props = { ladder: LadderDetail; entry: LadderEntry; onPress: () => void };
 
 export function EntryRow({ ladder, entry, onPress }: Props): ReactNode {
   const { t } = useTranslation(['ladders', 'common']);
-  const { width, fontScale } = useWindowDimensions();
   const { position, player, form } = entry;
   const eligibility = getEligibility(ladder, entry);
   const isOwn = eligibility.kind === 'own';
@@ -61,16 +54,8 @@ export function EntryRow({ ladder, entry, onPress }: Props): ReactNode {
 
   return (
     <ListRow
-      leading={
-        <Row>
-          <Text variant="bodyStrong" isTabular style={styles.position}>
-            {position}
-          </Text>
-          {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
-            <Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />
-          )}
-        </Row>
-      }
+      rank={position}
+      avatar={<Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />}
       title={isOwn ? t('common:you') : player.displayName}
       subtitle={form.length > 0 ? <OutcomeDots form={form} /> : t('positions.noForm')}
       trailing={!control && status}
@@ -81,5 +66,3 @@ export function EntryRow({ ladder, entry, onPress }: Props): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({ position: { minWidth: spacing.xl + 2 } });

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { Stepper } from '@/components/Stepper';
-import { formatDayAndTime } from '@/format/dates';
+import { formatDeadline } from '@/format/dates';
 import { getFirstName } from '@/format/names';
 import { formatOrdinal } from '@/format/numbers';
 
@@ -26,15 +26,16 @@ function ReasonNotice({ eligibility, name }: { eligibility: Eligibility; name: s
   const message = t(`reasons.${eligibility.kind}`, {
     name,
     position: eligibility.kind === 'outOfRange' ? formatOrdinal(eligibility.requiredPosition) : '',
-    time: eligibility.kind === 'cooldown' ? formatDayAndTime(eligibility.availableAt) : '',
+    time: eligibility.kind === 'cooldown' ? formatDeadline(eligibility.availableAt) : '',
   });
   return <Notice tone="neutral" icon="information-outline" message={message} />;
 }
 
-function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpen'>): ReactNode {
+function PositionEditor({ ladder, entry, onClose }: Pick<Props, 'ladder' | 'entry' | 'onClose'>): ReactNode {
   const { t } = useTranslation('ladders');
   const [position, setPosition] = useState(entry.position);
   const move = useMutation({ ...moveLadderPlayerMutation(), onSuccess: onClose });
+  const isMoved = position !== entry.position;
   return (
     <>
       <ListCard>
@@ -46,25 +47,24 @@ function OrganiserTools({ ladder, entry, onClose, onRemove }: Omit<Props, 'isOpe
           max={ladder.playerCount}
           formatValue={formatOrdinal}
         />
-        <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} isDestructive />
       </ListCard>
-      {position !== entry.position && (
-        <Button
-          label={t('player.move', { position: formatOrdinal(position) })}
-          isLoading={move.isPending}
-          onPress={() => move.mutate({ path: { id: ladder.id, user_id: entry.player.id }, body: { position } })}
-        />
-      )}
+      {/* Always rendered: a sheet that grew after the first step would put another control under the finger. */}
+      <Button
+        label={isMoved ? t('player.moveTo', { position: formatOrdinal(position) }) : t('player.move')}
+        isDisabled={!isMoved}
+        isLoading={move.isPending}
+        onPress={() => move.mutate({ path: { id: ladder.id, user_id: entry.player.id }, body: { position } })}
+      />
     </>
   );
 }
 
 /** What the user can do about one player, or why not. */
-export function EntrySheet({ isOpen, ...props }: Props): ReactNode {
+export function EntrySheet({ ladder, entry, isOpen, onClose, onRemove }: Props): ReactNode {
   const { t } = useTranslation('ladders');
-  const { ladder, entry, onClose } = props;
   const { id, displayName } = entry.player;
   const eligibility = getEligibility(ladder, entry);
+  const canEdit = ladder.canManage && !ladder.isClosed;
 
   function closeThen(navigate: () => void): () => void {
     return () => {
@@ -96,8 +96,9 @@ export function EntrySheet({ isOpen, ...props }: Props): ReactNode {
           />
         )}
         <ListRow icon="account" title={t('player.profile')} onPress={closeThen(() => router.push(`/players/${id}`))} />
+        {canEdit && <ListRow icon="account-remove" title={t('player.remove')} onPress={onRemove} isDestructive />}
       </ListCard>
-      {ladder.canManage && !ladder.isClosed && <OrganiserTools key={id} {...props} />}
+      {canEdit && <PositionEditor key={id} ladder={ladder} entry={entry} onClose={onClose} />}
     </Sheet>
   );
 }

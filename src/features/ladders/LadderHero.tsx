@@ -37,7 +37,7 @@ export function LadderHero({ ladder }: { ladder: Ladder }): ReactNode {
       {ownPosition === null && !isClosed && (
         <Button
           variant="accent"
-          label={t('hero.join')}
+          label={t(ladder.playerCount === 0 ? 'hero.joinFirst' : 'hero.join')}
           isLoading={join.isPending}
           onPress={() => join.mutate({ path: { id: ladder.id } })}
         />

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
 import { QueryList } from '@/components/QueryList';
-import { formatRelativeDay } from '@/format/dates';
+import { formatDate } from '@/format/dates';
 import { formatOrdinal } from '@/format/numbers';
 
 import { PositionChange } from './PositionChange';
@@ -20,11 +20,11 @@ function MoveRow({ move }: { move: LadderMove }): ReactNode {
   const { player, opponentName, fromPosition, toPosition, matchId } = move;
   return (
     <ListRow
-      leading={<Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />}
+      avatar={<Avatar id={player.id} name={player.displayName} photoUrl={player.photoUrl} />}
       title={t(`moves.${move.reason}`, { name: player.displayName, opponent: opponentName ?? t('moves.formerPlayer') })}
       subtitle={joinCaption(
         t('moves.positions', { from: formatOrdinal(fromPosition), to: formatOrdinal(toPosition) }),
-        formatRelativeDay(move.movedAt),
+        formatDate(move.movedAt),
       )}
       trailing={<PositionChange change={fromPosition - toPosition} />}
       onPress={matchId ? () => router.push(`/matches/${matchId}`) : undefined}

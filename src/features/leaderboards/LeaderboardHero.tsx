@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -19,7 +18,7 @@ import { palette, spacing } from '@/theme';
 
 import { type LeaderboardFilter, PERIODS, SORTS } from './leaderboardFilter';
 
-/** On a narrower screen the filter's full label does not fit beside the sport. */
+/** On a narrower screen, or with larger text, the filter's full label does not fit beside the sport. */
 const MIN_FULL_LABEL_WIDTH = 375;
 
 type Props = {
@@ -37,12 +36,11 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
   const { isMember } = useCurrentUser();
   const sportSheet = useDisclosure();
   const filterSheet = useDisclosure();
-  // A sheet is drawn above every screen, so it must give way to Membership.
-  const isFilterSheetOpen = useIsFocused() && filterSheet.isOpen;
   const labels = { period: t(`periods.${filter.period}`), sort: t(`sorts.${filter.sort}`) };
   const fullLabel = t('filter.label', labels);
   const shortLabel = filter.period === 'allTime' ? labels.sort : labels.period;
-  const hasFullLabel = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const hasFullLabel = width / fontScale >= MIN_FULL_LABEL_WIDTH;
 
   return (
     <>
@@ -63,7 +61,7 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
         </Row>
         {children}
       </Hero>
-      <Sheet isOpen={isFilterSheetOpen && !isMember} onClose={filterSheet.close} title={t('filter.title')}>
+      <Sheet isOpen={filterSheet.isOpen && !isMember} onClose={filterSheet.close} title={t('filter.title')}>
         <MemberOnlyCard title={t('memberOnly.title')} message={t('memberOnly.message')} />
       </Sheet>
       <OptionSheet
@@ -79,7 +77,7 @@ export function LeaderboardHero({ sports, sport, onSportChange, filter, onFilter
         onChange={onSportChange}
       />
       <Sheet
-        isOpen={isFilterSheetOpen && isMember}
+        isOpen={filterSheet.isOpen && isMember}
         onClose={filterSheet.close}
         title={t('filter.title')}
         footer={<Button label={t('common:actions.done')} onPress={filterSheet.close} />}

@@ -26,14 +26,8 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
 
   return (
     <ListRow
-      leading={
-        <Row>
-          <Text variant="label" tone="muted" isTabular style={styles.rank}>
-            {row.rank ?? '–'}
-          </Text>
-          <Avatar name={row.displayName} id={row.userId} photoUrl={row.photoUrl} />
-        </Row>
-      }
+      rank={row.rank ?? '–'}
+      avatar={<Avatar name={row.displayName} id={row.userId} photoUrl={row.photoUrl} />}
       title={isCurrentUser ? t('common:you') : row.displayName}
       subtitle={getSubtitle()}
       trailing={
@@ -53,4 +47,4 @@ export function StandingRow({ row, sort }: { row: LeaderboardRow; sort: Leaderbo
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 20 }, value: { minWidth: 42 } });
+const styles = StyleSheet.create({ value: { minWidth: 42 } });

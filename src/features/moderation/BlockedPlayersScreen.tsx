@@ -24,7 +24,7 @@ export function BlockedPlayersScreen(): ReactNode {
         keyExtractor={(player) => player.id}
         renderItem={({ id, displayName, photoUrl }) => (
           <ListRow
-            leading={<Avatar name={displayName} id={id} photoUrl={photoUrl} />}
+            avatar={<Avatar name={displayName} id={id} photoUrl={photoUrl} />}
             title={displayName}
             control={
               <Button

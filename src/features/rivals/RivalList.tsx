@@ -37,12 +37,12 @@ function RivalCard({ rival: { id, displayName, photoUrl, record } }: { rival: Ri
   return (
     <Card onPress={() => router.push(`/rivals/${id}`)}>
       <Row gap="md" isWrapping={isLargeText}>
-        <Avatar id={id} name={displayName} photoUrl={photoUrl} size={AVATAR_SIZE} />
+        {!isLargeText && <Avatar id={id} name={displayName} photoUrl={photoUrl} size={AVATAR_SIZE} />}
         <Stack gap="xs" isFlexible>
           <Text variant="bodyStrong">{displayName}</Text>
           <OutcomeDots form={record.form} />
         </Stack>
-        <Stack gap="none" align="flex-end" style={isLargeText && styles.ownLine}>
+        <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'} style={isLargeText && styles.ownLine}>
           <Text variant="title" isTabular>
             {formatScorePair(record.wins, record.losses)}
           </Text>

@@ -8,11 +8,12 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { radii, spacing } from '@/theme';
+import { BAR_MAX_FONT_SCALE, radii, spacing } from '@/theme';
 
 import { type DrawModel, findEntrant, getEntrantName } from './drawModel';
 import { useTournamentText } from './drawText';
 
+/** It does not scroll, so its text grows no more than the header's. */
 export function ChampionBanner({ draw }: { draw: DrawModel }): ReactNode {
   const t = useTournamentText();
   const { id, format, championSeed } = draw.tournament;
@@ -25,10 +26,10 @@ export function ChampionBanner({ draw }: { draw: DrawModel }): ReactNode {
         <Row gap="md">
           <Icon name="trophy" tone="primary" size={28} />
           <Stack gap="none" isFlexible>
-            <Text variant="overline" tone="muted">
+            <Text variant="overline" tone="muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
               {t(`champion.title.${format}`)}
             </Text>
-            <Text variant="subheading" numberOfLines={1}>
+            <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
               {getEntrantName(champion)}
             </Text>
           </Stack>

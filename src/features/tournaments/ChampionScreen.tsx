@@ -19,7 +19,7 @@ import { Text } from '@/components/Text';
 import { formatScoreLine } from '@/format/scores';
 import { getOpponent } from '@/scoring';
 import { useServices } from '@/services/context';
-import { spacing } from '@/theme';
+import { palette, spacing } from '@/theme';
 
 import {
   type DrawModel,
@@ -81,7 +81,7 @@ function ChampionDetails({ data }: { data: Draw }): ReactNode {
         {getRunnersUp(draw).map((entrant, index) => (
           <ListRow
             key={entrant.id}
-            leading={<EntrantAvatars entrant={entrant} />}
+            avatar={<EntrantAvatars entrant={entrant} />}
             title={getEntrantName(entrant)}
             value={t(index === 0 ? 'champion.runnerUp' : laterRank)}
           />
@@ -112,7 +112,7 @@ function ChampionHero({ draw, champion }: ChampionProps): ReactNode {
   return (
     <Hero style={styles.hero}>
       <Icon name="trophy" tone="primary" size={64} />
-      <EntrantAvatars entrant={champion} size={56} />
+      <EntrantAvatars entrant={champion} size={56} ringColor={palette.white} />
       <Stack gap="xs">
         <Text variant="overline" tone="primary" align="center">
           {t(`champion.title.${tournament.format}`)}

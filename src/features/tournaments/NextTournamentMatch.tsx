@@ -80,7 +80,7 @@ function NextFixtureRow({ draw, fixture, onPress }: FixtureProps & { onPress?: (
 
   return (
     <ListRow
-      leading={opponent ? <EntrantAvatars entrant={opponent} size={36} /> : <IconTile icon="help" size={36} />}
+      avatar={opponent ? <EntrantAvatars entrant={opponent} size={36} /> : <IconTile icon="help" size={36} />}
       title={t('home.versus', { name: formatSide(t, draw, fixture, opponentSide) })}
       subtitle={
         <>

@@ -17,7 +17,11 @@ import { TournamentStatusPill } from './TournamentStatusPill';
 export function TournamentList({ clubId, canManage }: { clubId: string; canManage: boolean }): ReactNode {
   const t = useTournamentText();
   const query = usePagedQuery(listTournamentsInfiniteOptions({ query: { groupId: clubId } }));
-  const createAction = { label: t('list.create'), onPress: () => router.push(`/tournaments/new?groupId=${clubId}`) };
+  const createAction = {
+    label: t('list.create'),
+    icon: 'plus',
+    onPress: () => router.push(`/tournaments/new?groupId=${clubId}`),
+  } as const;
   const hasTournaments = flattenPages(query.data).length > 0;
 
   return (
@@ -26,7 +30,7 @@ export function TournamentList({ clubId, canManage }: { clubId: string; canManag
       keyExtractor={({ id }) => id}
       renderItem={(tournament) => <TournamentCard tournament={tournament} />}
       skeleton={<CardSkeleton />}
-      header={canManage && hasTournaments && <Button {...createAction} variant="secondary" icon="plus" />}
+      header={canManage && hasTournaments && <Button {...createAction} variant="secondary" />}
       empty={
         <MessageCard
           icon="tournament"

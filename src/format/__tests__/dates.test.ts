@@ -4,6 +4,7 @@ import {
   formatDate,
   formatDateRange,
   formatDayAndTime,
+  formatDeadline,
   formatDuration,
   formatRelativeDay,
   formatTimeFromNow,
@@ -24,6 +25,13 @@ test.each([
   ['2027-01-16T10:00:00', 'Sat 16 Jan'],
 ])('formatRelativeDay counts calendar days: %s is %s', (date, expected) => {
   expect(formatRelativeDay(date, NOW)).toBe(expected);
+});
+
+test.each([
+  ['2027-01-12T18:05:00', 'tomorrow at 18:05'],
+  ['2027-01-16T10:00:00', 'Sat 16 Jan at 10:00'],
+])('formatDeadline reads as part of a sentence: %s is %s', (date, expected) => {
+  expect(formatDeadline(date, NOW)).toBe(expected);
 });
 
 test('formatDayAndTime uses the 24-hour clock', () => {

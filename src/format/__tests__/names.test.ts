@@ -3,6 +3,8 @@ import { formatSideName, getInitials } from '../names';
 test.each([
   ['Maya Okafor', 'MO'],
   ['  zoë  van  O’Neil ', 'ZO'],
+  ['Parkside Tennis Club (est. 1923)', 'PC'],
+  ['Dave (coach)', 'D'],
   ['李雷', '李'],
   ['🎾 Al', '🎾A'],
   ['', ''],

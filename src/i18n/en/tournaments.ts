@@ -30,11 +30,8 @@ export const tournaments = {
   form: {
     newTitle: 'New tournament',
     editTitle: 'Edit set-up',
-    name: 'Name',
     namePlaceholder: 'e.g. Club championship',
-    nameInvalid: 'Give it a name of 2 to 60 characters.',
-    format: 'Format',
-    formatLocked: 'To change the format, remove the entrants first.',
+    formatLocked: 'Format: {{formatName}}. To change it, remove the entrants first.',
     type: 'Draw',
     typeHints: {
       singleElim: 'Lose once and you’re out. The top seeds get any byes.',
@@ -83,7 +80,8 @@ export const tournaments = {
     seedTitle: 'Seed for {{name}}',
     rowLabel: 'Seed {{seed}}, {{name}}',
     withdrawn: 'Withdrawn',
-    profile: 'See {{name}}’s profile',
+    profile: 'See profile',
+    playerProfile: 'See {{name}}’s profile',
     remove: 'Remove',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They won’t be in the draw, and can be entered again until it’s made.',
@@ -162,7 +160,8 @@ export const tournaments = {
     day: 'Day',
     time: 'Time',
     court: 'Court',
-    swapNote: '{{sideA}} v {{sideB}} is on then, and will move to {{slot}}.',
+    match: '{{sideA}} v {{sideB}}',
+    swapNote: '{{match}} is on then, and will move to {{slot}}.',
     swap: 'Swap matches',
   },
   schedule: {

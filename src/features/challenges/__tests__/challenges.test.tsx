@@ -111,6 +111,21 @@ test('either player can change the time', async () => {
   expect(await waitForRequest(server, 'POST', `${url}/reschedule`)).toEqual({ proposedAt });
 });
 
+test('a time that was not saved is gone when the sheet opens again', async () => {
+  const { server, maya, challenge, url } = receiveChallenge({ status: 'accepted' });
+  server.addRoute('POST', '/challenges/:id/reschedule', () => ({ body: challenge }));
+  await renderApp({ server, user: maya, url });
+  await pressButton(/Change the time/);
+  await pressButton(/Date/);
+  fireEvent.changeText(await screen.findByTestId('dateTimePicker'), addDaysToNow(9));
+  await pressButton('Close');
+
+  await pressButton(/Change the time/);
+  await pressButton('Save');
+
+  expect(await waitForRequest(server, 'POST', `${url}/reschedule`)).toEqual({ proposedAt: challenge.proposedAt });
+});
+
 test('sharing hands the players, the message and a web link to the share sheet', async () => {
   const { server, maya, challenge, url } = receiveChallenge({ status: 'accepted', message: 'Court 2?' });
   const { services } = await renderApp({ server, user: maya, url });
@@ -123,13 +138,15 @@ test('sharing hands the players, the message and a web link to the share sheet',
   expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(text));
 });
 
-test('a challenge without an opponent is not sent', async () => {
+test('a challenge without an opponent opens the picker', async () => {
   const { server, maya } = createClubMates();
   await renderApp({ server, user: maya, url: '/challenges/new' });
 
   await pressButton('Send challenge');
 
-  expect(await screen.findByText('Choose who to challenge.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Tom Hartley/ })).toBeOnTheScreen();
+  await pressButton('Close');
+  expect(screen.getByText('Choose who to challenge.')).toBeOnTheScreen();
 });
 
 test('the sender chooses the scoring', async () => {

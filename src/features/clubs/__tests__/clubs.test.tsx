@@ -31,7 +31,7 @@ test('a club without a name is refused beside the field', async () => {
 
   await pressButton('Create club');
 
-  expect(await screen.findByText('Use 2 to 60 characters.')).toBeTruthy();
+  expect(await screen.findByText('Give it a name of 2 to 60 characters.')).toBeTruthy();
   expect(listWrites()).toEqual([]);
 });
 
@@ -125,6 +125,19 @@ test('the owner removes a member only after reading the consequence', async () =
 
   await waitFor(() => expect(screen.queryByText('Remove Tom Hartley?')).toBeNull());
   expect(listWrites()).toMatchObject([{ method: 'DELETE', path: `/clubs/${club.id}/members/${member.id}` }]);
+});
+
+test('a search of the members takes the place of the hero', async () => {
+  const { server, owner } = setUpClub();
+  const others = Array.from({ length: 9 }, (_, index) => server.addUser({ displayName: `Player ${index}` }));
+  server.addClub({ members: [owner, ...others] });
+  await renderApp({ server, user: owner, url: '/clubs?section=members' });
+  await screen.findByRole('button', { name: 'Settings' });
+
+  fireEvent.changeText(screen.getByLabelText('Search members'), 'Tom');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Settings' })).toBeNull());
+  expect(screen.getByDisplayValue('Tom')).toBeOnTheScreen();
 });
 
 test('a member cannot manage other members', async () => {

@@ -144,3 +144,26 @@ test('going back from a changed rule asks before discarding it', async () => {
 
   expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
 });
+
+test('the move button is there before the first step, so the stepper stays under the finger', async () => {
+  await createLadder({ canManage: true }).openLadder();
+
+  fireEvent.press(screen.getByText('Tom Hartley'));
+
+  expect(await screen.findByRole('button', { name: 'Move' })).toBeDisabled();
+});
+
+test('a tap on the selected sport keeps the chosen scoring', async () => {
+  const { server, maya, ladder } = createLadder();
+  server.addRoute('POST', '/ladders', () => ({ status: 201, body: ladder }));
+  await renderApp({ server, user: maya, url: `/ladders/new?groupId=${ladder.groupId}` });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Winter ladder');
+  await pressButton(/Scoring/);
+  await pressButton('One set');
+  await pressButton('Done');
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Tennis' }));
+  await pressButton('Create ladder');
+
+  expect(await waitForRequest(server, 'POST', '/ladders')).toMatchObject({ options: { bestOf: 1 } });
+});

@@ -52,6 +52,32 @@ test('a missing name and hours too short for a match are refused beside their fi
   expect(screen.getByText('Leave time for at least one match each day.')).toBeOnTheScreen();
 });
 
+test('shortening the matches clears the error about the hours', async () => {
+  const { server, maya, club } = createUndrawnScenario({});
+  await renderApp({ server, user: maya, url: `/tournaments/new?groupId=${club.id}` });
+  await pressButton(/^Play ends/);
+  fireEvent.changeText(screen.getByTestId('dateTimePicker'), '2099-01-01T10:55:00');
+  await pressButton('Create and add entrants');
+  await screen.findByText('Leave time for at least one match each day.');
+
+  await pressButton('Decrease Time per match');
+
+  expect(screen.queryByText('Leave time for at least one match each day.')).toBeNull();
+});
+
+test('closing a half-built pair asks before discarding it', async () => {
+  const { server, maya, draw } = createUndrawnScenario({ status: 'draft', canManage: true, format: 'doubles' });
+  draw.entrants = [];
+  await renderApp({ server, user: maya, url: TOURNAMENT_URL });
+  await pressButton('Add pair');
+  await pressButton(/Add player/);
+  await pressButton(/Tom Hartley/);
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
 test('a pasted list enters members under their accounts and the rest as guests', async () => {
   const { server, maya, tom, draw, acceptWrite } = createUndrawnScenario({ status: 'draft', canManage: true });
   draw.entrants = [];

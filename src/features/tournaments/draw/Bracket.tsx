@@ -9,7 +9,7 @@ import { formatCourt, formatSlot, formatState, useTournamentText } from '../draw
 import { FixtureCard, type FixtureViewProps, useCardMetrics } from './FixtureCard';
 import { RoundPicker } from './RoundPicker';
 
-const CARD_WIDTH = 224;
+const CARD_WIDTHS = { singles: 224, doubles: 272, team: 248 };
 const WIDTH_PER_EXTRA_SET = 20;
 /** How much of the next round stays in view, to show that the bracket scrolls sideways. */
 const MIN_PEEK_WIDTH = 52;
@@ -59,9 +59,9 @@ export function Bracket({ draw, refreshControl, onSelect }: FixtureViewProps): R
   // The point in view, as a fraction of the bracket's height. It stays in view when the height changes.
   const anchor = useRef(openingView.anchor);
 
-  const { options } = draw.tournament;
+  const { format, options } = draw.tournament;
   const extraSetCount = options.kind === 'points' ? options.bestOf - 1 : 0;
-  const preferredWidth = (CARD_WIDTH + extraSetCount * WIDTH_PER_EXTRA_SET) * metrics.scale;
+  const preferredWidth = (CARD_WIDTHS[format] + extraSetCount * WIDTH_PER_EXTRA_SET) * metrics.scale;
   const cardWidth = Math.min(preferredWidth, windowWidth - spacing.lg - MIN_PEEK_WIDTH);
   const columnWidth = cardWidth + CONNECTOR_WIDTH;
   const finalWidth = windowWidth - 2 * spacing.lg;

@@ -24,7 +24,7 @@ type DrawView = 'bracket' | 'standings' | 'schedule' | 'entrants';
 type Props = {
   draw: DrawModel;
   onRefresh: () => Promise<unknown>;
-  /** A preview's fixtures are not stored, so they have no actions. */
+  /** A preview's fixtures are not stored, so they have no actions. Its screen has a summary of its own. */
   isPreview?: boolean;
 };
 
@@ -33,31 +33,39 @@ function getViews(draw: DrawModel): [DrawView, ...DrawView[]] {
   return draw.standings.length > 0 ? ['standings', 'schedule', 'entrants'] : ['schedule', 'entrants'];
 }
 
-export const DrawTabs = memo(function DrawTabs({ draw, onRefresh, isPreview = false }: Props): ReactNode {
+function DrawSummary({ draw }: { draw: DrawModel }): ReactNode {
   const t = useTournamentText();
   const { colors } = useTheme();
+  const { tournament } = draw;
+
+  return (
+    <Row gap="xs">
+      <SportGlyph sport={tournament.sport} size={16} color={colors.textMuted} />
+      <Text variant="caption" tone="muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isFlexible>
+        {joinCaption(
+          formatDiscipline(t, tournament),
+          t('entrantCount', { count: draw.entrants.length }),
+          formatDates(tournament),
+        )}
+      </Text>
+      <TournamentStatusPill status={tournament.status} />
+    </Row>
+  );
+}
+
+export const DrawTabs = memo(function DrawTabs({ draw, onRefresh, isPreview = false }: Props): ReactNode {
+  const t = useTournamentText();
   const views = getViews(draw);
   const [view, setView] = useState(views[0]);
   const [fixtureId, setFixtureId] = useState<string | null>(null);
   const refreshControl = useRefreshControl(onRefresh);
-  const { tournament } = draw;
   const selectedFixture = draw.fixtures.find(({ id }) => id === fixtureId);
   const fixtureViewProps = { draw, refreshControl, onSelect: isPreview ? undefined : setFixtureId };
 
   return (
     <>
       <Stack gap="sm" style={styles.header}>
-        <Row gap="xs">
-          <SportGlyph sport={tournament.sport} size={16} color={colors.textMuted} />
-          <Text variant="caption" tone="muted" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} isFlexible>
-            {joinCaption(
-              formatDiscipline(t, tournament),
-              t('entrantCount', { count: draw.entrants.length }),
-              formatDates(tournament),
-            )}
-          </Text>
-          {!isPreview && <TournamentStatusPill status={tournament.status} />}
-        </Row>
+        {!isPreview && <DrawSummary draw={draw} />}
         <SegmentedControl
           label={t('views.label')}
           options={views.map((value) => ({ value, label: t(`views.${value}`) }))}

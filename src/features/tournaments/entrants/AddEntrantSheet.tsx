@@ -53,6 +53,7 @@ export function AddEntrantSheet({ draw, fixedPlayer, onClose }: Props): ReactNod
         isOpen
         onClose={onClose}
         title={title}
+        hasUnsavedInput={side.length > (fixedPlayer ? 1 : 0)}
         footer={
           <Button
             label={t('common:actions.save')}
@@ -66,7 +67,7 @@ export function AddEntrantSheet({ draw, fixedPlayer, onClose }: Props): ReactNod
           {side.map((player) => (
             <ListRow
               key={getPlayerKey(player)}
-              leading={<Avatar name={player.displayName} id={player.userId} photoUrl={player.photoUrl} size={32} />}
+              avatar={<Avatar name={player.displayName} id={player.userId} photoUrl={player.photoUrl} size={32} />}
               title={player.displayName}
               control={
                 player.userId !== fixedPlayer?.userId && (

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Entrant } from '@/api/generated';
 import { reorderEntrantsMutation } from '@/api/generated/@tanstack/react-query.gen';
@@ -9,11 +8,8 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { ChipChoice } from '@/components/ChipChoice';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { StatusPill } from '@/components/StatusPill';
-import { Text } from '@/components/Text';
-import { spacing } from '@/theme';
 
 import { type DrawModel, getEntrantName } from '../drawModel';
 import { type Translate, useTournamentText } from '../drawText';
@@ -43,7 +39,8 @@ export function EntrantList({ draw }: { draw: DrawModel }): ReactNode {
       ...entrant.players.map(
         ({ userId, displayName }): SheetAction | false =>
           userId !== null && {
-            label: t('entrants.profile', { name: displayName }),
+            label:
+              entrant.players.length > 1 ? t('entrants.playerProfile', { name: displayName }) : t('entrants.profile'),
             icon: 'account-outline',
             onPress: () => router.push(`/players/${userId}`),
           },
@@ -65,14 +62,8 @@ export function EntrantList({ draw }: { draw: DrawModel }): ReactNode {
           <ListRow
             key={entrant.id}
             aria-label={t('entrants.rowLabel', { seed: entrant.seed, name: getEntrantName(entrant) })}
-            leading={
-              <Row>
-                <Text variant="label" tone="muted" isTabular style={styles.seed}>
-                  {entrant.seed}
-                </Text>
-                <EntrantAvatars entrant={entrant} />
-              </Row>
-            }
+            rank={entrant.seed}
+            avatar={<EntrantAvatars entrant={entrant} />}
             title={getEntrantName(entrant)}
             subtitle={formatSubtitle(t, entrant)}
             value={entrant.rating?.toString()}
@@ -117,5 +108,3 @@ function SeedSheet({ draw, entrant, onClose }: { draw: DrawModel; entrant: Entra
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ seed: { minWidth: spacing.xl } });

@@ -10,6 +10,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useDisclosure } from '@/components/useDisclosure';
 import { useCurrentUser } from '@/session/currentUser';
+import { BAR_MAX_FONT_SCALE } from '@/theme';
 
 import { type DrawModel, MAX_ENTRANT_COUNT, MIN_ENTRANT_COUNT } from '../drawModel';
 import { useTournamentText } from '../drawText';
@@ -30,7 +31,7 @@ function OrganiserFooter({ draw }: { draw: DrawModel }): ReactNode {
   return (
     <Stack gap="sm">
       {missingCount > 0 && (
-        <Text variant="caption" tone="muted" align="center">
+        <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {t('overview.needMore', { count: missingCount })}
         </Text>
       )}
