@@ -39,6 +39,7 @@ section > h2 { margin-bottom: 0.6rem; }
 .fixture.live .score:last-child { color: var(--accent); }
 
 .side { display: flex; align-items: center; gap: 0.3em; padding: 0.15em 0; line-height: 1.25; }
+.side + .side { border-top: 1px solid color-mix(in srgb, var(--muted) 20%, transparent); }
 .seed { flex: none; width: 1.5em; color: var(--muted); font-size: 0.75em; }
 .name { flex: 1; min-width: 0; }
 .winner, .ahead { font-weight: 700; }
@@ -87,9 +88,10 @@ section > h2 { margin-bottom: 0.6rem; }
   .bracket { --gap: 24px; }
   .round { grid-auto-rows: auto; align-content: start; }
   .round .slot::before, .round .slot::after { display: none; }
-  .side { flex-wrap: wrap; justify-content: flex-end; row-gap: 0; }
+  .side { flex-wrap: wrap; justify-content: flex-end; row-gap: 0; font-size: 0.75rem; }
   .name { min-width: calc(100% - 1.5em); }
-  .standings :is(th, td) { padding-inline: 0.2em; }
+  .standings { border-radius: 14px; font-size: min(0.75rem, 5.5vw); }
+  .standings :is(th, td) { padding-inline: 0.25em; }
   .standings thead th { font-size: 0.5rem; }
   .standings .detail { display: none; }
 }
