@@ -11,7 +11,7 @@ import { Notice } from '@/components/Notice';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { useDisclosure } from '@/components/useDisclosure';
-import { formatDayAndTime } from '@/format/dates';
+import { formatDeadline } from '@/format/dates';
 
 import { DrawTabs } from './draw/DrawTabs';
 import { useDrawModel } from './drawQueries';
@@ -36,7 +36,7 @@ function LoadedPreview({ preview, onRefresh }: { preview: DrawPreview; onRefresh
   const dialog = useDisclosure();
   const { id } = draw.tournament;
   const publication = useMutation({ ...publishDrawMutation(), onSettled: dialog.close });
-  const time = formatDayAndTime(preview.endsAt);
+  const time = formatDeadline(preview.endsAt);
   const { matchCount } = preview;
   const shownCount = draw.fixtures.length;
   const summary =
