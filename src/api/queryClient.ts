@@ -1,11 +1,12 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { matchQuery, MutationCache, QueryClient } from '@tanstack/react-query';
 
 import { isRetryableError } from './errors';
+import { listPeopleQueryKey } from './generated/@tanstack/react-query.gen';
 
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isCachedOffline?: boolean };
-    mutationMeta: { hasInlineError?: boolean };
+    mutationMeta: { hasInlineError?: boolean; keepsPeople?: boolean };
   }
 }
 
@@ -17,11 +18,17 @@ export const OFFLINE_CACHE = { meta: { isCachedOffline: true }, gcTime: Infinity
 /** Spread into a mutation's options when the screen shows the error itself, in place of the default toast. */
 export const INLINE_ERROR = { meta: { hasInlineError: true } };
 
-/** Every successful mutation invalidates every query, so no screen has to know which lists it changed. */
+/**
+ * Every successful mutation invalidates every query, so no screen has to know which lists it changed. The exception is
+ * the large people list, which is skipped when the mutation's `meta` has the `keepsPeople` of openapi-ts.config.ts.
+ */
 export function createQueryClient(onMutationError?: (error: unknown) => void): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     mutationCache: new MutationCache({
-      onSuccess: () => void queryClient.invalidateQueries(),
+      onSuccess: (_data, _variables, _result, { meta }) =>
+        void queryClient.invalidateQueries({
+          predicate: (query) => !(meta?.keepsPeople && matchQuery({ queryKey: listPeopleQueryKey() }, query)),
+        }),
       onError: (error, _variables, _result, mutation) => {
         if (!mutation.meta?.hasInlineError) onMutationError?.(error);
       },

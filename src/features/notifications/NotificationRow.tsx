@@ -14,8 +14,9 @@ import { getNotificationIcon, getSubjectHref } from './subjects';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
   const { t } = useTranslation('notifications');
+  const { meta, ...options } = markNotificationsReadMutation();
   // A failure only leaves the row unread, so it needs no toast over the subject's screen.
-  const markRead = useMutation({ ...markNotificationsReadMutation(), ...INLINE_ERROR });
+  const markRead = useMutation({ ...options, meta: { ...meta, ...INLINE_ERROR.meta } });
   const { id, title, body, createdAt, isRead } = notification;
   const href = getSubjectHref(notification);
   const age = formatTimeFromNow(createdAt);
