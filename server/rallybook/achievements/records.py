@@ -3,15 +3,30 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from django.db.models import Prefetch
+
 from rallybook.accounts.models import User
 from rallybook.achievements.models import SportRecord, StoredBest
 from rallybook.achievements.performances import BestKind, Performance, measure_performance
 from rallybook.matches.choices import EndReason, Outcome
-from rallybook.matches.models import Match
-from rallybook.matches.selectors import get_log, prefetch_players
+from rallybook.matches.models import Match, Participant
+from rallybook.matches.selectors import PLAYERS_PROPERTY, get_log
 from rallybook.ratings.models import RatingChange
 
 _REBUILD_CHUNK_SIZE = 200
+# What `measure_performance` reads of a match. Reading any other field costs a query for each match.
+_MEASURED_FIELDS = (
+    "sport",
+    "format",
+    "options",
+    "context_type",
+    "sets",
+    "winner",
+    "end_reason",
+    "started_at",
+    "ended_at",
+    "log__events",
+)
 _TOTAL_FIELDS = ["win_count", "loss_count", "win_run", "bests", "tag_counts", "partner_results"]
 
 
@@ -41,11 +56,20 @@ def add_match_to_records(
 def rebuild_records(*, user: User) -> list[SportRecord]:
     """Replace the user's records by replaying their confirmed matches in order of confirmation."""
     played_matches = Match.objects.filter(participants__user=user, participants__outcome__in=Outcome.values)
-    matches = prefetch_players(played_matches).select_related("log").prefetch_related("rating_changes")
+    players = Participant.objects.only("match", "user", "side")
+    rating_changes = RatingChange.objects.only("match", "user", "rating_before", "change")
+    matches = (
+        played_matches.select_related("log")
+        .only(*_MEASURED_FIELDS)
+        .prefetch_related(
+            Prefetch("participants", players, to_attr=PLAYERS_PROPERTY),
+            Prefetch("rating_changes", rating_changes, to_attr="ledger_rows"),
+        )
+    )
     records: dict[str, SportRecord] = {}
     for match in matches.order_by("confirmed_at", "created_at").iterator(_REBUILD_CHUNK_SIZE):
         performance = measure_performance(
-            match=match, user=user, events=match.log.events, rating_changes=list(match.rating_changes.all())
+            match=match, user=user, events=match.log.events, rating_changes=match.ledger_rows
         )
         _add_performance(records.setdefault(match.sport, SportRecord(user=user, sport=match.sport)), performance)
     user.records.all().delete()

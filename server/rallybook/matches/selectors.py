@@ -12,7 +12,7 @@ from rallybook.matches.logs import Log
 from rallybook.matches.models import PLAYER_FIELDS, Match, MatchLog, Participant
 
 # Django lets a prefetch fill a cached_property, here `Match.players`.
-_PLAYERS_PROPERTY = "players"
+PLAYERS_PROPERTY = "players"
 _PARTICIPANT_FIELDS = (*PLAYER_FIELDS, "match", "side", "is_hidden")
 # A match with no sync for this long was left unfinished, so there is nothing to follow.
 _LIVE_IDLE_TIMEOUT = timedelta(minutes=30)
@@ -55,7 +55,7 @@ def get_log(match: Match) -> Log:
 def prefetch_players(matches: QuerySet[Match]) -> QuerySet[Match]:
     """Fill `Match.players` for all of `matches` in one query."""
     participants = Participant.objects.select_related("user").only(*_PARTICIPANT_FIELDS).order_by("side", "position")
-    return matches.prefetch_related(Prefetch("participants", participants, to_attr=_PLAYERS_PROPERTY))
+    return matches.prefetch_related(Prefetch("participants", participants, to_attr=PLAYERS_PROPERTY))
 
 
 def get_open_matches(user: User) -> QuerySet[Match]:

@@ -4,6 +4,7 @@ import pytest
 from django.utils import timezone
 
 from rallybook.accounts.tests.factories import UserFactory
+from rallybook.achievements.records import rebuild_records
 from rallybook.clubs.tests.factories import ClubFactory
 from rallybook.common.tests.concurrency import run_concurrently
 from rallybook.matches.choices import ContextType, EndReason
@@ -54,6 +55,14 @@ def test_void_falls_back_to_the_other_match_of_the_week(club_match, organiser, u
 
     assert summarize_player(user) == ([(1, 0)], {"firstMatch", "firstWin"}, 1)
     assert user.records.get().bests["winMargin"] == {"value": 4, "matchId": str(other_match.id)}
+
+
+def test_rebuilding_records_runs_no_query_for_each_match(user, opponent, django_assert_num_queries):
+    for _ in range(3):
+        play_match([user, UserFactory()], [opponent, UserFactory()])
+
+    with django_assert_num_queries(5):
+        rebuild_records(user=user)
 
 
 def test_scorer_correction_of_a_guest_match_updates_the_record_and_the_week(user):
