@@ -7,6 +7,7 @@ from django.utils.functional import cached_property
 from rallybook.accounts.models import DISPLAY_NAME_MAX_LENGTH, User
 from rallybook.clubs.models import Club
 from rallybook.common.choices import Side, Sport
+from rallybook.common.json_codecs import OrjsonDecoder, OrjsonEncoder
 from rallybook.common.models import UUIDModel
 from rallybook.matches.choices import (
     OPEN_STATUSES,
@@ -164,7 +165,7 @@ class MatchLog(models.Model):
     """A match's score events in `seq` order. One document, because a log is replayed and replaced whole."""
 
     match = models.OneToOneField(Match, on_delete=models.CASCADE, primary_key=True, related_name="log")
-    events = models.JSONField(default=list)
+    events = models.JSONField(default=list, encoder=OrjsonEncoder, decoder=OrjsonDecoder)
 
     def __str__(self) -> str:
         return f"Log of match {self.match_id}"

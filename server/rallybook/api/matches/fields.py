@@ -1,20 +1,9 @@
-from copy import copy, deepcopy
 from functools import cached_property
-from typing import Any, ClassVar, TypeVar
+from typing import Any, ClassVar
 
 from rest_framework import serializers
 
 Json = dict[str, Any]
-Instance = TypeVar("Instance")
-
-
-class ShallowCopySerializer(serializers.Serializer[Instance]):
-    def get_fields(self) -> dict[str, "serializers.Field[Any, Any, Any, Any]"]:
-        """Copy each field without a child shallowly. DRF constructs every field again: 8% of a sync's CPU time."""
-        return {
-            name: deepcopy(field) if hasattr(field, "child") or hasattr(field, "get_fields") else copy(field)
-            for name, field in self._declared_fields.items()
-        }
 
 
 class UnionField(serializers.Field[Json, Any, Json, Any]):

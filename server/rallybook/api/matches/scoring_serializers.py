@@ -7,7 +7,7 @@ from drf_spectacular.utils import PolymorphicProxySerializer, extend_schema_fiel
 from rest_framework import serializers
 
 from rallybook.accounts.models import DeviceKind
-from rallybook.api.matches.fields import Json, ShallowCopySerializer, UnionField
+from rallybook.api.matches.fields import Json, UnionField
 from rallybook.common.choices import Side
 from rallybook.matches.logs import MAX_EVENT_COUNT
 
@@ -15,7 +15,7 @@ MIN_TARGET_POINTS = 3
 MAX_TARGET_POINTS = 99
 
 
-class BestOfSerializer(ShallowCopySerializer[Json]):
+class BestOfSerializer(serializers.Serializer[Json]):
     bestOf = serializers.IntegerField(min_value=1, max_value=7)
 
     def validate_bestOf(self, best_of: int) -> int:
@@ -71,7 +71,7 @@ class ScoringOptionsField(UnionField):
     variants = _OPTIONS_VARIANTS
 
 
-class EventSerializer(ShallowCopySerializer[Json]):
+class EventSerializer(serializers.Serializer[Json]):
     seq = serializers.IntegerField(min_value=1, max_value=MAX_EVENT_COUNT)
     device = serializers.ChoiceField(DeviceKind.choices)
     at = serializers.DateTimeField()
@@ -136,7 +136,7 @@ class EventBatchField(serializers.ListField):
         return events
 
 
-class SetScoreSerializer(ShallowCopySerializer[Json]):
+class SetScoreSerializer(serializers.Serializer[Json]):
     index = serializers.IntegerField(min_value=0)
     gamesA = serializers.IntegerField(min_value=0)
     gamesB = serializers.IntegerField(min_value=0)

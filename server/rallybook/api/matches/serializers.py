@@ -1,12 +1,15 @@
-"""Match replies. For a list, pass the queryset through `prefetch_match_replies`."""
+"""Match replies. For a list, pass the queryset through `prefetch_match_replies`.
 
-from typing import Any
+The fields describe the schema, and `to_representation` builds the reply: running the fields would be a fifth of a sync.
+"""
+
+from functools import cached_property
 
 from django.db.models import Prefetch, QuerySet
 from rest_framework import serializers
 
 from rallybook.api.images import build_image_url
-from rallybook.api.matches.fields import BlankAsNullChoiceField, Json, ShallowCopySerializer
+from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import ScoreEventField, ScoringOptionsField, SetScoreSerializer
 from rallybook.api.ratings import RatingChangeSerializer
 from rallybook.common.choices import Side, Sport
@@ -22,14 +25,13 @@ def prefetch_match_replies(matches: QuerySet[Match]) -> QuerySet[Match]:
     return prefetch_players(matches).prefetch_related(Prefetch("rating_changes", rating_changes))
 
 
-class MatchPlayerSerializer(ShallowCopySerializer[AbstractPlayer]):
-    userId = serializers.UUIDField(source="user_id", allow_null=True, help_text="Null for a guest or a former player.")
-    displayName = serializers.CharField(source="display_name")
-    photoUrl = serializers.ImageField(source="user.photo", allow_null=True)
-    isGuest = serializers.BooleanField(source="is_guest")
+class MatchPlayerSerializer(serializers.Serializer[AbstractPlayer]):
+    userId = serializers.UUIDField(allow_null=True, help_text="Null for a guest or a former player.")
+    displayName = serializers.CharField()
+    photoUrl = serializers.ImageField(allow_null=True)
+    isGuest = serializers.BooleanField()
 
     def to_representation(self, instance: AbstractPlayer) -> Json:
-        # A list has up to 100 players, and running the fields above takes twice as long as building the dict.
         return {
             "userId": instance.user_id,
             "displayName": instance.display_name,
@@ -38,59 +40,103 @@ class MatchPlayerSerializer(ShallowCopySerializer[AbstractPlayer]):
         }
 
 
-class MatchSerializer(ShallowCopySerializer[Match]):
-    id = serializers.UUIDField(source="match.id")
-    sport = serializers.ChoiceField(Sport.choices, source="match.sport")
-    format = serializers.ChoiceField(MatchFormat.choices, source="match.format")
-    sideA = MatchPlayerSerializer(source="side_a", many=True)
-    sideB = MatchPlayerSerializer(source="side_b", many=True)
-    options = ScoringOptionsField(source="match.options")
-    isFriendly = serializers.BooleanField(source="match.is_friendly")
-    createdBy = serializers.UUIDField(source="match.created_by_id", allow_null=True)
-    contextType = serializers.ChoiceField(ContextType.choices, source="match.context_type")
-    contextId = serializers.UUIDField(source="match.context_id", allow_null=True)
-    clubId = serializers.UUIDField(source="match.club_id", allow_null=True)
+class MatchSerializer(serializers.Serializer[Match]):
+    id = serializers.UUIDField()
+    sport = serializers.ChoiceField(Sport.choices)
+    format = serializers.ChoiceField(MatchFormat.choices)
+    sideA = MatchPlayerSerializer(many=True)
+    sideB = MatchPlayerSerializer(many=True)
+    options = ScoringOptionsField()
+    isFriendly = serializers.BooleanField()
+    createdBy = serializers.UUIDField(allow_null=True)
+    contextType = serializers.ChoiceField(ContextType.choices)
+    contextId = serializers.UUIDField(allow_null=True)
+    clubId = serializers.UUIDField(allow_null=True)
 
-    status = serializers.ChoiceField(MatchStatus.choices, source="match.status")
-    revision = serializers.IntegerField(source="match.revision")
-    highestSeq = serializers.IntegerField(source="match.highest_seq")
-    sets = SetScoreSerializer(source="match.sets", many=True)
-    winner = BlankAsNullChoiceField(Side.choices, source="match.winner", allow_null=True)
-    endReason = BlankAsNullChoiceField(EndReason.choices, source="match.end_reason", allow_null=True)
-    rated = serializers.BooleanField(source="match.is_rated")
-    ratingChanges = RatingChangeSerializer(source="rating_changes", many=True)
-    disputedBy = serializers.UUIDField(source="match.disputed_by_id", allow_null=True)
-    disputeReason = serializers.CharField(source="match.dispute_reason", allow_blank=True)
-    isHidden = serializers.BooleanField(source="is_hidden", help_text="Hidden from the caller's history.")
+    status = serializers.ChoiceField(MatchStatus.choices)
+    revision = serializers.IntegerField()
+    highestSeq = serializers.IntegerField()
+    sets = SetScoreSerializer(many=True)
+    winner = serializers.ChoiceField(Side.choices, allow_null=True)
+    endReason = serializers.ChoiceField(EndReason.choices, allow_null=True)
+    rated = serializers.BooleanField()
+    ratingChanges = RatingChangeSerializer(many=True)
+    disputedBy = serializers.UUIDField(allow_null=True)
+    disputeReason = serializers.CharField(allow_blank=True)
+    isHidden = serializers.BooleanField(help_text="Hidden from the caller's history.")
 
-    startedAt = serializers.DateTimeField(source="match.started_at")
-    endedAt = serializers.DateTimeField(source="match.ended_at", allow_null=True)
-    autoConfirmAt = serializers.DateTimeField(source="match.auto_confirm_at", allow_null=True)
-    confirmedAt = serializers.DateTimeField(source="match.confirmed_at", allow_null=True)
-    updatedAt = serializers.DateTimeField(source="match.updated_at")
+    startedAt = serializers.DateTimeField()
+    endedAt = serializers.DateTimeField(allow_null=True)
+    autoConfirmAt = serializers.DateTimeField(allow_null=True)
+    confirmedAt = serializers.DateTimeField(allow_null=True)
+    updatedAt = serializers.DateTimeField()
 
-    canScore = serializers.BooleanField(source="permissions.can_score")
-    canConfirm = serializers.BooleanField(source="permissions.can_confirm")
-    canDispute = serializers.BooleanField(source="permissions.can_dispute")
-    canEdit = serializers.BooleanField(source="permissions.can_edit")
-    canReopen = serializers.BooleanField(source="permissions.can_reopen")
-    canDelete = serializers.BooleanField(source="permissions.can_delete")
+    canScore = serializers.BooleanField()
+    canConfirm = serializers.BooleanField()
+    canDispute = serializers.BooleanField()
+    canEdit = serializers.BooleanField()
+    canReopen = serializers.BooleanField()
+    canDelete = serializers.BooleanField()
 
     def to_representation(self, instance: Match) -> Json:
-        # Only a confirmed match has ledger rows, so a live point skips that query.
-        is_confirmed = instance.status == MatchStatus.CONFIRMED
-        sources: Any = {
-            "match": instance,
-            "side_a": [player for player in instance.players if player.side == Side.A],
-            "side_b": [player for player in instance.players if player.side == Side.B],
-            "is_hidden": any(
-                player.is_hidden for player in instance.players if player.user_id == self.context["request"].user.id
-            ),
-            "rating_changes": instance.rating_changes.all() if is_confirmed else [],
-            "permissions": get_permissions(instance, self.context["request"].user.id),
+        user_id = self.context["request"].user.id
+        permissions = get_permissions(instance, user_id)
+        return {
+            "id": instance.id,
+            "sport": instance.sport,
+            "format": instance.format,
+            "sideA": self._serialise_side(instance, Side.A),
+            "sideB": self._serialise_side(instance, Side.B),
+            "options": instance.options,
+            "isFriendly": instance.is_friendly,
+            "createdBy": instance.created_by_id,
+            "contextType": instance.context_type,
+            "contextId": instance.context_id,
+            "clubId": instance.club_id,
+            "status": instance.status,
+            "revision": instance.revision,
+            "highestSeq": instance.highest_seq,
+            "sets": instance.sets,
+            "winner": instance.winner or None,
+            "endReason": instance.end_reason or None,
+            "rated": instance.is_rated,
+            "ratingChanges": self._serialise_rating_changes(instance),
+            "disputedBy": instance.disputed_by_id,
+            "disputeReason": instance.dispute_reason,
+            "isHidden": any(player.is_hidden for player in instance.players if player.user_id == user_id),
+            "startedAt": instance.started_at,
+            "endedAt": instance.ended_at,
+            "autoConfirmAt": instance.auto_confirm_at,
+            "confirmedAt": instance.confirmed_at,
+            "updatedAt": instance.updated_at,
+            "canScore": permissions.can_score,
+            "canConfirm": permissions.can_confirm,
+            "canDispute": permissions.can_dispute,
+            "canEdit": permissions.can_edit,
+            "canReopen": permissions.can_reopen,
+            "canDelete": permissions.can_delete,
         }
-        return super().to_representation(sources)
+
+    def _serialise_side(self, match: Match, side: Side) -> list[Json]:
+        return [self._player_serializer.to_representation(player) for player in match.players if player.side == side]
+
+    def _serialise_rating_changes(self, match: Match) -> list[Json]:
+        # Only a confirmed match has ledger rows, so a live point skips that query.
+        if match.status != MatchStatus.CONFIRMED:
+            return []
+        return [self._rating_change_serializer.to_representation(change) for change in match.rating_changes.all()]
+
+    @cached_property
+    def _player_serializer(self) -> MatchPlayerSerializer:
+        return MatchPlayerSerializer(context=self.context)
+
+    @cached_property
+    def _rating_change_serializer(self) -> RatingChangeSerializer:
+        return RatingChangeSerializer(context=self.context)
 
 
 class MatchDetailSerializer(MatchSerializer):
-    events = serializers.ListField(child=ScoreEventField(), source="match.log.events")
+    events = serializers.ListField(child=ScoreEventField())
+
+    def to_representation(self, instance: Match) -> Json:
+        return super().to_representation(instance) | {"events": instance.log.events}
