@@ -46,7 +46,10 @@ export async function showScreen(page: Page, screen: ScreenCase, variant: Varian
   await fillInputs(page, inputs);
   for (const name of taps) {
     const options = { name, exact: true };
-    const control = page.getByRole('button', options).or(page.getByRole('radio', options));
+    const control = page
+      .getByRole('button', options)
+      .or(page.getByRole('radio', options))
+      .or(page.getByRole('switch', options));
     const dialogControl = page.getByRole('dialog').last().locator(control);
     await ((await dialogControl.count()) > 0 ? dialogControl : control).first().click();
     if (screen.isWebPage) await page.waitForLoadState();

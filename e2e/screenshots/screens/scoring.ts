@@ -45,5 +45,6 @@ export const SCORING_SCREENS: ScreenTable = {
   'sync-refused-context': buildSummaryCase(buildRefusedResult('context_unavailable')),
   'sync-discard': buildSummaryCase(buildRefusedResult('context_unavailable'), ['Discard']),
   'sync-home': { path: '/', account: 'scorer', storedMatch: buildConflictedResult(true) },
+  'launch-error': { path: '/', account: 'scorer', storedMatch: buildUnsyncedResult(), fault: 'serverError' },
   'sync-sign-out': { path: '/settings', account: 'scorer', storedMatch: buildUnsyncedResult(), taps: ['Sign out'] },
 };
