@@ -23,3 +23,5 @@ import_module(settings.ROOT_URLCONF)
 import_string(settings.STORAGES["default"]["BACKEND"])
 # Otherwise each full garbage collection scans every imported object, a pause of tens of milliseconds.
 gc.freeze()
+# A request allocates thousands of objects, so the default threshold of 700 runs the collector many times in each.
+gc.set_threshold(10_000)
