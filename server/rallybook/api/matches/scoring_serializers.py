@@ -143,7 +143,3 @@ class SetScoreSerializer(serializers.Serializer[Json]):
     pointsA = serializers.IntegerField(min_value=0)
     pointsB = serializers.IntegerField(min_value=0)
     tiebreak = serializers.BooleanField()
-
-    def to_representation(self, instance: Json) -> Json:
-        """A set score is stored in the API's shape."""
-        return instance
