@@ -14,7 +14,6 @@ import { getSideNames } from '@/components/match/matchSides';
 import { SideCards } from '@/components/players/SideCards';
 import { changeFormat, isSideComplete } from '@/components/players/sideSizes';
 import { ScoringOptionsRow } from '@/components/scoringOptions/ScoringOptionsRow';
-import { SportGrid } from '@/components/SportGrid';
 import { Stack } from '@/components/Stack';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TypedScoreSheet } from '@/components/typedScore/TypedScoreSheet';
@@ -26,6 +25,7 @@ import { type MatchSetup, type TypedResult, useMatchActions } from '@/sync';
 import { ContextRow } from './ContextRow';
 import { FirstServerRow } from './FirstServerRow';
 import { changeSport, hasAddedPlayer, hasGuest, type MatchDraft, toMatchSetup } from './matchDraft';
+import { SportField } from './SportField';
 import { type NewMatchParams, useInitialDraft } from './useInitialDraft';
 
 const formSchema = z.object({
@@ -37,7 +37,7 @@ const formSchema = z.object({
 export type NewMatchScreenProps = {
   params: NewMatchParams;
   rematchOf?: MatchSetup;
-  /** Shown under the sides of a match that will be rated. */
+  /** Shown under the options of a match that will be rated. */
   renderPreview?: (setup: MatchSetup) => ReactNode;
 };
 
@@ -83,10 +83,9 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
         </Stack>
       }
     >
-      <SportGrid value={sport} onChange={(next) => setDraft(changeSport(draft, next, recentMatches))} />
+      <SportField value={sport} onChange={(next) => setDraft(changeSport(draft, next, recentMatches))} />
       <FormatControl value={format} onChange={(next) => setDraft(changeFormat(draft, next))} />
       <SideCards sport={sport} format={format} sides={sides} onChange={(next) => setDraft({ ...draft, sides: next })} />
-      {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(setup)}
       <ListCard>
         <ScoringOptionsRow sport={sport} value={options} onChange={(next) => setDraft({ ...draft, options: next })} />
         {options.kind !== 'periods' && (
@@ -106,6 +105,7 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
           onValueChange={(rated) => setDraft({ ...draft, rated })}
         />
       </ListCard>
+      {isRatable && formSchema.safeParse({ draft }).success && renderPreview?.(setup)}
       <TypedScoreSheet
         key={sport}
         isOpen={typedScoreSheet.isOpen}
