@@ -25,7 +25,8 @@ function buildStorageEntries(player: Player, match?: LocalMatch): { name: string
 export async function relaunchApp(page: Page, screen: ScreenCase, variant: Variant, player?: Player): Promise<void> {
   const isWatch = screen.path === WATCH_PATH;
   const entries = player ? buildStorageEntries(player, screen.storedMatch) : [];
-  await page.route(`${API_URL}/matches/{sync,${STORED_MATCH_ID}}`, (route) => route.abort());
+  // On the context, because each case resets the page's routes while the previous case's app is still retrying.
+  await page.context().route(`${API_URL}/matches/{sync,${STORED_MATCH_ID}}`, (route) => route.abort());
   await page.evaluate(
     ([storedEntries, keyPrefix]) => {
       localStorage.clear();

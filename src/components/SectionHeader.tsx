@@ -15,7 +15,7 @@ export function SectionHeader({ title, icon, action }: SectionHeaderProps): Reac
   const isLargeText = useIsLargeText();
 
   return (
-    <Row isWrapping={isLargeText} gap="none" style={styles.header}>
+    <Row isWrapping={isLargeText} gap={isLargeText ? 'none' : 'md'} style={styles.header}>
       {icon && !isLargeText && <IconTile icon={icon} />}
       <Text role="heading" variant="subheading" style={styles.title}>
         {title}
@@ -27,6 +27,6 @@ export function SectionHeader({ title, icon, action }: SectionHeaderProps): Reac
 
 const styles = StyleSheet.create({
   // The negative margin keeps a heading closer to its own section than to the previous one.
-  header: { minHeight: MIN_TOUCH_SIZE, columnGap: spacing.md, alignContent: 'center', marginBottom: -spacing.sm },
+  header: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center', marginBottom: -spacing.sm },
   title: { flexGrow: 1 },
 });

@@ -33,7 +33,7 @@ function AchievementRow({ achievement }: { achievement: Achievement }): ReactNod
 
   return (
     <ListRow
-      leading={<AchievementBadge code={rule.code} isLocked={!unlock} />}
+      avatar={<AchievementBadge code={rule.code} isLocked={!unlock} />}
       title={rule.title}
       subtitle={
         <Stack gap="xs">

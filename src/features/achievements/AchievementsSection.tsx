@@ -28,11 +28,11 @@ export function AchievementsSection({ achievements, isOwn }: Props): ReactNode {
       <SectionHeader icon="trophy-outline" title={t('title')} action={isOwn ? seeAll : undefined} />
       <ListCard>
         {visible.map(({ code, title, description }) => (
-          <ListRow key={code} leading={<AchievementBadge code={code} />} title={title} subtitle={description} />
+          <ListRow key={code} avatar={<AchievementBadge code={code} />} title={title} subtitle={description} />
         ))}
         {achievements.length === 0 && (
           <ListRow
-            leading={<AchievementBadge code="firstMatch" isLocked />}
+            avatar={<AchievementBadge code="firstMatch" isLocked />}
             title={t('none')}
             onPress={seeAll.onPress}
           />

@@ -52,7 +52,7 @@ export function UnlockedAchievements({ match }: { match: MatchView }): ReactNode
       {achievements.map(({ rule }) => (
         <ListRow
           key={rule.code}
-          leading={<AchievementBadge code={rule.code} />}
+          avatar={<AchievementBadge code={rule.code} />}
           title={t('unlockedTitle', { title: rule.title })}
           subtitle={rule.description}
         />

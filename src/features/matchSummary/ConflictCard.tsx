@@ -27,8 +27,8 @@ export function ConflictCard({ match, serverResult }: { match: MatchView; server
       message={t(isReplaceable ? 'conflict.message' : 'conflict.confirmedMessage')}
     >
       <ListCard>
-        <ListRow icon="cellphone" title={t('conflict.local')} value={formatScore(match)} isValueStrong />
-        <ListRow icon="cloud-outline" title={t('conflict.server')} value={formatScore(serverResult)} isValueStrong />
+        <ListRow icon="cellphone" title={formatScore(match)} subtitle={t('conflict.local')} />
+        <ListRow icon="cloud-outline" title={formatScore(serverResult)} subtitle={t('conflict.server')} />
       </ListCard>
       <ButtonRow>
         {isReplaceable && (

@@ -11,7 +11,6 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
 import { useDisclosure } from '@/components/useDisclosure';
 import { useCurrentUser } from '@/session/currentUser';
 import { useUpdateMeOptions } from '@/session/useUpdateMeOptions';
@@ -65,11 +64,11 @@ function OptInSheet({ onClose }: { onClose(): void }): ReactNode {
       title={t('email.sheetTitle')}
       footer={<Button label={t('email.submit')} isLoading={optIn.isPending} onPress={submitForm} />}
     >
-      <Text tone="muted">{t('email.explanation')}</Text>
       <FormTextField
         control={control}
         name="contactEmail"
         label={t('email.label')}
+        hint={t('email.explanation')}
         placeholder={t('signIn:email.placeholder')}
         inputMode="email"
         autoComplete="email"

@@ -31,7 +31,7 @@ export function SportSections({ profile, empty }: { profile: PlayerProfile; empt
       ) : (
         <ListCard>
           <ListRow
-            leading={<TierBadge tier="firstServe" size={52} isLocked />}
+            avatar={<TierBadge tier="firstServe" size={52} isLocked />}
             title={t('rating.unrated')}
             subtitle={t('rating.unratedHint')}
           />

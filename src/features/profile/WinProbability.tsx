@@ -18,7 +18,7 @@ import { formatPercent, formatSigned } from '@/format/numbers';
 import type { Side } from '@/scoring';
 import { useCurrentUser } from '@/session/currentUser';
 import type { MatchPlayer, MatchSetup } from '@/sync';
-import { createStyles, radii, spacing } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, radii, spacing } from '@/theme';
 
 function getUserIds(players: MatchPlayer[]): string[] {
   return players.flatMap(({ userId }) => userId ?? []);
@@ -28,10 +28,21 @@ function SideSummary({ side, name, forecast }: { side: Side; name: string; forec
   const { t } = useTranslation('profile');
   return (
     <Stack gap="none" isFlexible align={side === 'A' ? 'flex-start' : 'flex-end'}>
-      <Text variant="captionStrong" tone={`side${side}`} align={side === 'A' ? undefined : 'right'}>
+      <Text
+        variant="captionStrong"
+        tone={`side${side}`}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        align={side === 'A' ? undefined : 'right'}
+      >
         {`${name} ${formatPercent(forecast.winProbability)}`}
       </Text>
-      <Text variant="caption" tone="muted" align={side === 'A' ? undefined : 'right'} isTabular>
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        align={side === 'A' ? undefined : 'right'}
+        isTabular
+      >
         {t('forecast.changeOnWin', { change: formatSigned(forecast.changeOnWin) })}
       </Text>
     </Stack>

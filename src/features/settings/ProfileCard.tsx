@@ -42,7 +42,7 @@ export function ProfileCard(): ReactNode {
     <>
       <ListCard>
         <ListRow
-          leading={<Avatar {...person} size={AVATAR_SIZE} />}
+          avatar={<Avatar {...person} size={AVATAR_SIZE} />}
           title={displayName}
           subtitle={t('profile.hint')}
           onPress={startEditing}

@@ -21,7 +21,7 @@ export function LaunchScreen({ error }: Props): ReactNode {
       {error && (
         <>
           <Text align="center">{error.message}</Text>
-          <Button variant="accent" label={t('actions.retry')} onPress={() => error.retry()} />
+          <Button variant="accent" label={t('actions.retry')} onPress={() => error.retry()} style={styles.retry} />
         </>
       )}
     </BrandBackground>
@@ -30,4 +30,5 @@ export function LaunchScreen({ error }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   background: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, padding: spacing.xxl },
+  retry: { alignSelf: 'stretch' },
 });
