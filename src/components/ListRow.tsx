@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
+import { CONTROL_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, spacing, useIsLargeText } from '@/theme';
 
 import { Icon, type IconName, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
@@ -72,7 +72,12 @@ export function ListRow({
         style={[styles.content, isLargeText && styles.largeContent, Boolean(control) && styles.beforeControl]}
       >
         {rank !== undefined && (
-          <Text variant="label" tone="muted" isTabular style={[styles.rank, { minWidth: RANK_WIDTH * fontScale }]}>
+          <Text
+            variant="label"
+            isTabular
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            style={[styles.rank, { minWidth: RANK_WIDTH * Math.min(fontScale, CONTROL_MAX_FONT_SCALE) }]}
+          >
             {rank}
           </Text>
         )}

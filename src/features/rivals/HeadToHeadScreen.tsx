@@ -57,7 +57,7 @@ function HeadToHeadSections({ headToHead }: { headToHead: HeadToHead }): ReactNo
       >
         <Row>
           <Contender person={user} />
-          <Text variant="displayLarge" tone="primary" isTabular>
+          <Text variant="displayLarge" tone="primary" isTabular allowFontScaling={false}>
             {formatScorePair(overall.wins, overall.losses)}
           </Text>
           <Contender person={opponent} />
