@@ -78,6 +78,7 @@ TEMPLATES = [
             ],
         },
     },
+    {"BACKEND": "django.template.backends.jinja2.Jinja2", "APP_DIRS": True},
 ]
 
 LANGUAGE_CODE = "en-gb"
@@ -202,7 +203,7 @@ REST_FRAMEWORK: dict[str, object] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["rallybook.api.authentication.SessionTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rallybook.api.authentication.HasAllowedSession"],
     "DEFAULT_PARSER_CLASSES": ["rallybook.api.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["rallybook.api.renderers.OrjsonRenderer"],
     "DEFAULT_METADATA_CLASS": None,
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     # signIn is per IP address and loose, because a whole club shares one Wi-Fi. inviteCode is per user.

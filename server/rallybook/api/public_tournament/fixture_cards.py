@@ -4,6 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
+from django.utils.timezone import localtime
+
 from rallybook.api.public_tournament.live_scores import format_game_points
 from rallybook.matches.choices import EndReason
 from rallybook.matches.scoring import MatchResult, ScoringOptions, SetScore, Side
@@ -61,7 +63,7 @@ def get_round_name(draw: Draw, round_number: int, *, is_plural: bool = False) ->
 def build_card(draw: Draw, fixture: DrawFixture, live_score: MatchResult | None = None) -> FixtureCard:
     return FixtureCard(
         round_name=get_round_name(draw, fixture.round),
-        scheduled_at=fixture.scheduled_at,
+        scheduled_at=fixture.scheduled_at and localtime(fixture.scheduled_at),
         court=fixture.court,
         status=fixture.status,
         label=_STATUS_LABELS.get(fixture.status) or _END_REASON_LABELS.get(fixture.end_reason, ""),

@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from itertools import groupby
 from operator import attrgetter
 
+from django.utils.timezone import localtime
+
 from rallybook.api.public_tournament.fixture_cards import FixtureCard, build_card, get_round_name
 from rallybook.api.public_tournament.live_scores import replay_live_matches
 from rallybook.common.choices import Sport
@@ -46,7 +48,7 @@ def build_page_context(draw: Draw) -> dict[str, object]:
         "is_knockout": tournament.is_knockout,
         "sets_heading": _get_sets_heading(tournament),
         "points_heading": "Games" if tournament.options["kind"] == "sets" else "Points",
-        "starts_at": tournament.starts_at,
+        "starts_at": localtime(tournament.starts_at),
         "champion": draw.entrants[tournament.champion_seed - 1].name if tournament.champion_seed else None,
         # Sorted, because the order of the entrants reveals their ratings before the draw does.
         "entrant_names": sorted((entrant.name for entrant in draw.entrants), key=str.casefold),

@@ -38,4 +38,6 @@ def show_public_tournament(request: HttpRequest, token: str) -> HttpResponse:
 
 def _render_page(tournament: Tournament) -> str:
     with timezone.override(tournament.time_zone):
-        return render_to_string("public_tournament/page.html", build_page_context(get_draw(tournament)))
+        context = build_page_context(get_draw(tournament))
+        content = render_to_string("public_tournament/content.html", context, using="jinja2")
+        return render_to_string("public_tournament/page.html", {**context, "content": content})

@@ -17,12 +17,13 @@
       <th scope="row">
         <bdi>{{ row.name }}</bdi>
         {% if row.is_withdrawn %}<small>Withdrawn</small>{% endif %}
-        {% with tiebreak=row.standing.tiebreak %}
+        {% set tiebreak = row.standing.tiebreak %}
+        {% if tiebreak %}
         {% if tiebreak.rule == "headToHead" %}<small>Head to head: {{ tiebreak.won }}–{{ tiebreak.lost }}</small>
         {% elif tiebreak.rule == "setRatio" %}<small>{{ sets_heading }} against those level: {{ tiebreak.won }}–{{ tiebreak.lost }}</small>
         {% elif tiebreak.rule == "pointRatio" %}<small>{{ points_heading }} against those level: {{ tiebreak.won }}–{{ tiebreak.lost }}</small>
         {% endif %}
-        {% endwith %}
+        {% endif %}
       </th>
       <td class="wins">{{ row.standing.matches.won }}</td>
       <td>{{ row.standing.matches.lost }}</td>
