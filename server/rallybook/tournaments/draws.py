@@ -8,9 +8,10 @@ from operator import itemgetter
 from uuid import UUID, uuid4
 
 from django.db import models
-from django.db.models import OuterRef, QuerySet, Subquery, TextField
-from django.db.models.functions import Cast, JSONArray
+from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models.functions import JSONArray
 
+from rallybook.common.columns import JsonColumn, TimestampColumn
 from rallybook.matches.choices import ContextType, EndReason, MatchStatus
 from rallybook.matches.models import Match
 from rallybook.matches.scoring import ScoringOptions, SetScore, Side
@@ -129,15 +130,13 @@ def _read_fixtures(tournament: Tournament) -> list[DrawFixture]:
     live_scores = {row[0]: row[1:] for row in live_matches.values_list("context_id", "id", *_SCORE_COLUMNS)}
     # A subquery reads each result by primary key. For a join, PostgreSQL may scan the matches of every club.
     results = Match.objects.filter(id=OuterRef("match")).values(score=JSONArray(*_SCORE_COLUMNS))
-    # Django's timestamp loader takes ten times as long as reading text with `fromisoformat`.
     rows = tournament.fixtures.order_by("round", "position").values_list(
-        *_FIXTURE_COLUMNS, Cast("scheduled_at", TextField()), "match", Subquery(results)
+        *_FIXTURE_COLUMNS, TimestampColumn("scheduled_at"), "match", JsonColumn(Subquery(results))
     )
     fixtures = []
-    for *columns, start_time, match_id, result in rows:
+    for *columns, match_id, result in rows:
         score = (match_id, *result) if result else live_scores.get(columns[0], ())
-        fields = (*columns, start_time and datetime.fromisoformat(start_time), *score)
-        fixtures.append(DrawFixture(*fields))
+        fixtures.append(DrawFixture(*columns, *score))
     return fixtures
 
 

@@ -13,6 +13,7 @@ from django.db.models.fields.json import KeyTextTransform
 
 from rallybook.accounts.models import User
 from rallybook.common.choices import Sport
+from rallybook.common.columns import JsonColumn, TimestampColumn
 from rallybook.matches.choices import UNSUBMITTED_STATUSES, EndReason, MatchFormat, MatchStatus, OrganiserAction
 from rallybook.matches.models import FORMER_PLAYER_NAME, Participant
 from rallybook.matches.scoring import SetScore
@@ -46,13 +47,13 @@ class _MatchRow(NamedTuple):
 
     match_id: UUID
     side: str
-    played_at: datetime
+    started_at: datetime
     sport: str
     status: str
     match__format: str
     match__club__name: str | None
     scoring_kind: str
-    match__sets: list[SetScore]
+    sets: list[SetScore]
     match__winner: str
     match__end_reason: str
     match__organiser_action: str
@@ -62,7 +63,11 @@ def export_matches(user: User) -> str:
     """Return CSV with a row for each finished match, hidden ones included, oldest first and in the user's time zone."""
     participations = (
         user.participations.exclude(status__in=UNSUBMITTED_STATUSES)
-        .annotate(scoring_kind=KeyTextTransform("kind", "match__options"))
+        .annotate(
+            started_at=TimestampColumn("played_at"),
+            scoring_kind=KeyTextTransform("kind", "match__options"),
+            sets=JsonColumn("match__sets"),
+        )
         .order_by("played_at", "match_id")
     )
     names, rating_cells, time_zone = _get_player_names(user), _get_rating_cells(user), ZoneInfo(user.time_zone)
@@ -94,7 +99,7 @@ def _get_rating_cells(user: User) -> dict[UUID, tuple[int, int]]:
 
 def _describe_match(row: _MatchRow, names: _NamesBySide, time_zone: ZoneInfo) -> list[object]:
     """Return the cells from Date to Status."""
-    started_at = row.played_at.astimezone(time_zone)
+    started_at = row.started_at.astimezone(time_zone)
     is_voided = row.match__organiser_action == OrganiserAction.VOIDED
     return [
         started_at.date().isoformat(),
@@ -104,7 +109,7 @@ def _describe_match(row: _MatchRow, names: _NamesBySide, time_zone: ZoneInfo) ->
         _escape_formula(row.match__club__name or ""),
         _join_names(names[row.match_id, row.side]),
         _join_names(names[row.match_id, _get_other_side(row.side)]),
-        " ".join([_format_set(set_score, row.side, row.scoring_kind) for set_score in row.match__sets]),
+        " ".join([_format_set(set_score, row.side, row.scoring_kind) for set_score in row.sets]),
         row.match__winner and ("Won" if row.match__winner == row.side else "Lost"),
         row.match__end_reason and _LABELS[row.match__end_reason],
         "Voided" if is_voided else _LABELS[row.status],
