@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { mockBackButton } from '@test/backButton';
 import { createClubMates } from '@test/clubMates';
@@ -97,7 +97,7 @@ test('an unconfirmed match can be deleted but not hidden', async () => {
   await pressControl('Delete');
 
   expect(await screen.findByText('No matches yet')).toBeOnTheScreen();
-  expect(server.getMatch(id)).toBeUndefined();
+  await waitFor(() => expect(server.getMatch(id)).toBeUndefined());
 });
 
 test('the summary hides a confirmed match, then offers to show it again', async () => {
