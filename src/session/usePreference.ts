@@ -15,6 +15,8 @@ export function usePreference(name: string): [string | null | undefined, (value:
   });
 
   function setPreference(value: string): void {
+    // At launch the read may still be in flight, and its older value would replace this one.
+    void queryClient.cancelQueries({ queryKey: [storageKey] });
     queryClient.setQueryData([storageKey], value);
     void AsyncStorage.setItem(storageKey, value);
   }

@@ -1,11 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 
 import { pressButton } from '@test/interactions';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 import { buildErrorReply, createInMemoryServer } from '@test/server';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+const STORAGE_DELAY_MS = 2000;
 
 function setUpClub() {
   const server = createInMemoryServer();
@@ -103,6 +106,24 @@ test('a link to a club makes it the current one', async () => {
   await renderApp({ server, user: owner, url: `/clubs/${group.id}?section=members` });
 
   expect(await screen.findByRole('heading', { name: 'Tuesday Padel' })).toBeTruthy();
+});
+
+test('a link that starts the app wins over the remembered club, however slowly that is read', async () => {
+  const { server, owner, club } = setUpClub();
+  const group = server.addClub({ name: 'Tuesday Padel', kind: 'group', members: [owner] });
+  const storageKey = `preference.${owner.id}.currentClubId`;
+  const getItem = jest.mocked(AsyncStorage.getItem);
+  const readStoredItem = getItem.getMockImplementation()!;
+  getItem.mockImplementation((key) =>
+    key === storageKey ? new Promise((resolve) => setTimeout(resolve, STORAGE_DELAY_MS, club.id)) : readStoredItem(key),
+  );
+
+  await renderApp({ server, user: owner, url: `/clubs/${group.id}?section=members` });
+  await screen.findByRole('heading', { name: 'Tuesday Padel' });
+  await advanceTime(STORAGE_DELAY_MS);
+  getItem.mockImplementation(readStoredItem);
+
+  expect(screen.getByRole('heading', { name: 'Tuesday Padel' })).toBeOnTheScreen();
 });
 
 test('a link to another club explains that the user is not in it', async () => {
