@@ -2,7 +2,7 @@ import type { Browser, Page } from '@playwright/test';
 
 import { API_URL, APP_URL } from '../support/environment';
 import type { Player } from '../support/players';
-import { getSignedInState } from '../support/test';
+import { getSignedInState } from '../support/signedInState';
 import { relaunchApp, WATCH_PATH } from './relaunch';
 import type { ScreenCase } from './screens/screenCase';
 import type { Variant } from './variants';
@@ -22,7 +22,7 @@ export async function openDevice(browser: Browser, variant: Variant, player?: Pl
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     reducedMotion: 'reduce',
-    storageState: player && getSignedInState(player),
+    storageState: player && getSignedInState(player, APP_URL),
   });
   page.setDefaultTimeout(15_000);
   const session = await page.context().newCDPSession(page);

@@ -5,7 +5,7 @@ import { serializeRecord } from '@/sync/recordSchema';
 
 import { API_URL, APP_URL } from '../support/environment';
 import type { Player } from '../support/players';
-import { getSignedInState } from '../support/test';
+import { getSignedInState } from '../support/signedInState';
 import type { ScreenCase } from './screens/screenCase';
 import { STORED_MATCH_ID } from './storedMatches';
 import type { Variant } from './variants';
@@ -15,7 +15,7 @@ export const WATCH_PATH = '/watch';
 const WATCH_KEY_PREFIX = 'watch.';
 
 function buildStorageEntries(player: Player, match?: LocalMatch): { name: string; value: string }[] {
-  const sessionEntries = getSignedInState(player).origins.flatMap(({ localStorage }) => localStorage);
+  const sessionEntries = getSignedInState(player, APP_URL).origins.flatMap(({ localStorage }) => localStorage);
   if (!match) return sessionEntries;
   const sideA = [{ userId: player.id, displayName: 'Maya Okafor' }, ...match.sideA];
   return [...sessionEntries, { name: `match/${player.id}/${match.id}`, value: serializeRecord({ ...match, sideA }) }];
