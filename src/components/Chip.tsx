@@ -47,9 +47,16 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', flexShrink: 1, justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 36,
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg - 2,
     borderRadius: radii.pill,

@@ -147,6 +147,6 @@ const useStyles = createStyles(({ colors }) => ({
   control: { paddingRight: spacing.md },
   // These widths hold a long word at 200%. Whatever does not fit beside them moves below.
   largeContent: { minWidth: 200 },
-  largeText: { flexBasis: 160 },
+  largeText: { flexBasis: 180 },
   largeControl: { marginLeft: 'auto', paddingVertical: spacing.xs },
 }));

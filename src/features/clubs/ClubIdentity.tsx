@@ -23,7 +23,7 @@ export function ClubIdentity({ club }: { club: Club | Invite }): ReactNode {
         <Text role="heading" variant="subheading" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {club.name}
         </Text>
-        <Text variant="bodySmall" tone="muted">
+        <Text variant="bodySmall" tone="muted" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}>
           {t('summary', { kind: t(`kinds.${club.kind}`), count: club.memberCount })}
         </Text>
         <Row accessible role="img" aria-label={sportNames.join(', ')} isWrapping>

@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { SPORTS } from '@/scoring';
 import { useClubs } from '@/session/currentClub';
 import { useCurrentUser } from '@/session/currentUser';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, spacing, useIsLargeText } from '@/theme';
 
 import { DEFAULT_FILTER } from './leaderboardFilter';
 import { LeaderboardHero } from './LeaderboardHero';
@@ -51,6 +51,7 @@ function EmptyLeaderboard({ clubId, isAlone }: { clubId?: string; isAlone: boole
 export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
   const { t } = useTranslation('leaderboards');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const sports = useClubs().data?.find(({ id }) => id === clubId)?.sports ?? SPORTS;
   const [sport, setSport] = useLeaderboardSport(sports);
   const [chosenFilter, setFilter] = useState(DEFAULT_FILTER);
@@ -95,7 +96,8 @@ export function Leaderboard({ clubId }: { clubId?: string }): ReactNode {
         onVisibleItemsChange={setVisibleRows}
         empty={(isAlone || !hasRanking) && <EmptyLeaderboard clubId={clubId} isAlone={isAlone} />}
       />
-      {hasRanking && !isRowInView(firstPage.ownRow, listRows, visibleRows) && (
+      {/* With large text, a pinned row would take half of the list's height. */}
+      {hasRanking && !isLargeText && !isRowInView(firstPage.ownRow, listRows, visibleRows) && (
         <View testID="pinnedOwnRow" style={styles.pinnedRow}>
           <StandingRow row={firstPage.ownRow} sort={filter.sort} />
         </View>

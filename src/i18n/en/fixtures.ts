@@ -36,7 +36,7 @@ export const fixtures = {
     cadence: 'Repeats',
     nextDate: 'Next match',
     rated: 'Rated match',
-    sidesError: 'Fill both sides first.',
+    sidesError: 'Add players to both sides.',
     created: 'Fixture set up',
   },
 } as const;

@@ -3,9 +3,9 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { joinCaption } from '@/components/match/matchCaptions';
 import { MessageCard } from '@/components/MessageCard';
-import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { formatDayAndTime } from '@/format/dates';
 import { spacing } from '@/theme';
@@ -58,16 +58,18 @@ export function Schedule({ draw, refreshControl, onSelect }: FixtureViewProps): 
   return (
     <>
       {filters.length > 1 && (
-        <Row isWrapping style={styles.filters}>
-          {filters.map((value) => (
-            <Chip
-              key={value}
-              label={t(`schedule.filters.${value}`)}
-              isSelected={value === filter}
-              onPress={() => setFilter(value)}
-            />
-          ))}
-        </Row>
+        <View style={styles.filters}>
+          <ChipRow selectedIndex={filters.indexOf(filter)}>
+            {filters.map((value) => (
+              <Chip
+                key={value}
+                label={t(`schedule.filters.${value}`)}
+                isSelected={value === filter}
+                onPress={() => setFilter(value)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       <FlashList
         key={filter}
@@ -84,7 +86,7 @@ export function Schedule({ draw, refreshControl, onSelect }: FixtureViewProps): 
 }
 
 const styles = StyleSheet.create({
-  filters: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, rowGap: 0 },
+  filters: { paddingHorizontal: spacing.lg, paddingTop: 2, paddingBottom: spacing.xs },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   row: { paddingBottom: spacing.sm },
   heading: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm, paddingBottom: 2 },

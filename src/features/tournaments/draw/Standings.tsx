@@ -93,7 +93,7 @@ function StandingRow({ draw, standing, units }: { draw: DrawModel; standing: Sta
         <Text
           variant="label"
           tone={entrant.isWithdrawn ? 'muted' : 'default'}
-          numberOfLines={2}
+          numberOfLines={3}
           isFlexible
           style={isLargeText && styles.wideName}
         >
@@ -120,19 +120,24 @@ function Figures({ won, lost, tally, isHeader }: FiguresProps): ReactNode {
     { text: tally, width: 60, variant: 'bodySmall' },
   ] as const;
 
-  return cells.map(({ text, width, variant }, index) => (
-    <Text
-      key={index}
-      variant={isHeader ? 'captionStrong' : variant}
-      tone={isHeader || index > 0 ? 'muted' : 'default'}
-      align="right"
-      isTabular
-      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-      style={{ minWidth: width * scale, flexShrink: 0 }}
-    >
-      {text}
-    </Text>
-  ));
+  // One row, so that the figures wrap together and stay under their headings.
+  return (
+    <Row gap="none">
+      {cells.map(({ text, width, variant }, index) => (
+        <Text
+          key={index}
+          variant={isHeader ? 'captionStrong' : variant}
+          tone={isHeader || index > 0 ? 'muted' : 'default'}
+          align="right"
+          isTabular
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          style={{ minWidth: width * scale, flexShrink: 0 }}
+        >
+          {text}
+        </Text>
+      ))}
+    </Row>
+  );
 }
 
 const RANK_WIDTH = 30;

@@ -88,10 +88,12 @@ input[aria-invalid='true'] { border: 2px solid var(--danger-text); }
 .button.danger { background: var(--danger); }
 
 footer nav { display: flex; flex-wrap: wrap; justify-content: center; padding: 16px 0; }
-footer a { padding: 13px 6px; color: var(--muted); font-size: 0.875rem; text-decoration: none; }
+footer a { padding: 13px 0.5em; color: var(--muted); font-size: 0.875rem; text-decoration: none; }
 
 /* In a media query, em is the browser's text size: this is a phone with large text. */
 @media (max-width: 15em) {
   body { line-height: 1.35; hyphens: auto; }
+  h2 { font-size: 1rem; }
   .card { padding: 14px; }
+  .button { padding-inline: 8px; font-size: min(1rem, 7vw); }
 }
