@@ -79,7 +79,8 @@ def _flatten_errors(detail: object, path: tuple[str, ...]) -> Iterator[tuple[str
         for index, child in enumerate(detail):
             yield from _flatten_errors(child, path if isinstance(child, str) else (*path, str(index)))
     else:
-        yield ".".join(path) or "body", str(detail)
+        # A message may quote the input, and a lone surrogate in it cannot be rendered as UTF-8.
+        yield ".".join(path) or "body", str(detail).encode(errors="replace").decode()
 
 
 def _build_body(error: ApplicationError) -> dict[str, object]:

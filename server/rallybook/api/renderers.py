@@ -7,7 +7,10 @@ from rest_framework.utils.encoders import JSONEncoder
 
 
 class OrjsonRenderer(BaseRenderer):
-    """Renders the same JSON as DRF's JSONRenderer, in a tenth of the time."""
+    """Renders the same JSON as DRF's JSONRenderer, in a tenth of the time.
+
+    Raises TypeError for an integer beyond 64 bits, and for a dict key that is not a plain `str`, such as a UUID.
+    """
 
     media_type = "application/json"
     format = "json"

@@ -40,6 +40,12 @@ def test_unusable_body_is_refused(api_client, body, expected_error):
     assert get_error(api_client.post("/clubs", body, content_type="application/json")) == expected_error
 
 
+def test_invalid_choice_with_a_lone_surrogate_is_refused(api_client):
+    response = api_client.patch("/me", rb'{"homeSports": ["\ud83c"]}', content_type="application/json")
+
+    assert response.json()["fields"] == {"homeSports.0": ['"?" is not a valid choice.']}
+
+
 @pytest.mark.parametrize("path", ["/unknown", "/clubs/", "/clubs/not-a-uuid"])
 def test_unknown_route_is_not_found(api_client, path):
     assert get_error(api_client.get(path)) == (404, "not_found")

@@ -37,6 +37,14 @@ def test_unreachable_typed_score_names_the_set(match):
     assert list(response.json()["fields"]) == ["match.sets.0"]
 
 
+def test_set_index_beyond_64_bits_is_replaced(match):
+    sets = [set_score | {"index": 2**64} for set_score in parse_score(OPTIONS["sets"], "6-3 6-4")]
+
+    reply = match.submit("", sets=sets).json()
+
+    assert [set_score["index"] for set_score in reply["sets"]] == [0, 1]
+
+
 @pytest.mark.parametrize("day_offset", [-32, 2])
 def test_typed_score_outside_the_date_range_is_refused(match, day_offset):
     response = match.submit_typed("6-3 6-4", startedAt=timezone.now() + timedelta(days=day_offset))
