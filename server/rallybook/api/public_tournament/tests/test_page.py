@@ -103,6 +103,12 @@ def test_long_schedule_is_truncated_with_a_count(client, share_tournament):
     assert f"And {78 - MAX_LISTED_FIXTURE_COUNT} later matches." in read_region(client.get(url), "fixtures")
 
 
+def test_start_time_is_local_before_the_draw(client, share_tournament):
+    _, url = share_tournament(create=create_draft, time_zone="Europe/Madrid")
+
+    assert "Play starts on Saturday 16 January at 11:00." in read_region(client.get(url), "draw")
+
+
 def test_entrants_are_alphabetical_before_the_draw(client, share_tournament):
     _, url = share_tournament(["Zoe", "ana", "Ben"], create=create_draft)
 
