@@ -11,7 +11,7 @@ from rallybook.achievements.performances import BestKind, Performance, measure_p
 from rallybook.matches.choices import EndReason, Outcome
 from rallybook.matches.models import Match, Participant
 from rallybook.matches.selectors import PLAYERS_PROPERTY, get_log
-from rallybook.ratings.models import RatingChange
+from rallybook.ratings.models import RATING_CHANGE_FIELDS, RatingChange
 
 _REBUILD_CHUNK_SIZE = 200
 # What `measure_performance` reads of a match. Reading any other field costs a query for each match.
@@ -57,7 +57,7 @@ def rebuild_records(*, user: User) -> list[SportRecord]:
     """Replace the user's records by replaying their confirmed matches in order of confirmation."""
     played_matches = Match.objects.filter(participants__user=user, participants__outcome__in=Outcome.values)
     players = Participant.objects.only("match", "user", "side")
-    rating_changes = RatingChange.objects.only("match", "user", "rating_before", "change")
+    rating_changes = RatingChange.objects.only(*RATING_CHANGE_FIELDS)
     matches = (
         played_matches.select_related("log")
         .only(*_MEASURED_FIELDS)

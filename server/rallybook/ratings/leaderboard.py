@@ -138,12 +138,11 @@ def _get_records(players: QuerySet[User], sport: str, period_start: datetime | N
         .order_by("display_name", "id")
         .values_list("id", "sport_rating__rating", "sport_rating__matches_played", "counts")
     )
-    return [
-        _Record(user_id, rating, lifetime_match_count, *(counts or (0, 0)))
-        if lifetime_match_count
-        else _Record(user_id, 0, 0, 0, 0)
-        for user_id, rating, lifetime_match_count, counts in rows
-    ]
+    records = []
+    for user_id, rating, lifetime_match_count, counts in rows:
+        matches_played, wins = counts or (0, 0)
+        records.append(_Record(user_id, rating or 0, lifetime_match_count or 0, matches_played or 0, wins or 0))
+    return records
 
 
 def _get_period_start(period: str, viewer: User, club: Club | None, now: datetime) -> datetime | None:

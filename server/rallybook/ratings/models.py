@@ -6,6 +6,9 @@ from rallybook.matches.models import Match
 from rallybook.ratings.elo import INITIAL_RATING, is_provisional
 from rallybook.ratings.tiers import Tier, get_tier
 
+# What replies and records read of a RatingChange, as arguments of `QuerySet.only`.
+RATING_CHANGE_FIELDS = ("match", "user", "rating_before", "change")
+
 
 class SportRating(models.Model):
     """Exists from a player's first rated match in the sport. Written only under a lock on the user's row."""

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from itertools import islice
-from operator import itemgetter
 from uuid import UUID, uuid4
 
 from django.db import models
@@ -142,18 +141,20 @@ def _read_fixtures(tournament: Tournament) -> list[DrawFixture]:
 
 def _rank_entrants(tournament: Tournament, entrant_count: int, fixtures: Sequence[DrawFixture]) -> list[Standing]:
     options: ScoringOptions = tournament.options
-    # Basketball's periods are not sets.
-    set_conditions = (
-        []
-        if options["kind"] == "periods"
-        else [get_set_condition(options, index) for index in range(options["bestOf"])]
-    )
+    set_conditions = _build_set_conditions(options)
     results = [
         _build_result(options, set_conditions, {"A": fixture.seed_a, "B": fixture.seed_b}, fixture)
         for fixture in fixtures
         if fixture.winner and fixture.seed_a and fixture.seed_b
     ]
     return build_standings(entrant_count, results)
+
+
+def _build_set_conditions(options: ScoringOptions) -> list[WinCondition]:
+    """Return the condition of each set by index, for all results to share. Basketball's periods are not sets."""
+    if options["kind"] == "periods":
+        return []
+    return [get_set_condition(options, index) for index in range(options["bestOf"])]
 
 
 def _build_result(
@@ -163,10 +164,10 @@ def _build_result(
     winner: Side = "A" if fixture.winner == "A" else "B"
     loser = OPPONENTS[winner]
     tallies = [get_set_tally(options, set_score) for set_score in fixture.sets]
-    set_winners = list(map(WinCondition.find_winner, set_conditions, tallies))
+    set_winners = [condition.find_winner(tally) for condition, tally in zip(set_conditions, tallies, strict=False)]
     return Result(
         winner=seeds[winner],
         loser=seeds[loser],
         sets=(set_winners.count(winner), set_winners.count(loser)),
-        points=(sum(map(itemgetter(winner), tallies)), sum(map(itemgetter(loser), tallies))),
+        points=(sum(tally[winner] for tally in tallies), sum(tally[loser] for tally in tallies)),
     )

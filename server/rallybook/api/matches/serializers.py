@@ -17,11 +17,11 @@ from rallybook.matches.choices import ContextType, EndReason, MatchFormat, Match
 from rallybook.matches.models import AbstractPlayer, Match
 from rallybook.matches.permissions import get_permissions
 from rallybook.matches.selectors import prefetch_players
-from rallybook.ratings.models import RatingChange
+from rallybook.ratings.models import RATING_CHANGE_FIELDS, RatingChange
 
 
 def prefetch_match_replies(matches: QuerySet[Match]) -> QuerySet[Match]:
-    rating_changes = RatingChange.objects.only("match", "user", "rating_before", "change")
+    rating_changes = RatingChange.objects.only(*RATING_CHANGE_FIELDS)
     return prefetch_players(matches).prefetch_related(Prefetch("rating_changes", rating_changes))
 
 

@@ -4,7 +4,7 @@ from typing import Any
 
 from rest_framework import serializers
 
-from rallybook.api.matches.fields import BlankAsNullChoiceField, Json
+from rallybook.api.matches.fields import Json
 from rallybook.api.matches.scoring_serializers import ScoringOptionsField, SetScoreSerializer
 from rallybook.api.matches.serializers import MatchPlayerSerializer
 from rallybook.api.ratings import RatingField
@@ -61,14 +61,14 @@ class TournamentFixtureSerializer(serializers.Serializer[DrawFixture]):
     id = serializers.UUIDField()
     round = serializers.IntegerField()
     position = serializers.IntegerField()
-    seedA = serializers.IntegerField(source="seed_a", allow_null=True)
-    seedB = serializers.IntegerField(source="seed_b", allow_null=True)
-    scheduledAt = serializers.DateTimeField(source="scheduled_at", allow_null=True)
+    seedA = serializers.IntegerField(allow_null=True)
+    seedB = serializers.IntegerField(allow_null=True)
+    scheduledAt = serializers.DateTimeField(allow_null=True)
     court = serializers.IntegerField(allow_null=True)
     status = serializers.ChoiceField(TournamentFixtureStatus.choices)
-    winner = BlankAsNullChoiceField(Side.choices, allow_null=True)
-    endReason = BlankAsNullChoiceField(EndReason.choices, source="end_reason", allow_null=True)
-    matchId = serializers.UUIDField(source="match_id", allow_null=True)
+    winner = serializers.ChoiceField(Side.choices, allow_null=True)
+    endReason = serializers.ChoiceField(EndReason.choices, allow_null=True)
+    matchId = serializers.UUIDField(allow_null=True)
     sets = SetScoreSerializer(many=True)
 
     def to_representation(self, instance: DrawFixture) -> Json:
