@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { buildErrorReply } from '@test/server';
 
 import { buildSportProfile, createProfileScenario } from './profileScenario';
 
@@ -63,7 +64,11 @@ describe('the user’s profile', () => {
 
   test('keeps Settings within reach when it fails to load', async () => {
     const { server, maya } = createProfileScenario();
+    server.addRoute('GET', '/players/:id', () => buildErrorReply(500, 'server_error'));
     await renderApp({ server, user: maya, url: '/profile' });
+
+    // A server error is retried once.
+    await advanceTime(2000);
 
     expect(await screen.findByText('That didn’t load')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
