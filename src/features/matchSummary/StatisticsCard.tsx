@@ -88,10 +88,16 @@ export function StatisticsCard({ statistics, names, chartSide }: Props): ReactNo
       </Row>
       <LineChart values={momentum.map((lead) => (chartSide === 'A' ? lead : -lead))} label={chartLabel} height={96} />
       <Row>
-        <Text variant="captionStrong" tone="sideA" isFlexible>
+        <Text variant="captionStrong" tone="sideA" maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE} isFlexible>
           {names.A}
         </Text>
-        <Text variant="captionStrong" tone="sideB" align="right" isFlexible>
+        <Text
+          variant="captionStrong"
+          tone="sideB"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          align="right"
+          isFlexible
+        >
           {names.B}
         </Text>
       </Row>

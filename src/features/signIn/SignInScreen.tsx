@@ -16,20 +16,19 @@ import { createStyles, radii, spacing, useIsLargeText, useTheme } from '@/theme'
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 
-/** With large text the form needs the height, so only the logo and the name remain. */
-function Brand(): ReactNode {
+/** With `isCompact`, only the logo and the name remain, which leaves the height to the form. */
+function Brand({ isCompact }: { isCompact: boolean }): ReactNode {
   const { t } = useTranslation(['signIn', 'common']);
   const { colors } = useTheme();
-  const isLargeText = useIsLargeText();
-  const Layout = isLargeText ? Row : Stack;
+  const Layout = isCompact ? Row : Stack;
 
   return (
     <Layout gap="md">
-      <Logo size={isLargeText ? 48 : 68} />
-      <Text variant={isLargeText ? 'display' : 'displayLarge'} role="heading" allowFontScaling={false}>
+      <Logo size={isCompact ? 48 : 68} />
+      <Text variant={isCompact ? 'display' : 'displayLarge'} role="heading" allowFontScaling={false}>
         {t('common:appName')}
       </Text>
-      {!isLargeText && (
+      {!isCompact && (
         <>
           <Text variant="subheading" tone="muted">
             {t('tagline')}
@@ -47,6 +46,7 @@ function Brand(): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const scrollViewRef = useRef<ScrollView>(null);
   const [{ email, isCodeSent }, setStep] = useState({ email: '', isCodeSent: false });
@@ -65,7 +65,7 @@ export function SignInScreen(): ReactNode {
         contentContainerStyle={styles.content}
       >
         <BrandBackground style={[styles.brand, { paddingTop: insets.top + spacing.xl }]}>
-          <Brand />
+          <Brand isCompact={isLargeText || isCodeSent} />
         </BrandBackground>
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
           {isCodeSent ? (
