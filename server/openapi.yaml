@@ -2701,7 +2701,8 @@ paths:
   /tournaments:
     get:
       operationId: listTournaments
-      description: A club's tournaments, latest start first.
+      description: 'A club''s tournaments: running, open, draft, then complete, each
+        with the latest start first.'
       parameters:
       - name: cursor
         required: false

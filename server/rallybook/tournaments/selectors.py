@@ -3,7 +3,7 @@ from itertools import groupby
 from operator import attrgetter
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Case, Count, Exists, OuterRef, Q, QuerySet, Subquery, When
 from django.db.models.functions import Coalesce
 
 from rallybook.accounts.models import User
@@ -15,6 +15,7 @@ from rallybook.matches.models import PLAYER_FIELDS
 from rallybook.tournaments.models import Entrant, EntrantPlayer, Tournament, TournamentStatus
 
 _ROSTER_FIELDS = (*PLAYER_FIELDS, "entrant__tournament", "entrant__seed", "entrant__is_withdrawn")
+_STATUS_ORDER = (TournamentStatus.RUNNING, TournamentStatus.OPEN, TournamentStatus.DRAFT, TournamentStatus.COMPLETE)
 
 
 def get_visible_tournaments(user: User) -> QuerySet[Tournament]:
@@ -51,8 +52,14 @@ def get_public_tournament(public_token: str) -> Tournament:
 
 
 def get_club_tournaments(user: User, club_id: UUID) -> QuerySet[Tournament]:
-    """Return summaries, latest start first, or raise NotFoundError unless `user` belongs to the club."""
-    return _get_summaries(user).filter(club=get_club(user, club_id))
+    """Return summaries by status, then latest start first, or raise NotFoundError unless `user` belongs to the club."""
+    status_index = Case(*(When(status=status, then=index) for index, status in enumerate(_STATUS_ORDER)))
+    return (
+        _get_summaries(user)
+        .filter(club=get_club(user, club_id))
+        .annotate(status_index=status_index)
+        .order_by("status_index", "-starts_at", "id")
+    )
 
 
 def get_running_tournaments(user: User) -> QuerySet[Tournament]:

@@ -46,7 +46,7 @@ class TournamentListView(PaginatedView):
         responses=TournamentSummarySerializer(many=True),
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        """A club's tournaments, latest start first."""
+        """A club's tournaments: running, open, draft, then complete, each with the latest start first."""
         tournaments = get_club_tournaments(request.user, **self.validate_query(TournamentListQuerySerializer))
         return self.build_page_response(TournamentSummarySerializer, tournaments)
 

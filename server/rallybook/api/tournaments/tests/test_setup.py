@@ -1,11 +1,15 @@
+from datetime import timedelta
+
 import pytest
 
 from rallybook.accounts.tests.factories import UserFactory
+from rallybook.api.tournaments.views import TournamentListView
 from rallybook.clubs.tests.factories import ClubFactory
 from rallybook.common.errors import NotFoundError
 from rallybook.matches.models import Match
+from rallybook.tournaments.models import Tournament
 from rallybook.tournaments.selectors import get_public_tournament
-from rallybook.tournaments.tests.factories import SETUP_BODY, build_guest_names, create_draft
+from rallybook.tournaments.tests.factories import SETUP_BODY, STARTS_AT, build_guest_names, create_draft
 
 
 def build_guest_sides(count):
@@ -82,6 +86,27 @@ def test_format_is_fixed_while_there_are_entrants(api_client, user):
 
 def test_setup_is_fixed_after_the_draw(api_client, knockout):
     assert api_client.put(knockout.url, SETUP_BODY).json()["code"] == "draw_published"
+
+
+def test_club_list_is_ordered_by_status_then_latest_start(api_client, user, club):
+    for day_count, status in enumerate(["running", "open", "draft", "complete", "complete"]):
+        starts_at = STARTS_AT + timedelta(days=day_count)
+        draft = create_draft([], organiser=user, club=club, name=f"{status} {day_count}", starts_at=starts_at)
+        Tournament.objects.filter(id=draft.id).update(status=status)
+
+    rows = api_client.get("/tournaments", {"groupId": club.id}).json()["results"]
+
+    assert [row["name"] for row in rows] == ["running 0", "open 1", "draft 2", "complete 4", "complete 3"]
+
+
+def test_club_list_pages_through_tournaments_of_one_status(api_client, user, club, monkeypatch):
+    monkeypatch.setattr(TournamentListView, "page_size", 2)
+    expected_ids = sorted(str(create_draft([], organiser=user, club=club).id) for _ in range(3))
+
+    first_page = api_client.get("/tournaments", {"groupId": club.id}).json()
+    second_page = api_client.get("/tournaments", {"groupId": club.id, "cursor": first_page["nextCursor"]}).json()
+
+    assert [row["id"] for row in first_page["results"] + second_page["results"]] == expected_ids
 
 
 def test_running_list_holds_what_the_caller_plays_in_or_organises(api_client, create_client, knockout, players):
