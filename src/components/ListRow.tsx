@@ -13,7 +13,6 @@ type ListRowProps = Pick<ViewProps, 'role' | 'aria-label' | 'aria-checked' | 'ar
   title: string;
   subtitle?: ReactNode;
   icon?: IconSource;
-  leading?: ReactNode;
   /** A position in a ranked list, in a column of its own. */
   rank?: number | string;
   /** Like `icon`, it gives way to the text where the row is short of width. */
@@ -44,7 +43,6 @@ export function ListRow({
   title,
   subtitle,
   icon,
-  leading,
   rank,
   avatar,
   value,
@@ -82,7 +80,6 @@ export function ListRow({
           </Text>
         )}
         {hasAvatar && avatar}
-        {leading}
         {icon && !isLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} />}
         <View style={[styles.body, (isLargeText || !isValueStrong) && styles.wrapping]}>
           <Stack style={[styles.text, isLargeText && styles.largeText]}>
