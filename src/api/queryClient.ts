@@ -15,7 +15,10 @@ const STALE_TIME_MS = 30_000;
 /** Spread into a query's options to keep its data on the device for a cold start with no network. */
 export const OFFLINE_CACHE = { meta: { isCachedOffline: true }, gcTime: Infinity };
 
-/** Spread into a mutation's options when the screen shows the error itself, in place of the default toast. */
+/**
+ * Spread into a mutation's options when the screen shows the error itself, in place of the default toast.
+ * It replaces the generated `meta`, so that mutation invalidates the people list too.
+ */
 export const INLINE_ERROR = { meta: { hasInlineError: true } };
 
 /**
