@@ -1,9 +1,9 @@
 /** What the demo data lacks: a club with nothing in it, and one in which names are as long as they may be. */
-import { setHours } from 'date-fns/setHours';
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 import * as api from '@/api/generated';
@@ -32,6 +32,7 @@ async function createTournament(founder: Player, groupId: string, setup: Partial
 async function createTournaments(founder: Player, groupId: string, players: api.PlayerRef[]): Promise<PathParams> {
   const entrants = players.map((player) => [player]);
   const pairs = [0, 2, 4, 6].map((index) => players.slice(index, index + 2));
+  const guests = Array.from({ length: 20 }, (_, index) => [{ guestName: `Guest ${index + 1}` }]);
   const endsOn = formatISO(startOfTomorrow(), { representation: 'date' });
   const doublesKnockout = await createTournament(founder, groupId, { format: 'doubles', entrants: pairs });
   const longRoundRobin = await createTournament(founder, groupId, { type: 'roundRobin', entrants });
@@ -45,6 +46,7 @@ async function createTournaments(founder: Player, groupId: string, players: api.
     longRoundRobin,
     draftTournament,
     overrunTournament: await createTournament(founder, groupId, { type: 'roundRobin', entrants, endsOn }),
+    largeRoundRobin: await createTournament(founder, groupId, { type: 'roundRobin', entrants: guests }),
     doublesKnockoutToken: await fetchPublicToken(founder, doublesKnockout),
     roundRobinToken: await fetchPublicToken(founder, longRoundRobin),
   };

@@ -41,6 +41,7 @@ export const TOURNAMENT_SCREENS: ScreenTable = {
     account: 'founder',
     taps: ['More', 'Delete tournament'],
   },
+  'tournament-partial-preview': { path: '/tournaments/:largeRoundRobin/preview', account: 'founder' },
   'tournament-overrun': { path: '/tournaments/:overrunTournament/preview', account: 'founder' },
   'tournament-doubles': { path: '/tournaments/:doublesKnockout', account: 'founder' },
   'tournament-doubles-fixture': { path: '/tournaments/:doublesKnockout', account: 'founder', taps: [/^Semi-final:/] },
