@@ -3,12 +3,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { createStyles, spacing } from '@/theme';
+import { createStyles, spacing, ThemeProvider } from '@/theme';
 
 import { MessageCard } from './MessageCard';
 
-/** Export it from a route as `ErrorBoundary`. It needs no provider, as one may be what failed. */
+/** Export it from a route as `ErrorBoundary`. It has its own theme, as the root's boundary is outside every provider. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <ThemeProvider>
+      <CrashMessage retry={retry} />
+    </ThemeProvider>
+  );
+}
+
+function CrashMessage({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
 
