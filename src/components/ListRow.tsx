@@ -144,6 +144,6 @@ const useStyles = createStyles(({ colors }) => ({
   control: { paddingRight: spacing.md },
   // These widths hold a long word at 200%. Whatever does not fit beside them moves below.
   largeContent: { minWidth: 200 },
-  largeText: { flexBasis: 180 },
+  largeText: { flexBasis: 184 },
   largeControl: { marginLeft: 'auto', paddingVertical: spacing.xs },
 }));

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { getErrorMessage } from '@/api/errors';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
+import { EMAIL_INPUT_PROPS } from '@/components/emailInput';
 import { FormTextField } from '@/components/FormTextField';
 import { Sheet } from '@/components/Sheet';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -70,10 +71,7 @@ function OptInSheet({ onClose }: { onClose(): void }): ReactNode {
         label={t('email.label')}
         hint={t('email.explanation')}
         placeholder={t('signIn:email.placeholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         onSubmitEditing={submitForm}
       />
     </Sheet>

@@ -27,14 +27,14 @@ function AccountLinks({ streakWeeks }: { streakWeeks: number | undefined }): Rea
       <ListRow
         icon="fire"
         title={t('links.streak')}
-        subtitle={streakWeeks ? t('links.weekCount', { count: streakWeeks }) : undefined}
+        value={streakWeeks ? t('links.weekCount', { count: streakWeeks }) : undefined}
         onPress={() => router.push('/streak')}
       />
       <ListRow icon="account-heart-outline" title={t('links.friends')} onPress={() => router.push('/friends')} />
       <ListRow
         icon="star-outline"
         title={t('links.membership')}
-        subtitle={t(isMember ? 'member' : 'links.free')}
+        value={t(isMember ? 'member' : 'links.free')}
         onPress={() => router.push('/membership')}
       />
     </ListCard>

@@ -35,7 +35,7 @@ export function SettingsScreen({ freezeRow }: { freezeRow: ReactNode }): ReactNo
         <ListRow
           icon="star-outline"
           title={t('membership.title')}
-          subtitle={t(isMember ? 'membership.member' : 'membership.free')}
+          value={t(isMember ? 'membership.member' : 'membership.free')}
           onPress={() => router.push('/membership')}
         />
         {freezeRow}

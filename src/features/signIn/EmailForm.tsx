@@ -9,6 +9,7 @@ import { getErrorMessage } from '@/api/errors';
 import { requestCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { INLINE_ERROR } from '@/api/queryClient';
 import { Button } from '@/components/Button';
+import { EMAIL_INPUT_PROPS } from '@/components/emailInput';
 import { FormTextField } from '@/components/FormTextField';
 import { LegalLinks } from '@/components/LegalLinks';
 import { Text } from '@/components/Text';
@@ -43,10 +44,7 @@ export function EmailForm({ initialEmail, onCodeSent }: Props): ReactNode {
         name="email"
         label={t('email.label')}
         placeholder={t('email.placeholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...EMAIL_INPUT_PROPS}
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
