@@ -47,6 +47,7 @@ export function NewMatchScreen({ params, rematchOf, renderPreview }: NewMatchScr
   const { matches: recentMatches } = useRecentMatches();
   const typedScoreSheet = useDisclosure();
   const [hasTypedScore, setHasTypedScore] = useState(false);
+  // Kept from the first render, so that data arriving later does not count as unsaved input.
   const [initialDraft] = useState(useInitialDraft(params, rematchOf));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),

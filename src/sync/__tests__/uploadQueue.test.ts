@@ -33,7 +33,7 @@ test('a match scored and submitted offline is stored, and reaches the server onc
   expect(phone.state.getState().failure).toBeNull();
 });
 
-test('a tap is sent at once, starting at the last acknowledged event', async () => {
+test('a tap is sent after the paint, starting at the last acknowledged event', async () => {
   const { server, phone, id } = await startMatch();
   scorePoints(phone, id, 'A', 3);
   await flushPromises();
@@ -205,4 +205,18 @@ describe('deletion', () => {
 
     expect(phone.getMatch(id)).toMatchObject({ status: 'confirmed', syncIssue: { code: 'match_confirmed' } });
   });
+});
+
+test('a point scored just before the app stops is stored without the upload delay, and sent at the next start', async () => {
+  const { server, maya, phone, id } = await startMatch();
+  scorePoints(phone, id, 'A');
+  await jest.advanceTimersByTimeAsync(0);
+  phone.stop();
+  jest.clearAllTimers();
+  expect(server.requests).toEqual([]);
+
+  await startDevice({ server, user: maya, storage: phone.storage });
+  await flushPromises();
+
+  expect(server.getMatch(id)).toMatchObject({ highestSeq: 1 });
 });

@@ -6,6 +6,11 @@ import { advanceTime, renderApp } from '@test/renderApp';
 import { buildLog } from '@test/scoreNotation';
 import { buildErrorReply, buildPageReply, createInMemoryServer } from '@test/server';
 
+const mockReleaseWakeLock = jest.fn();
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: () => jest.requireActual('react').useEffect(() => mockReleaseWakeLock, []),
+}));
+
 const TENNIS = { sport: 'tennis', format: 'singles', options: getDefaultOptions('tennis') } as const;
 
 function buildScore(log: string) {
@@ -96,6 +101,16 @@ test('the winning point shows the winner, and the confirmation follows', async (
   await publishChange('matches');
 
   expect(screen.getByText('The result is confirmed.')).toBeOnTheScreen();
+});
+
+test('the wake lock is held until the winning point', async () => {
+  mockReleaseWakeLock.mockClear();
+  const { publishChange } = await followMatch('A*47');
+  expect(mockReleaseWakeLock).not.toHaveBeenCalled();
+
+  await publishChange('score', buildScore('A*48'));
+
+  expect(mockReleaseWakeLock).toHaveBeenCalledTimes(1);
 });
 
 test('a deleted match says so in place of its last score', async () => {
