@@ -4,14 +4,15 @@ import { createEmail, createPlayer, type Player, signInPlayer } from '../support
 
 /**
  * `organiser` is a paying member, `free` has a 30-character name, `founder` owns the clubs of founderData.ts,
- * `scorer` has only a case's `storedMatch`, `newcomer` has no data and `unnamed` no profile.
+ * `winner` has the data of winnerData.ts, `scorer` has only a case's `storedMatch`, `newcomer` has no data and
+ * `unnamed` no profile.
  */
-export type AccountName = 'organiser' | 'free' | 'founder' | 'scorer' | 'newcomer' | 'unnamed' | 'signedOut';
+export type AccountName = 'organiser' | 'free' | 'founder' | 'winner' | 'scorer' | 'newcomer' | 'unnamed' | 'signedOut';
 
 export async function signInAccount(name: AccountName): Promise<Player | undefined> {
   if (name === 'signedOut') return undefined;
   if (name === 'founder') return createPlayer('Bartholomew Montgomery-Wallace');
-  if (name === 'scorer') return createPlayer('Maya Okafor');
+  if (name === 'winner' || name === 'scorer') return createPlayer('Maya Okafor');
   if (name === 'newcomer') return createPlayer('Robin Ashworth');
   return signInPlayer({ organiser: 'maya@example.com', free: 'alexandria@example.com', unnamed: createEmail() }[name]);
 }

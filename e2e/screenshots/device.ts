@@ -37,7 +37,7 @@ export async function openDevice(browser: Browser, variant: Variant, player?: Pl
 export async function showScreen(page: Page, screen: ScreenCase, variant: Variant, player?: Player): Promise<void> {
   const { inputs = {}, taps = [], sheetInputs = {} } = screen;
   if (screen.isWebPage) await page.goto(`${API_URL}${screen.path}`);
-  else if (screen.storedMatch ?? screen.path === WATCH_PATH) {
+  else if (screen.storedMatch ?? screen.purchase ?? screen.path === WATCH_PATH) {
     await setFault(page, screen.fault);
     await relaunchApp(page, screen, variant, player);
     await waitUntilSettled(page);

@@ -1,21 +1,18 @@
 /** What the demo data lacks: a club with nothing in it, and one in which names are as long as they may be. */
-import { randomUUID } from 'node:crypto';
-
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 import * as api from '@/api/generated';
-import { getDefaultOptions } from '@/scoring';
 
 import { createClubOf, createPlayer, type Player } from '../support/players';
 import { fetchPublicToken } from './demoData';
+import { RULES, submitWin } from './results';
 
 const LONG_EVENT_NAME = 'Sir Reginald Worthington Memorial Mixed Handicap (Over-45s)';
 const MEMBER_NAMES = ['Wilhelmina Vandenberghe-Okonjo', 'María-José Fernández de la Paz'] as const;
 const GUEST_NAMES = ['Konstantinos Papadopoulos-Grey', 'jo', 'Siobhán O’Callaghan', 'DAVE (coach)', '李明'];
-const RULES = { sport: 'tennis', format: 'singles', options: getDefaultOptions('tennis') } as const;
 
 type PathParams = Record<string, string>;
 
@@ -74,19 +71,7 @@ async function createDisputedMatch(ladderId: string, [opponent, scorer]: [Player
     body: { toId: opponent.id, sport: RULES.sport, ladderId, proposedAt: new Date().toISOString() },
   });
   await api.acceptChallenge({ ...getRequestOptions(opponent), path: { id: challenge.id } });
-  const sets = [0, 1].map((index) => ({ index, gamesA: 6, gamesB: 4, pointsA: 0, pointsB: 0, tiebreak: false }));
-  const match: api.SyncMatch = {
-    ...RULES,
-    id: randomUUID(),
-    sideA: [{ userId: scorer.id }],
-    sideB: [{ userId: opponent.id }],
-    status: 'awaitingConfirm',
-    startedAt: new Date().toISOString(),
-    sets,
-    contextType: 'challenge',
-    contextId: challenge.id,
-  };
-  const { id, revision } = (await api.syncMatch({ ...getRequestOptions(scorer), body: { match, events: [] } })).data;
+  const { id, revision } = await submitWin(scorer, opponent, { contextType: 'challenge', contextId: challenge.id });
   const body = { revision, reason: 'second set was 7-5 not 6-4' };
   await api.disputeMatch({ ...getRequestOptions(opponent), path: { id }, body });
   return id;

@@ -5,12 +5,21 @@ import { type Browser, chromium } from '@playwright/test';
 
 import playwrightConfig from '../../playwright.config';
 import type { Player } from '../support/players';
-import { fetchPathParams, signInAccount } from './demoData';
+import { type AccountName, fetchPathParams, signInAccount } from './demoData';
 import { captureScreen, openDevice, showScreen } from './device';
 import { createFounderData } from './founderData';
 import { SCREENS } from './screens';
 import type { ScreenCase } from './screens/screenCase';
 import { type Variant, VARIANTS } from './variants';
+import { createWinnerData } from './winnerData';
+
+type DataFactory = (player: Player) => Promise<Record<string, string | undefined>>;
+
+/** The other accounts use the demo data. */
+const DATA_FACTORIES: Partial<Record<AccountName, DataFactory>> = {
+  founder: createFounderData,
+  winner: createWinnerData,
+};
 
 const { values: args } = parseArgs({
   options: {
@@ -57,7 +66,8 @@ async function main(): Promise<void> {
 
   for (const accountName of new Set(screens.map(([, { account = 'organiser' }]) => account))) {
     const player = accountName === 'organiser' ? organiser : await signInAccount(accountName);
-    const params = player && accountName === 'founder' ? await createFounderData(player) : demoParams;
+    const createData = DATA_FACTORIES[accountName];
+    const params = player && createData ? await createData(player) : demoParams;
     const accountScreens = screens
       .filter(([, { account = 'organiser' }]) => account === accountName)
       .map(([name, screen]): [string, ScreenCase] => [

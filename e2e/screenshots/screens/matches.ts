@@ -29,6 +29,8 @@ export const MATCH_SCREENS: ScreenTable = {
   'match-missing': { path: '/matches/:club' },
   'match-summary': { path: '/matches/:confirmedMatch' },
   'match-summary-doubles': { path: '/matches/:doublesMatch', taps: [/game by game/] },
+  'match-achievement': { path: '/matches/:firstWin', account: 'winner' },
+  'match-new-tier': { path: '/matches/:promotionMatch', account: 'winner' },
   'match-share': { path: '/matches/:confirmedMatch', taps: ['Share this result'] },
   'match-unconfirmed': { path: '/matches/:unconfirmedMatch' },
   'match-dispute': { path: '/matches/:unconfirmedMatch', taps: ['Dispute'] },

@@ -1,4 +1,8 @@
-import type { ScreenTable } from './screenCase';
+import type { ScreenCase, ScreenTable } from './screenCase';
+
+function buildPurchaseCase(purchase: ScreenCase['purchase']): ScreenCase {
+  return { path: '/membership', account: 'scorer', purchase, taps: [/^Join for/] };
+}
 
 export const PROFILE_SCREENS: ScreenTable = {
   profile: { path: '/profile' },
@@ -14,12 +18,19 @@ export const PROFILE_SCREENS: ScreenTable = {
   'settings-email': { path: '/settings/notifications', account: 'newcomer', taps: [/^Email/] },
   'settings-watch': { path: '/settings/watch' },
   'settings-watch-error': { path: '/settings/watch', taps: ['Pair watch'] },
+  'settings-watch-list': { path: '/settings/watch', account: 'winner' },
+  'settings-watch-unpair': { path: '/settings/watch', account: 'winner', taps: ['Unpair'] },
   'settings-blocked': { path: '/settings/blocked' },
+  'settings-blocked-list': { path: '/settings/blocked', account: 'winner' },
   'settings-delete-account': { path: '/settings/delete-account' },
   'settings-delete-confirm': { path: '/settings/delete-account', taps: ['Delete my account'] },
   'free-profile': { path: '/profile', account: 'free' },
   'free-membership': { path: '/membership', account: 'free' },
   'free-membership-restore': { path: '/membership', account: 'free', taps: ['Restore purchase'] },
+  'purchase-cancelled': buildPurchaseCase('cancelled'),
+  'purchase-pending': buildPurchaseCase('pending'),
+  'purchase-error': buildPurchaseCase('error'),
+  'purchase-queued': buildPurchaseCase('queued'),
   'free-streak': { path: '/streak', account: 'free' },
   'free-settings': { path: '/settings', account: 'free' },
   'empty-streak': { path: '/streak', account: 'newcomer' },

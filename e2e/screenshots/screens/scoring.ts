@@ -37,6 +37,7 @@ export const SCORING_SCREENS: ScreenTable = {
     buildRunningMatch('tableTennis', 'doubles', 'serve:A A*11 B*11 A*11 B*11 AB*10 BB'),
   ),
   'live-log-replaced': buildLiveCase({ ...PADEL_MATCH, syncIssue: { kind: 'logReplaced' } }),
+  'live-storage-full': { ...buildLiveCase(PADEL_MATCH, [/^Point to Alexandria/]), storageFault: 'full' },
 
   'sync-unsynced': buildSummaryCase(buildUnsyncedResult()),
   'sync-conflict': buildSummaryCase(buildConflictedResult(true)),
@@ -45,6 +46,8 @@ export const SCORING_SCREENS: ScreenTable = {
   'sync-refused-context': buildSummaryCase(buildRefusedResult('context_unavailable')),
   'sync-discard': buildSummaryCase(buildRefusedResult('context_unavailable'), ['Discard']),
   'sync-home': { path: '/', account: 'scorer', storedMatch: buildConflictedResult(true) },
+  'sync-unreadable': { path: '/', account: 'scorer', storedMatch: PADEL_MATCH, storageFault: 'unreadable' },
+  crash: buildSummaryCase({ ...buildUnsyncedResult(), startedAt: 'not a date' }),
   'launch-error': { path: '/', account: 'scorer', storedMatch: buildUnsyncedResult(), fault: 'serverError' },
   'sync-sign-out': { path: '/settings', account: 'scorer', storedMatch: buildUnsyncedResult(), taps: ['Sign out'] },
 };

@@ -16,6 +16,10 @@ export type ScreenCase = {
   fault?: 'pending' | 'serverError' | 'offline';
   /** The app restarts with this match on the device. */
   storedMatch?: LocalMatch;
+  /** With `storedMatch`: its record is truncated, or every write after the launch fails. */
+  storageFault?: 'unreadable' | 'full';
+  /** The app restarts with a store whose first purchase ends this way. For `queued`, the receipt cannot be sent. */
+  purchase?: 'cancelled' | 'pending' | 'error' | 'queued';
   /** The path is one of the server's pages. It replaces the app, so such cases come last. */
   isWebPage?: boolean;
 };
