@@ -24,10 +24,10 @@ const webServers: PlaywrightTestConfig['webServer'] = [
     },
   },
   {
-    command: `cd dev && expo export --platform web --clear && sirv dist --single --quiet --port ${new URL(APP_URL).port}`,
+    command: 'cd dev && expo export --platform web --clear && sirv dist --single --quiet',
     url: APP_URL,
     timeout: START_TIMEOUT_MS,
-    env: { EXPO_PUBLIC_API_PORT: API_PORT },
+    env: { EXPO_PUBLIC_API_PORT: API_PORT, PORT: new URL(APP_URL).port },
   },
 ];
 
