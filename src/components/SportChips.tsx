@@ -12,13 +12,19 @@ type SportChipsProps = {
   onChange: (sport: Sport) => void;
 };
 
+/** As in `SportGrid`, a tap on the selected sport is no change. */
 export function SportChips({ sports, value, onChange }: SportChipsProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <ChipRow selectedIndex={value ? sports.indexOf(value) : 0}>
       {sports.map((sport) => (
-        <Chip key={sport} label={t(`sports.${sport}`)} isSelected={sport === value} onPress={() => onChange(sport)} />
+        <Chip
+          key={sport}
+          label={t(`sports.${sport}`)}
+          isSelected={sport === value}
+          onPress={() => sport !== value && onChange(sport)}
+        />
       ))}
     </ChipRow>
   );

@@ -15,5 +15,5 @@ export function SportField({ value, onChange }: Props): ReactNode {
   const isLargeText = useIsLargeText();
   const { height } = useWindowDimensions();
   if (!isLargeText && height >= MIN_GRID_WINDOW_HEIGHT) return <SportGrid value={value} onChange={onChange} />;
-  return <SportChips sports={SPORTS} value={value} onChange={(sport) => sport !== value && onChange(sport)} />;
+  return <SportChips sports={SPORTS} value={value} onChange={onChange} />;
 }
