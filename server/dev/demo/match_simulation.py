@@ -86,8 +86,8 @@ def submit_demo_match(
         sport=sport,
         format=MatchFormat.TEAM if MatchFormat.TEAM in formats else formats[len(side_a) - 1],
         options=options or DEMO_OPTIONS[sport],
-        side_a=[_build_player_ref(context, name) for name in side_a],
-        side_b=[_build_player_ref(context, name) for name in side_b],
+        side_a=[build_player_ref(context, name) for name in side_a],
+        side_b=[build_player_ref(context, name) for name in side_b],
         context_type=context_type,
         context_id=context_id,
     )
@@ -116,7 +116,7 @@ def confirm_demo_match(match: Match) -> Match:
         return confirm_match(user=confirmer, match_id=match.id, revision=match.revision, now=confirmed_at)
 
 
-def _build_player_ref(context: SeedContext, name: str) -> PlayerRef:
+def build_player_ref(context: SeedContext, name: str) -> PlayerRef:
     return PlayerRef(user_id=context.users[name].id) if name in context.users else PlayerRef(guest_name=name)
 
 

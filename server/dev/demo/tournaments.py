@@ -6,13 +6,12 @@ from zoneinfo import ZoneInfo
 import time_machine
 
 from dev.demo.context import SeedContext
-from dev.demo.match_simulation import DEMO_OPTIONS, confirm_demo_match, submit_demo_match
+from dev.demo.match_simulation import DEMO_OPTIONS, build_player_ref, confirm_demo_match, submit_demo_match
 from rallybook.accounts.models import User
 from rallybook.clubs.models import ClubRole
 from rallybook.common.choices import Sport
 from rallybook.matches.choices import ContextType, MatchFormat
 from rallybook.matches.models import Match
-from rallybook.matches.sync_request import PlayerRef
 from rallybook.tournaments.models import Tournament, TournamentFixture, TournamentType
 from rallybook.tournaments.selectors import get_entrants
 from rallybook.tournaments.services.publishing import publish_draw
@@ -122,10 +121,7 @@ def _create_tournament(
         "slot_minutes": 60,
     }
     sides = [
-        [
-            PlayerRef(context.users[key].id) if key in context.users else PlayerRef(guest_name=key)
-            for key in side.split("+")
-        ]
+        [build_player_ref(context, key) for key in side.split("+")]
         for side in (entrants.split() if isinstance(entrants, str) else entrants)
     ]
     club_id = context.clubs[club].id
